@@ -1,0 +1,113 @@
+import type { Job, JobDetail, JobStatus } from '../schemas/job';
+import type { Task } from '../schemas/task';
+import { Refusal } from './refusal';
+import { countOf } from './wording';
+
+export const JOB_STATUSES = [
+  'unassigned',
+  'scheduled',
+  'in_progress',
+  'submitted',
+  'rejected',
+  'approved',
+  'completed',
+] as const;
+
+type HasStatus = Pick<Job, 'status'>;
+
+export function hasStarted(job: HasStatus): boolean {
+  return job.status !== 'unassigned' && job.status !== 'scheduled';
+}
+
+export function isWorkable(job: HasStatus): boolean {
+  return job.status === 'scheduled' || job.status === 'in_progress' || job.status === 'rejected';
+}
+
+export function canEditTaskList(job: HasStatus): boolean {
+  return job.status === 'unassigned' || isWorkable(job);
+}
+
+const NOT_WORKABLE: Partial<Record<JobStatus, string>> = {
+  unassigned: 'This job needs an installer and a date first',
+  submitted: 'This job is waiting for QA',
+  approved: 'This job is already approved',
+  completed: 'This job is completed',
+};
+
+/** Why this task cannot be changed now, or null when it can. */
+export function workRefusal(job: HasStatus, task: Task): Refusal | null {
+  const awaitsMoveIn = job.status === 'approved' && task.type === 'move_in';
+  const closed = awaitsMoveIn ? undefined : NOT_WORKABLE[job.status];
+  if (closed) return new Refusal('wrong_state', closed);
+  return task.status === 'done' ? new Refusal('task_read_only', 'This task is done and read-only') : null;
+}
+
+export function assertCanWork(job: HasStatus, task: Task): void {
+  const refusal = workRefusal(job, task);
+  if (refusal) throw refusal;
+}
+
+export function findTask(job: JobDetail, taskId: string): Task {
+  const task = job.tasks.find(({ id }) => id === taskId);
+  if (!task) throw new Refusal('not_found', 'This task was removed from the job');
+  return task;
+}
+
+/** Replaces the task list and keeps the counts true. Unchanged tasks keep their identity. */
+export function withTasks(job: JobDetail, tasks: Task[]): JobDetail {
+  const tasksDone = tasks.filter(({ status }) => status === 'done').length;
+  return { ...job, tasks, tasksDone, tasksTotal: tasks.length };
+}
+
+export function withTask(job: JobDetail, task: Task): JobDetail {
+  return withTasks(
+    job,
+    job.tasks.map((other) => (other.id === task.id ? task : other)),
+  );
+}
+
+/** Start, and any first task action. A later start changes nothing. */
+export function startJob(job: JobDetail): JobDetail {
+  if (job.status === 'unassigned') throw new Refusal('wrong_state', NOT_WORKABLE.unassigned ?? '');
+  return job.status === 'scheduled' ? { ...job, status: 'in_progress' } : job;
+}
+
+/** The tasks that QA judges: all but move-in. */
+export function installTasks(job: Pick<JobDetail, 'tasks'>): Task[] {
+  return job.tasks.filter(({ type }) => type !== 'move_in');
+}
+
+export function openTasks(job: Pick<JobDetail, 'tasks'>): Task[] {
+  return installTasks(job).filter(({ status }) => status !== 'done');
+}
+
+export function submitRefusal(job: JobDetail): Refusal | null {
+  const closed = NOT_WORKABLE[job.status];
+  if (closed) return new Refusal(job.status === 'submitted' ? 'already_submitted' : 'wrong_state', closed);
+  if (job.tasks.length === 0) return new Refusal('tasks_open', 'This job has no tasks yet. Ask a manager.');
+  const open = openTasks(job);
+  const [first] = open;
+  if (!first) return null;
+  const blocked = open.find(({ status }) => status === 'blocked');
+  return new Refusal(
+    'tasks_open',
+    blocked
+      ? `“${blocked.title}” is blocked. Finish it, or ask a manager to remove it.`
+      : `Finish ${countOf(open.length, 'task')} first, starting with “${first.title}”`,
+  );
+}
+
+export function submitJob(job: JobDetail, now: string): JobDetail {
+  const refusal = submitRefusal(job);
+  if (refusal) throw refusal;
+  return { ...job, status: 'submitted', submittedAt: now };
+}
+
+/** A job that has started keeps its status and its work, whoever it goes to. */
+export function statusAfterAssigning(
+  job: HasStatus,
+  to: Pick<Job, 'assigneeId' | 'scheduledDate'>,
+): JobStatus {
+  if (hasStarted(job)) return job.status;
+  return to.assigneeId !== null && to.scheduledDate !== null ? 'scheduled' : 'unassigned';
+}

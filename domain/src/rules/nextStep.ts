@@ -1,0 +1,27 @@
+import type { JobDetail } from '../schemas/job';
+import type { Task } from '../schemas/task';
+import { isWorkable, openTasks, submitRefusal } from './jobs';
+
+export type NextStep =
+  | { kind: 'start' | 'continue' | 'move_in'; task: Task }
+  | { kind: 'submit' }
+  | { kind: 'wait'; reason: string }
+  | { kind: 'finished' };
+
+/** The next task to work, going round from `afterTaskId` and passing over blocked ones. */
+export function nextOpenTask(job: JobDetail, afterTaskId?: string): Task | undefined {
+  const after = job.tasks.find(({ id }) => id === afterTaskId)?.position ?? -1;
+  const open = openTasks(job).filter(({ id, status }) => id !== afterTaskId && status !== 'blocked');
+  return open.find(({ position }) => position > after) ?? open[0];
+}
+
+/** What the pinned button on a job does, or what stands in its way. */
+export function nextStep(job: JobDetail): NextStep {
+  if (job.status === 'completed') return { kind: 'finished' };
+  const moveIn = job.tasks.find(({ type }) => type === 'move_in');
+  if (job.status === 'approved' && moveIn) return { kind: 'move_in', task: moveIn };
+  const task = isWorkable(job) ? nextOpenTask(job) : undefined;
+  if (task) return { kind: job.status === 'scheduled' ? 'start' : 'continue', task };
+  const refusal = submitRefusal(job);
+  return refusal ? { kind: 'wait', reason: refusal.message } : { kind: 'submit' };
+}

@@ -1,0 +1,24 @@
+export type RefusalCode =
+  | 'invalid_input'
+  | 'not_found'
+  | 'wrong_state'
+  | 'stale_write'
+  | 'stale_round'
+  | 'task_read_only'
+  | 'task_incomplete'
+  | 'too_many_photos'
+  | 'tasks_open'
+  | 'already_submitted'
+  | 'already_reviewed'
+  | 'move_in_locked';
+
+/** A rule saying no. The message is written for the person who tapped. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: RefusalCode,
+    message: string,
+  ) {
+    super(message);
+    this.name = 'Refusal';
+  }
+}

@@ -1,0 +1,67 @@
+import type { JobDetail } from '../schemas/job';
+import type { Review, ReviewInput, Verdict } from '../schemas/review';
+import type { Task } from '../schemas/task';
+import { installTasks, withTasks } from './jobs';
+import { Refusal } from './refusal';
+import { type Actor, reopen } from './tasks';
+
+/**
+ * One QA decision. Tasks with no verdict count as approved; one rejected task rejects the job.
+ * The decision is appended to `reviews`.
+ */
+export function reviewJob(job: JobDetail, input: ReviewInput, actor: Actor): JobDetail {
+  assertUndecided(job, input.reviewRound);
+  const verdicts = fullVerdicts(job, input.verdicts);
+  const outcome = verdicts.some(({ verdict }) => verdict === 'rejected') ? 'rejected' : 'approved';
+  const review: Review = {
+    round: job.reviewRound + 1,
+    outcome,
+    reviewerId: actor.memberId,
+    reviewerName: actor.memberName,
+    ownJob: job.assigneeId === actor.memberId,
+    decidedAt: actor.now,
+    verdicts,
+  };
+  const tasks = job.tasks.map((task) => {
+    const given = verdicts.find(({ taskId }) => taskId === task.id);
+    return given ? judge(task, given, actor.now) : task;
+  });
+  const completes = outcome === 'approved' && tasks.every(({ type }) => type !== 'move_in');
+  return {
+    ...withTasks(job, tasks),
+    status: completes ? 'completed' : outcome,
+    completedAt: completes ? actor.now : null,
+    reviewRound: review.round,
+    reviews: [...job.reviews, review],
+  };
+}
+
+function assertUndecided(job: JobDetail, seenRound: number): void {
+  const decided = job.reviews.find(({ round }) => round === seenRound + 1);
+  if (decided) {
+    throw new Refusal('already_reviewed', `${decided.reviewerName} already ${decided.outcome} this job`);
+  }
+  if (seenRound !== job.reviewRound) throw new Refusal('stale_round', 'This job has not reached that round');
+  if (job.status !== 'submitted') throw new Refusal('wrong_state', 'This job is not waiting for QA');
+}
+
+function fullVerdicts(job: JobDetail, given: ReviewInput['verdicts']): Verdict[] {
+  const tasks = installTasks(job);
+  const byTask = new Map(given.map((verdict) => [verdict.taskId, verdict]));
+  if (byTask.size < given.length) throw new Refusal('invalid_input', 'A task has more than one verdict');
+  if (given.some(({ taskId }) => !tasks.some(({ id }) => id === taskId))) {
+    throw new Refusal('invalid_input', 'A verdict names a task that is not under review in this job');
+  }
+  return tasks.map(({ id, title }) => {
+    const { verdict = 'approved', comment } = byTask.get(id) ?? {};
+    if (verdict === 'rejected' && !comment)
+      throw new Refusal('invalid_input', `Say what to redo in “${title}”`);
+    return { taskId: id, title, verdict, comment: comment || null };
+  });
+}
+
+function judge(task: Task, { verdict, comment }: Verdict, now: string): Task {
+  return verdict === 'rejected'
+    ? reopen({ ...task, qaComment: comment }, now)
+    : { ...task, verdict, qaComment: null };
+}

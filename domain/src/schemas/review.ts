@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { LIMITS } from '../rules/limits';
+import { id, round, text } from './fields';
+
+const verdict = z.enum(['approved', 'rejected']);
+
+export const verdictSchema = z.object({
+  taskId: z.string(),
+  title: z.string(),
+  verdict,
+  comment: z.string().nullable(),
+});
+export type Verdict = z.infer<typeof verdictSchema>;
+
+export const reviewSchema = z.object({
+  /** The job's `reviewRound` after this decision, so 1 for the first. */
+  round: z.int(),
+  outcome: verdict,
+  reviewerId: z.string(),
+  reviewerName: z.string(),
+  /** The reviewer was also the job's installer. */
+  ownJob: z.boolean(),
+  decidedAt: z.string(),
+  verdicts: z.array(verdictSchema),
+});
+export type Review = z.infer<typeof reviewSchema>;
+
+export const reviewInput = z.object({
+  reviewRound: round,
+  verdicts: z
+    .array(z.object({ taskId: id, verdict, comment: text(LIMITS.comment).trim().nullish() }))
+    .max(LIMITS.tasksPerJob),
+});
+export type ReviewInput = z.infer<typeof reviewInput>;

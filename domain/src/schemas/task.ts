@@ -1,0 +1,42 @@
+import * as z from 'zod';
+import { pairingSchema } from './pairing';
+import { taskConfigSchema, taskTypeSchema } from './taskDefinition';
+import { troubleshootLogSchema } from './troubleshoot';
+
+export const photoSchema = z.object({
+  id: z.string(),
+  taskId: z.string(),
+  storageKey: z.string(),
+  /** Only on the phone that holds the file and has yet to send it. */
+  localUri: z.string().optional(),
+  takenAt: z.string(),
+  uploadState: z.enum(['pending', 'uploaded', 'failed']),
+});
+export type Photo = z.infer<typeof photoSchema>;
+
+export const taskSchema = z.object({
+  id: z.string(),
+  jobId: z.string(),
+  position: z.int(),
+  title: z.string(),
+  type: taskTypeSchema,
+  config: taskConfigSchema,
+  status: z.enum(['todo', 'done', 'blocked', 'rejected']),
+  result: z.object({ checked: z.array(z.boolean()).optional(), text: z.string().optional() }).nullable(),
+  blockReason: z.string().nullable(),
+  /** The latest QA verdict. A reworked task is `done` and still `rejected` here until it is judged again. */
+  verdict: z.enum(['approved', 'rejected']).nullable(),
+  /** Stays through the rework, until QA approves the task. */
+  qaComment: z.string().nullable(),
+  completedBy: z.string().nullable(),
+  completedByName: z.string().nullable(),
+  completedAt: z.string().nullable(),
+  updatedAt: z.string(),
+  /** Each of these is oldest first. */
+  photos: z.array(photoSchema),
+  pairings: z.array(pairingSchema),
+  troubleshootLogs: z.array(troubleshootLogSchema),
+});
+export type Task = z.infer<typeof taskSchema>;
+export type TaskStatus = Task['status'];
+export type TaskResult = NonNullable<Task['result']>;

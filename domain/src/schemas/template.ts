@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { line } from './fields';
+import { taskConfigSchema, taskListInput, taskTypeSchema } from './taskDefinition';
+
+export const templateSchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  name: z.string(),
+  createdBy: z.string(),
+  updatedAt: z.string(),
+  tasks: z.array(
+    z.object({
+      id: z.string(),
+      templateId: z.string(),
+      position: z.int(),
+      title: z.string(),
+      type: taskTypeSchema,
+      config: taskConfigSchema,
+    }),
+  ),
+});
+export type Template = z.infer<typeof templateSchema>;
+
+export const templateInput = z.object({
+  name: line('Enter the template’s name'),
+  tasks: taskListInput.min(1, 'Add at least one task'),
+});
+export type TemplateInput = z.infer<typeof templateInput>;
+
+export const appliedTemplateSchema = z.object({ applied: z.int(), skipped: z.int() });
+export type AppliedTemplate = z.infer<typeof appliedTemplateSchema>;

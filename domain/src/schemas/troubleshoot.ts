@@ -1,0 +1,47 @@
+import * as z from 'zod';
+import { LIMITS } from '../rules/limits';
+import { id, line, text } from './fields';
+import { deviceCategory } from './taskDefinition';
+
+const steps = z
+  .array(line('Write the step', 300))
+  .max(LIMITS.guideSteps, `Use at most ${LIMITS.guideSteps} steps`);
+const outcome = z.enum(['resolved', 'unresolved']);
+
+export const guideSchema = z.object({
+  id: z.string(),
+  /** Null for the general guide. */
+  deviceCategory: z.string().nullable(),
+  title: z.string(),
+  steps: z.array(z.string()),
+});
+export type Guide = z.infer<typeof guideSchema>;
+
+export const guideInput = z.object({
+  deviceCategory: deviceCategory.nullable().default(null),
+  title: line('Give the guide a title'),
+  steps: steps.min(1, 'Add at least one step'),
+});
+export type GuideInput = z.infer<typeof guideInput>;
+
+export const troubleshootLogSchema = z.object({
+  id: z.string(),
+  taskId: z.string(),
+  guideId: z.string(),
+  /** The steps' own words, so the log still reads right after the guide is edited. */
+  stepsTried: z.array(z.string()),
+  outcome,
+  note: z.string(),
+  createdAt: z.string(),
+});
+export type TroubleshootLog = z.infer<typeof troubleshootLogSchema>;
+
+export const troubleshootLogInput = z.object({
+  id,
+  taskId: id,
+  guideId: line('Name the guide'),
+  stepsTried: steps,
+  outcome,
+  note: text(LIMITS.comment).default(''),
+});
+export type TroubleshootLogInput = z.infer<typeof troubleshootLogInput>;
