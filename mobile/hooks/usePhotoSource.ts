@@ -1,0 +1,45 @@
+import type { Photo } from '@smart-home/domain/schemas/task';
+import type { ImageSource } from 'expo-image';
+import { useEffect, useState } from 'react';
+import { API_URL } from '@/services/config';
+import { engine } from '@/services/device';
+import { localPhotoUri } from '@/services/photos/files';
+import { useOnline } from './useWork';
+
+type Size = 'thumbnail' | 'full';
+
+async function localSource(photoId: string): Promise<ImageSource | undefined> {
+  const uri = await localPhotoUri(photoId);
+  return uri ? { uri } : undefined;
+}
+
+async function serverSource(photoId: string, size: Size): Promise<ImageSource> {
+  const uri = `${API_URL}/api/photos/${photoId}/${size === 'full' ? 'file' : 'thumbnail'}`;
+  // With no signal there may be no token, but the image cache can still answer.
+  const token = await engine.accessToken().catch(() => '');
+  return { uri, cacheKey: uri, headers: { Authorization: `Bearer ${token}` } };
+}
+
+/** The file on this phone until the server has it. Undefined while loading, and when neither has the file. */
+export function usePhotoSource(
+  photo: Pick<Photo, 'id' | 'uploadState'>,
+  size: Size,
+): ImageSource | undefined {
+  const { id } = photo;
+  const uploaded = photo.uploadState === 'uploaded';
+  const online = useOnline();
+  const [found, setFound] = useState<{ id: string; source: ImageSource | undefined }>();
+
+  useEffect(() => {
+    let wanted = true;
+    (uploaded ? serverSource(id, size) : localSource(id)).then(
+      (source) => wanted && setFound({ id, source }),
+      () => wanted && setFound(undefined),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [id, uploaded, size, online]);
+
+  return found?.id === id ? found.source : undefined;
+}

@@ -1,0 +1,114 @@
+import { todayIn } from '@smart-home/domain/rules/dates';
+import type { JobDetail } from '@smart-home/domain/schemas/job';
+import type { Template } from '@smart-home/domain/schemas/template';
+import type { Guide } from '@smart-home/domain/schemas/troubleshoot';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { engine } from '@/services/device';
+import type { SaveState } from '@/services/engine/disk';
+import { noReply, RequestError } from '@/services/engine/requestError';
+import { isWaiting, type WorkState } from '@/services/engine/state';
+import { currentJob } from '@/services/work';
+import { useMember, useOrganization } from '@/stores/session';
+import { useDeviceStore, useWorkStore } from '@/stores/work';
+
+const DATE_CHECK_MS = 5_000;
+
+export function useMyJobs(): JobDetail[] {
+  const { id } = useMember();
+  return useWorkStore(useShallow(({ jobs }) => Object.values(jobs).filter((job) => job.assigneeId === id)));
+}
+
+export function useJob(jobId: string): JobDetail | undefined {
+  return useWorkStore(({ jobs }) => jobs[jobId]);
+}
+
+interface OpenJob {
+  job: JobDetail | undefined;
+  /** Why there is no job to show. */
+  error: RequestError | null;
+  retry: () => void;
+}
+
+/** Loads any job into the store, and keeps it there and fresh while the screen is mounted. */
+export function useOpenJob(jobId: string): OpenJob {
+  const job = useJob(jobId);
+  const memberId = useMember().id;
+  const online = useOnline();
+  const [failure, setFailure] = useState<{ jobId: string; error: RequestError } | null>(null);
+  const missing = job === undefined;
+
+  const load = useCallback(() => {
+    engine
+      .workspace()
+      ?.refresh(jobId)
+      .then(
+        () => setFailure(null),
+        (error: unknown) => setFailure({ jobId, error: error instanceof RequestError ? error : noReply() }),
+      );
+  }, [jobId]);
+  const retry = useCallback(() => {
+    setFailure(null);
+    load();
+  }, [load]);
+
+  useEffect(() => engine.workspace()?.watch(jobId), [jobId]);
+  // Syncs keep the member's own jobs fresh; a copy of someone else's may have been lying there.
+  useEffect(() => {
+    const held = currentJob(jobId);
+    if (held && held.assigneeId !== memberId) load();
+  }, [load, jobId, memberId]);
+  // A job that vanishes is asked for too, to learn why.
+  useEffect(() => {
+    if (missing) load();
+  }, [load, missing, online]);
+
+  return { job, error: missing && failure?.jobId === jobId ? failure.error : null, retry };
+}
+
+/** A job's edits that wait to be sent, and whether its Submit is one of them. */
+export function useUnsent(jobId: string): { count: number; submit: boolean } {
+  return useWorkStore(
+    useShallow(({ entries }) => {
+      const waiting = entries.filter((entry) => entry.jobId === jobId && isWaiting(entry));
+      return { count: waiting.length, submit: waiting.some(({ edit }) => edit.kind === 'submit') };
+    }),
+  );
+}
+
+/** Everything that is only on this phone, waiting or set aside. */
+export function useUnsentCount(): number {
+  return useWorkStore(({ entries }) => entries.length);
+}
+
+export function useFirstSync(): WorkState['firstSync'] {
+  return useWorkStore(({ firstSync }) => firstSync);
+}
+
+export function useGuides(): Guide[] {
+  return useWorkStore(({ guides }) => guides);
+}
+
+export function useTemplates(): Template[] {
+  return useWorkStore(({ templates }) => templates);
+}
+
+export function useOnline(): boolean {
+  return useDeviceStore(({ online }) => online);
+}
+
+export function useSaveState(): SaveState {
+  return useDeviceStore(({ saveState }) => saveState);
+}
+
+/** The organization's date. It reads the clock, because a sleeping phone would miss a timer set for midnight. */
+export function useToday(): string {
+  const organization = useOrganization();
+  const read = useMemo(() => () => todayIn(organization, engine.serverNow()), [organization]);
+  const [today, setToday] = useState(read);
+  useEffect(() => {
+    const timer = setInterval(() => setToday(read()), DATE_CHECK_MS);
+    return () => clearInterval(timer);
+  }, [read]);
+  return today;
+}

@@ -1,0 +1,83 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { followBrowser } from './browser';
+import { API_URL } from './config';
+import { engine } from './device';
+import { createRealtime } from './realtime';
+import { markListsStale } from './staleLists';
+
+const BEAT_MS = 5_000;
+const BEATS_WITHOUT_SOCKET = 3;
+/** Guides and templates have no event, and a fetch that followed one may have failed. */
+const BEATS_WITH_SOCKET = 24;
+const AFTER_FIRST_PAINT_MS = 300;
+
+const isOnline = (): boolean => engine.device.getState().online;
+
+function catchUp(): void {
+  void engine.sync();
+  markListsStale();
+}
+
+/** Any reply from the server puts the app back online. */
+function probe(): void {
+  if (!isOnline()) engine.request({ method: 'GET', path: '/health' }).catch(() => undefined);
+}
+
+function watchConnection(): void {
+  // Asking our own server also catches Wi-Fi that leads nowhere, and tells no third party about the phone.
+  NetInfo.configure({
+    reachabilityUrl: `${API_URL}/api/health`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async ({ status }) => status === 200,
+    useNativeReachability: false,
+  });
+  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    if (isConnected === false || isInternetReachable === false) engine.device.setState({ online: false });
+    else probe();
+  });
+}
+
+/** Keeps the signed-in member's work fresh until the returned function is called. */
+function followServer(): () => void {
+  const realtime = createRealtime(catchUp);
+  let beats = 0;
+  const start = setTimeout(realtime.connect, AFTER_FIRST_PAINT_MS);
+  const heart = setInterval(() => {
+    if (!isOnline()) return probe();
+    if (AppState.currentState === 'background') return;
+    void realtime.connect();
+    if (++beats < (realtime.isConnected() ? BEATS_WITH_SOCKET : BEATS_WITHOUT_SOCKET)) return;
+    beats = 0;
+    void engine.flush();
+    void engine.workspace()?.pull();
+    markListsStale();
+  }, BEAT_MS);
+  const focus = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
+  const stopWatching = engine.device.subscribe(({ online }, before) => online && !before.online && catchUp());
+  void engine.sync();
+
+  return () => {
+    clearTimeout(start);
+    clearInterval(heart);
+    focus.remove();
+    stopWatching();
+    realtime.close();
+  };
+}
+
+let started = false;
+
+/** Connects the engine to the network's, the app's and the server's events. */
+export function goLive(): void {
+  if (started) return;
+  started = true;
+  let stop: (() => void) | undefined;
+  engine.session.subscribe(({ member }, before) => {
+    if (member?.id === before.member?.id) return;
+    stop?.();
+    stop = member ? followServer() : undefined;
+  });
+  watchConnection();
+  followBrowser();
+}

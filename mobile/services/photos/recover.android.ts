@@ -1,0 +1,1 @@
+export { recoverPhotos } from './capture';

@@ -1,0 +1,2 @@
+/** Only Android kills an app while its camera is open. */
+export async function recoverPhotos(): Promise<void> {}

@@ -1,0 +1,48 @@
+import type { Member, Organization } from '@smart-home/domain/schemas/account';
+import { useStore, type StoreApi, type UseBoundStore } from 'zustand';
+import { engine } from '@/services/device';
+import type { Account, SessionState } from '@/services/engine/state';
+import { goLive } from '@/services/live';
+import { recoverPhotos } from '@/services/photos/recover';
+
+function useSessionState<Slice>(select: (session: SessionState) => Slice = (all) => all as Slice): Slice {
+  return useStore(engine.session, select);
+}
+
+export const useSession: UseBoundStore<StoreApi<SessionState>> = Object.assign(
+  useSessionState,
+  engine.session,
+);
+
+// Signed-in screens render once more while they leave, so the last account outlives its session.
+let lastAccount: Account | undefined;
+
+function accountOf(session: SessionState): Account {
+  if (session.state === 'signedIn') lastAccount = session;
+  if (!lastAccount) throw new Error('This screen needs a signed-in member');
+  return lastAccount;
+}
+
+export function useMember(): Member {
+  return useSession((session) => accountOf(session).member);
+}
+
+export function useOrganization(): Organization {
+  return useSession((session) => accountOf(session).organization);
+}
+
+/** Opens the last member's work from disk, with no network, and starts syncing. */
+export async function restoreSession(): Promise<void> {
+  goLive();
+  await engine.restore();
+  // If the task has closed meanwhile, the photo has nowhere to go.
+  recoverPhotos().catch(() => undefined);
+}
+
+/** Makes an auth call that replies with a session, and signs its member in. */
+export function startSession(path: string, body: unknown): Promise<void> {
+  goLive();
+  return engine.signIn(path, body);
+}
+
+export const signOut: () => Promise<void> = engine.signOut;
