@@ -12,6 +12,9 @@ import { viewOf } from './view';
 const JOB = 'job/';
 const ENTRY = 'entry/';
 const LIBRARY = 'library';
+/** Storage holds about 5 MB. Past this many jobs only the coming week's are saved, to leave room for edits. */
+const MANY_JOBS = 500;
+const WEEK_MS = 7 * 86_400_000;
 
 /** One step, which screens see whole. */
 export interface Change {
@@ -39,16 +42,22 @@ interface Options {
   store: StoreApi<WorkState>;
   disk: Disk;
   photoFiles: PhotoFiles;
+  serverNow: () => number;
 }
 
 export const folderOf = (member: Member): string => `member/${member.id}/`;
 
-export function createLedger({ member, store, disk, photoFiles }: Options): Ledger {
+export function createLedger({ member, store, disk, photoFiles, serverNow }: Options): Ledger {
   const copies = new Map<string, JobDetail>();
   const queue = new Map<string, Entry>();
   const save = (key: string, value?: unknown): void => disk.write(folderOf(member) + key, value);
   const entriesOf = (jobId: string): Entry[] =>
     store.getState().entries.filter((entry) => entry.jobId === jobId);
+
+  function hasRoomFor({ scheduledDate, status }: JobDetail): boolean {
+    if (copies.size <= MANY_JOBS) return true;
+    return status !== 'approved' && Date.parse(scheduledDate ?? '') < serverNow() + WEEK_MS;
+  }
 
   /** Returns the ids of the jobs whose view may have changed. */
   function record(change: Change, write: typeof save): Set<string> {
@@ -56,7 +65,7 @@ export function createLedger({ member, store, disk, photoFiles }: Options): Ledg
     for (const job of change.jobs ?? []) {
       if (job.version <= (copies.get(job.id)?.version ?? -1)) continue;
       copies.set(job.id, job);
-      write(JOB + job.id, job);
+      if (hasRoomFor(job)) write(JOB + job.id, job);
       touched.add(job.id);
     }
     for (const jobId of change.dropJobs ?? []) {

@@ -2,7 +2,7 @@ import { Refusal } from '@smart-home/domain/rules/refusal';
 import type { Context } from './context';
 import type { Puller } from './pull';
 import type { Queue } from './queue';
-import { JOB_DELETED, JOB_REASSIGNED, PHOTO_LOST } from './refusals';
+import { PHOTO_LOST } from './refusals';
 import { hasStatus } from './requestError';
 import type { Entry } from './state';
 
@@ -32,7 +32,7 @@ export function createRecovery({ ledger, store }: Context, queue: Queue, { refre
     async retry(jobId) {
       await refresh(jobId).catch((error: unknown) => {
         if (!hasStatus(error, 403, 404)) throw error;
-        throw new Error((error.status === 403 ? JOB_REASSIGNED : JOB_DELETED).message);
+        throw new Error(error.status === 403 ? 'Ask a manager for this job back first' : 'This job is gone');
       });
       for (const entry of setAsideOf(jobId)) {
         if (entry.setAside?.code === PHOTO_LOST.code) continue;
@@ -42,8 +42,8 @@ export function createRecovery({ ledger, store }: Context, queue: Queue, { refre
           entries: [{ ...entry, setAside: { code: refusal.code, message: refusal.message } }],
         });
       }
-      const [left] = setAsideOf(jobId);
-      if (left) throw new Error(left.setAside?.message);
+      if (setAsideOf(jobId).length > 0)
+        throw new Error('This work still cannot be sent, for the reason above');
     },
     discard(jobId) {
       const dropEntries = setAsideOf(jobId);

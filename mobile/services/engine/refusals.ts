@@ -12,7 +12,7 @@ export const PHOTO_LOST: Reason = {
 };
 export const JOB_REASSIGNED: Reason = {
   code: 'job_reassigned',
-  message: 'Not allowed: this job is no longer assigned to you. Ask a manager for it back, then retry.',
+  message: 'Not allowed: this job is no longer assigned to you',
 };
 export const JOB_DELETED: Reason = { code: 'job_deleted', message: 'A manager deleted this job' };
 

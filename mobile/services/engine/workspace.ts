@@ -23,8 +23,8 @@ type Options = Omit<Context, 'ledger' | 'unsent' | 'isOpen'> & {
 
 export function createWorkspace({ disk, onAccount, ...options }: Options): Workspace {
   let open = true;
-  const { member, store, ports } = options;
-  const ledger = createLedger({ member, store, disk, photoFiles: ports.photoFiles });
+  const { member, store, ports, serverNow } = options;
+  const ledger = createLedger({ member, store, disk, photoFiles: ports.photoFiles, serverNow });
   const context: Context = { ...options, ledger, unsent: new Set(), isOpen: () => open };
   const puller = createPuller(context, onAccount);
   const sender = createSender(context, puller);
