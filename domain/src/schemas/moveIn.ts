@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { calendarDate, email, id, line } from './fields';
 
 /** What a job says of its latest move-in. It holds no resident details, because phones cache it. */
 export const moveInStatusSchema = z.object({
@@ -8,3 +9,55 @@ export const moveInStatusSchema = z.object({
   message: z.string().nullable(),
 });
 export type MoveInStatus = z.infer<typeof moveInStatusSchema>;
+
+export const moveInSchema = moveInStatusSchema.extend({
+  jobId: z.string(),
+  firstName: z.string(),
+  lastName: z.string(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+});
+export type MoveIn = z.infer<typeof moveInSchema>;
+
+function personName(missing: string): z.ZodString {
+  return line(missing).refine(
+    (name) => name === '' || /\p{L}/u.test(name),
+    'A name needs at least one letter',
+  );
+}
+
+const phone = z
+  .string()
+  .max(40, { error: 'Enter one phone number', abort: true })
+  .regex(/^\(?[+＋]?[\p{Nd}\p{Pd}\s()./]+$/u, {
+    error: 'Use only digits, with no letters or extension',
+    abort: true,
+  })
+  .regex(/^\P{Nd}*(\p{Nd}\P{Nd}*){7,17}$/u, 'Enter the whole number, with its area code');
+
+/** Blank means left out. Contact apps wrap what they copy in invisible direction marks. */
+function optional(field: z.ZodString): z.ZodType<string | null, string | null | undefined> {
+  return z
+    .string()
+    .nullish()
+    .transform((value) => value?.replace(/\p{Cf}|^\s*(mailto|tel):/giu, '').trim() || null)
+    .pipe(field.nullable());
+}
+
+export const residentInput = z
+  .object({
+    firstName: personName('Enter the first name'),
+    lastName: personName('Enter the last name'),
+    email: optional(email),
+    phone: optional(phone),
+    moveInDate: calendarDate,
+  })
+  .refine((resident) => resident.email !== null || resident.phone !== null, {
+    path: ['email'],
+    error: 'Enter an email address or a phone number',
+  });
+export type ResidentForm = z.input<typeof residentInput>;
+export type Resident = z.output<typeof residentInput>;
+
+export const moveInInput = residentInput.safeExtend({ jobId: id });
+export type MoveInInput = z.output<typeof moveInInput>;

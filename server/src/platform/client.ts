@@ -3,9 +3,14 @@ import { type Platform, PlatformError, type PlatformFault } from './platform';
 
 export const PLATFORM_TIMEOUT_MS = 8_000;
 const MAX_REPLY_BYTES = 64 * 1024;
+const MAX_MESSAGE_LENGTH = 500;
 
-/** The platform's words are shown and stored, so they become one line. */
-const words = z.string().transform((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim());
+/** The platform's words are shown and stored, so they become one short line. A cut falls between words. */
+const words = z.string().transform((text) => {
+  const line = text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  if (line.length <= MAX_MESSAGE_LENGTH) return line;
+  return `${line.slice(0, MAX_MESSAGE_LENGTH).replace(/ \S*$/, '')}…`;
+});
 const message = words.pipe(z.string().min(1)).catch('The platform gave no reason');
 const platformId = z.string().regex(/^\P{Cc}{1,200}$/u);
 const failed = z.object({ state: z.literal('failed'), message });

@@ -1,0 +1,35 @@
+export const MASK = '•••••';
+
+/** What a device's label says. */
+export interface Label {
+  /** For the platform alone: the whole code, secret included. */
+  code: string;
+  /** What is stored and shown. It never holds a secret, nor anything computed from one. */
+  serial: string;
+  hasSecret: boolean;
+  /** False when other devices show the same serial, so that only the platform can tell them apart. */
+  unique: boolean;
+  /** The kind of device, where the label says. */
+  category?: string;
+  /** Why the installer should look again before this is sent. */
+  doubt?: string;
+}
+
+/** Neither a doubt nor a refusal quotes the label, because it may hold a secret. */
+export type Reading = Label | { refusal: string };
+
+/** Reads one family of labels, and gives undefined for any other. */
+export type Reader = (text: string) => Reading | undefined | Promise<Reading | undefined>;
+
+/** A label that is secret from end to end, or might be. */
+export function masked(name: string, code: string, doubt?: string): Label {
+  return { code, serial: `${name} ${MASK}`, hasSecret: true, unique: false, doubt };
+}
+
+export function withoutSpaces(text: string): string {
+  return text.replaceAll(' ', '');
+}
+
+export function withoutSeparators(text: string): string {
+  return text.replace(/[ -]/g, '');
+}
