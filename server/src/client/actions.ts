@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { RegisterInput, Role, Session } from '@smart-home/domain/schemas/account';
+import type { TaskEditInput } from '@smart-home/domain/schemas/edit';
+import type { JobDetail } from '@smart-home/domain/schemas/job';
+import type { Pairing } from '@smart-home/domain/schemas/pairing';
+import type { Task } from '@smart-home/domain/schemas/task';
+import { ApiClient, MemberClient } from './apiClient';
+
+// What people do through the API in more than one call.
+
+export async function registerAdmin(url: string, input: RegisterInput): Promise<MemberClient> {
+  return new MemberClient(
+    url,
+    await new ApiClient(url).post<Session>('/auth/register', input),
+    input.password,
+  );
+}
+
+export async function inviteMember(
+  admin: MemberClient,
+  { email, role, displayName }: { email: string; role: Role; displayName: string },
+): Promise<MemberClient> {
+  const { url, password } = admin;
+  const { token } = await admin.post<{ token: string }>('/invites', { email, role });
+  const session = await new ApiClient(url).post<Session>('/auth/invite/accept', {
+    token,
+    displayName,
+    password,
+  });
+  return new MemberClient(url, session, password);
+}
+
+/** A stamp that the server counts as now, wherever its clock stands. */
+export const LATEST = '9999-01-01T00:00:00.000Z';
+
+export function editTask(
+  member: MemberClient,
+  task: Pick<Task, 'id'>,
+  edit: Partial<TaskEditInput>,
+): Promise<Task & { job: JobDetail }> {
+  return member.patch(`/tasks/${task.id}`, { updatedAt: LATEST, reviewRound: 0, ...edit });
+}
+
+/** Announces and uploads a photo, and gives its id. */
+export async function addPhoto(
+  member: MemberClient,
+  task: Pick<Task, 'id'>,
+  jpeg: Uint8Array,
+  { reviewRound = 0, takenAt = new Date().toISOString() }: { reviewRound?: number; takenAt?: string } = {},
+): Promise<string> {
+  const id = randomUUID();
+  await member.post('/photos', { id, taskId: task.id, takenAt, reviewRound });
+  await member.put(`/photos/${id}/file`, jpeg);
+  return id;
+}
+
+/** Starts a pairing and polls until it is over. `whilePending` can move a clock on. */
+export async function pairDevice(
+  member: MemberClient,
+  task: Pick<Task, 'id' | 'config'>,
+  serial: string,
+  whilePending: () => void,
+): Promise<Pairing> {
+  const { deviceCategory } = task.config;
+  let pairing = await member.post<Pairing>('/pairings', { taskId: task.id, serial, deviceCategory });
+  while (pairing.state === 'pending') {
+    whilePending();
+    await sleep(10);
+    pairing = await member.get<Pairing>(`/pairings/${pairing.id}`);
+  }
+  return pairing;
+}

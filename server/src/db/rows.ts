@@ -1,0 +1,53 @@
+import type { List, PageQuery } from '@smart-home/domain/schemas/fields';
+import type { SelectQueryBuilder } from 'kysely';
+
+export function offsetOf({ page, size }: PageQuery): number {
+  return (page - 1) * size;
+}
+
+/** A page that is neither full nor past the end tells the total by itself. */
+export async function listed<Item>(
+  items: Item[],
+  page: PageQuery,
+  count: () => Promise<number>,
+): Promise<List<Item>> {
+  const isLast = items.length < page.size && (items.length > 0 || page.page === 1);
+  return { items, total: isLast ? offsetOf(page) + items.length : await count() };
+}
+
+export async function countRows<Tables, From extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, From, Row>,
+): Promise<number> {
+  const counting = query
+    .clearSelect()
+    .clearOrderBy()
+    .select((eb) => eb.fn.countAll().as('total'))
+    .$castTo<{ total: number }>();
+  return (await counting.executeTakeFirstOrThrow()).total;
+}
+
+export async function paged<Tables, From extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, From, Row>,
+  page: PageQuery,
+): Promise<List<Row>> {
+  const rows = await query.limit(page.size).offset(offsetOf(page)).execute();
+  return listed(rows as Row[], page, () => countRows(query));
+}
+
+/** Splits rows so that one statement stays within both databases' limits on parameters. */
+export function batches<Row>(rows: Row[], size = 500): Row[][] {
+  return Array.from({ length: Math.ceil(rows.length / size) }, (_, index) =>
+    rows.slice(index * size, (index + 1) * size),
+  );
+}
+
+/** Groups rows, and returns a look-up that gives an empty list for an unknown key. */
+export function groupBy<Row>(rows: Row[], keyOf: (row: Row) => string): (key: string) => Row[] {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(keyOf(row));
+    if (group) group.push(row);
+    else groups.set(keyOf(row), [row]);
+  }
+  return (key) => groups.get(key) ?? [];
+}

@@ -1,0 +1,28 @@
+import { inviteRoutes } from './auth/invites';
+import { authRoutes } from './auth/routes';
+import type { Context } from './context';
+import type { Api } from './http/api';
+import { jobRoutes } from './jobs/routes';
+import { memberRoutes } from './members/routes';
+import { photoRoutes } from './photos/routes';
+import { propertyRoutes } from './projects/properties';
+import { projectRoutes } from './projects/routes';
+import { qaRoutes } from './qa/routes';
+import { syncRoutes } from './sync/routes';
+import { taskRoutes } from './tasks/routes';
+import { templateRoutes } from './templates/routes';
+
+/** Each adds its routes under /api, and any periodic work. */
+export const FEATURES: ((api: Api, context: Context) => void)[] = [
+  authRoutes,
+  inviteRoutes,
+  memberRoutes,
+  propertyRoutes,
+  projectRoutes,
+  templateRoutes,
+  jobRoutes,
+  taskRoutes,
+  photoRoutes,
+  qaRoutes,
+  syncRoutes,
+];

@@ -1,0 +1,66 @@
+import cookie from '@fastify/cookie';
+import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Context } from '../context';
+import { FEATURES } from '../features';
+import type { Api } from './api';
+import { replyWithError } from './errorHandler';
+import { errors } from './errors';
+import { guardRoutes } from './guard';
+import { SERVER_LIMITS } from './limits';
+import { describeRoutes } from './openApi';
+
+// An error's other fields, such as PostgreSQL's `detail`, can quote personal data.
+const loggedError = ({ name, message, stack = '', code }: FastifyError) => ({
+  type: name,
+  code,
+  message,
+  stack,
+});
+
+function refuseUnknownAddress(): never {
+  throw errors.notFound('address');
+}
+
+export function createApp(stream?: { write(line: string): void }): FastifyInstance {
+  const app = Fastify({
+    logger: { level: 'warn', stream, serializers: { err: loggedError, req: ({ method }) => ({ method }) } },
+    bodyLimit: SERVER_LIMITS.bodyBytes,
+    // Long enough for a photo over a weak signal.
+    requestTimeout: 300_000,
+    frameworkErrors: replyWithError,
+  });
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(refuseUnknownAddress);
+  return app;
+}
+
+export async function serveApi(app: FastifyInstance, context: Context): Promise<void> {
+  await app.register(
+    async (api: Api) => {
+      api.setValidatorCompiler(validatorCompiler);
+      api.setSerializerCompiler(serializerCompiler);
+      acceptEmptyJson(api);
+      api.addHook('onSend', (_request, reply, payload, done) => {
+        reply.header('x-server-time', context.now()).header('x-content-type-options', 'nosniff');
+        if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+        done(null, payload);
+      });
+      api.all('/*', { schema: { hide: true } }, refuseUnknownAddress);
+      await api.register(cookie, { hook: false });
+      guardRoutes(api, context);
+      await describeRoutes(api);
+      for (const feature of FEATURES) feature(api, context);
+    },
+    { prefix: '/api' },
+  );
+}
+
+// Many clients name the JSON type on every call, also on those with no body.
+function acceptEmptyJson(api: Api): void {
+  const parse = api.getDefaultJsonParser('error', 'error');
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parse(request, body, done),
+  );
+}

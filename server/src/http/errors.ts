@@ -1,0 +1,51 @@
+import { countOf } from '@smart-home/domain/rules/wording';
+
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly fields?: Record<string, string>,
+  ) {
+    super(message);
+  }
+}
+
+/** Every refusal that the server adds to those of the domain's rules. Messages are fit to show. */
+export const errors = {
+  notSignedIn: () => new ApiError(401, 'not_signed_in', 'Sign in to continue'),
+  wrongCredentials: () => new ApiError(401, 'wrong_credentials', 'The email or password is wrong'),
+  inviteSpent: () =>
+    new ApiError(401, 'link_spent', 'This invite was already used or has expired. Ask for a new one.'),
+
+  notAllowed: () => new ApiError(403, 'not_allowed', 'Not allowed'),
+  signupClosed: () => new ApiError(403, 'signup_closed', 'Not allowed'),
+
+  notFound: (what: string) => new ApiError(404, 'not_found', `This ${what} does not exist or was removed`),
+
+  wrongState: (message: string) => new ApiError(409, 'wrong_state', message),
+  duplicate: () => new ApiError(409, 'duplicate', 'This already exists. Refresh and try again.'),
+  emailTaken: (message = 'This email already has an account. Sign in instead.') =>
+    new ApiError(409, 'email_taken', message, { email: message }),
+  wouldLoseWork: (titles: string[]) =>
+    new ApiError(
+      409,
+      'needs_confirmation',
+      `Saving discards the work on ${titles.map((title) => `“${title}”`).join(', ')}`,
+    ),
+
+  tooLarge: (message: string) => new ApiError(413, 'too_large', message),
+
+  invalid: (message: string, fields?: Record<string, string>) =>
+    new ApiError(422, 'invalid_input', message, fields),
+  invalidField: (field: string, message: string) =>
+    new ApiError(422, 'invalid_input', message, { [field]: message }),
+  keyReused: () =>
+    new ApiError(422, 'key_reused', 'This was already saved with other values. Refresh to see them.'),
+
+  tooManyAttempts: (minutes: number) =>
+    new ApiError(429, 'too_many_attempts', `Too many attempts. Try again in ${countOf(minutes, 'minute')}.`),
+
+  serverError: () => new ApiError(500, 'server_error', 'Something went wrong on the server. Try again.'),
+  diskFull: () => new ApiError(507, 'disk_full', 'The server’s disk is full. Tell an admin.'),
+};

@@ -1,0 +1,108 @@
+import { compareText } from '@smart-home/domain/rules/unitLabels';
+import type { Job, JobStatus } from '@smart-home/domain/schemas/job';
+import type { SelectQueryBuilder } from 'kysely';
+import { batches } from '../db/rows';
+import type { Db, Tables } from '../db/schema';
+import type { Tx } from '../db/write';
+import { UNDATED } from './rows';
+
+// Stored counts of jobs, so that a list's total costs the same however long the history grows.
+// Each job is counted for its organization and its assignee, under its own day and under ANY_DATE.
+
+/** Sorts after UNDATED and before every date. */
+const ANY_DATE = '*';
+
+export interface Counted {
+  job: Job;
+  by: number;
+}
+
+export async function adjustTallies(tx: Tx, orgId: string, counted: Counted[]): Promise<void> {
+  const tallies = new Map<string, Tables['jobTallies']>();
+  for (const { job, by } of counted) {
+    const { propertyId, status, assigneeId, scheduledDate } = job;
+    for (const scope of assigneeId ? [orgId, assigneeId] : [orgId]) {
+      for (const day of scheduledDate ? [scheduledDate, ANY_DATE] : [UNDATED]) {
+        const key = [scope, day, propertyId, status].join();
+        tallies.set(key, {
+          orgId,
+          scope,
+          day,
+          propertyId,
+          status,
+          total: (tallies.get(key)?.total ?? 0) + by,
+        });
+      }
+    }
+  }
+  // In one order for every write, so that two cannot deadlock.
+  const moved = [...tallies]
+    .filter(([, { total }]) => total !== 0)
+    .sort(([a], [b]) => compareText(a, b))
+    .map(([, tally]) => tally);
+  for (const batch of batches(moved)) {
+    await tx.db
+      .insertInto('jobTallies')
+      .values(batch)
+      .onConflict((conflict) =>
+        conflict
+          .columns(['scope', 'day', 'propertyId', 'status'])
+          .doUpdateSet((eb) => ({ total: eb('jobTallies.total', '+', eb.ref('excluded.total')) })),
+      )
+      .execute();
+  }
+}
+
+export interface TallyFilter {
+  scope: string;
+  propertyId?: string;
+  status?: JobStatus;
+}
+
+export interface Totals {
+  all: number;
+  upcoming: number;
+  past: number;
+  /** No job in Past is dated after this, so its query can start here. */
+  lastPastDay: string;
+}
+
+export async function readTotals(db: Db, filter: TallyFilter, today: string): Promise<Totals> {
+  const { scope, propertyId, status } = filter;
+  const tallies = db
+    .selectFrom('jobTallies')
+    .select((eb) => ['day', 'status', eb.fn.sum<number>('total').as('total')])
+    .where((eb) => eb.and({ scope, propertyId, status }))
+    .where('total', '>', 0)
+    .groupBy(['day', 'status']);
+  const rows = await tallies
+    .where('day', '<=', ANY_DATE)
+    .unionAll(tallies.where('day', '>=', today))
+    .execute();
+
+  const totals = { all: 0, upcoming: 0, past: 0, lastPastDay: today };
+  for (const { day, status, total } of rows) {
+    const completed = status === 'completed';
+    if (day <= ANY_DATE) {
+      totals.all += total;
+      if (day === ANY_DATE || completed) totals.past += total;
+      continue;
+    }
+    if (day > today) totals.upcoming += total;
+    if (!completed) totals.past -= total;
+    else if (day > totals.lastPastDay) totals.lastPastDay = day;
+  }
+  return totals;
+}
+
+export function propertiesWorkedBy(
+  db: Db,
+  memberId: string,
+): SelectQueryBuilder<Tables, 'jobTallies', { propertyId: string }> {
+  return db
+    .selectFrom('jobTallies')
+    .select('propertyId')
+    .where('scope', '=', memberId)
+    .where('day', '<=', ANY_DATE)
+    .where('total', '>', 0);
+}

@@ -1,0 +1,64 @@
+import type { Server as HttpServer } from 'node:http';
+import { hasRole } from '@smart-home/domain/rules/roles';
+import type { Member } from '@smart-home/domain/schemas/account';
+import type { ServerEvents } from '@smart-home/domain/schemas/sync';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Pool } from 'pg';
+import { Server } from 'socket.io';
+import { ApiError } from './http/errors';
+
+export interface Audience {
+  emit<Name extends keyof ServerEvents>(name: Name, ...event: Parameters<ServerEvents[Name]>): unknown;
+}
+
+export interface Realtime {
+  /** An organization's managers and the given installers: those who may see a job. */
+  to(orgId: string, ...assigneeIds: (string | null)[]): Audience;
+  /** Closes a member's sockets, in every process. */
+  disconnect(memberId: string): void;
+  /** Drops this process's sockets, which then reconnect by themselves. */
+  close(): Promise<void>;
+}
+
+interface Options {
+  httpServer: HttpServer;
+  /** Carries events between the processes that share a PostgreSQL database. */
+  pool?: Pool;
+  authenticate: (token: string) => Promise<Member>;
+  log: FastifyBaseLogger;
+}
+
+const managersRoom = (orgId: string): string => `managers:${orgId}`;
+const memberRoom = (memberId: string): string => `member:${memberId}`;
+
+export function startRealtime({ httpServer, pool, authenticate, log }: Options): Realtime {
+  const io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: 10_000 });
+  const logFailure = (err: unknown): void => log.error({ err }, 'Realtime failed');
+  if (pool) io.adapter(createAdapter(pool, { errorHandler: logFailure }));
+
+  io.use(async (socket, next) => {
+    try {
+      const { token } = socket.handshake.auth;
+      const { id, orgId, role } = await authenticate(typeof token === 'string' ? token : '');
+      await socket.join(hasRole(role, 'manager') ? [memberRoom(id), managersRoom(orgId)] : memberRoom(id));
+      next();
+    } catch (error) {
+      if (!(error instanceof ApiError)) logFailure(error);
+      next(new Error(error instanceof ApiError ? error.code : 'server_error'));
+    }
+  });
+
+  return {
+    to: (orgId, ...assigneeIds) =>
+      io.to([managersRoom(orgId), ...assigneeIds.filter((id) => id !== null).map(memberRoom)]),
+    disconnect(memberId) {
+      io.local.in(memberRoom(memberId)).disconnectSockets(true);
+      if (pool) io.in(memberRoom(memberId)).disconnectSockets(true);
+    },
+    async close() {
+      io.engine.close();
+      await io.sockets.adapter.close();
+    },
+  };
+}

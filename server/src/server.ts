@@ -1,0 +1,77 @@
+import { mkdir } from 'node:fs/promises';
+import { createAccessTokens } from './auth/accessTokens';
+import { authenticate } from './auth/caller';
+import { createBackground } from './background';
+import type { Context } from './context';
+import { openDatabase } from './db/open';
+import { createApp, serveApi } from './http/app';
+import { serveWeb } from './http/web';
+import { startRealtime } from './realtime';
+import { keptSecret, secretFrom } from './secret';
+import { type Settings, using } from './settings';
+
+export interface ServerOptions {
+  now?: () => number;
+  /** The folder of the web build. Without it only the API is served. */
+  webDir?: string;
+  /** Where log lines go; standard output by default. */
+  logStream?: { write(line: string): void };
+}
+
+export interface RunningServer {
+  url: string;
+  context: Context;
+  /** Finishes the requests and background work in hand, then closes everything. */
+  stop(): Promise<void>;
+}
+
+const SHUTDOWN_GRACE_MS = 10_000;
+
+export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
+  const { now = Date.now, webDir, logStream } = options;
+  const secret = await using('DATA_DIR', async () => {
+    await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+    return secretFrom(settings.appSecret ?? (await keptSecret(settings.dataDir)));
+  });
+  const app = createApp(logStream);
+  const { log } = app;
+  const database = await using(settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', () =>
+    openDatabase(settings, log),
+  );
+  const context: Context = {
+    settings,
+    db: database.db,
+    now,
+    secret,
+    log,
+    accessTokens: createAccessTokens(secret, now),
+    background: createBackground(log),
+    publicUrl: () => settings.publicUrl ?? app.listeningOrigin,
+    realtime: startRealtime({
+      httpServer: app.server,
+      pool: database.pool,
+      authenticate: (token) => authenticate(context, token),
+      log,
+    }),
+  };
+
+  async function stop(): Promise<void> {
+    const impatience = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    await Promise.all([app.close(), context.realtime.close()]);
+    clearTimeout(impatience);
+    await context.background.stop();
+    await database.db.destroy();
+  }
+
+  try {
+    await serveApi(app, context);
+    if (webDir) await serveWeb(app, webDir);
+    await app.ready();
+    await using('HOST and PORT', () => app.listen({ host: settings.host, port: settings.port }));
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  context.background.start();
+  return { url: app.listeningOrigin, context, stop };
+}
