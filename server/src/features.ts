@@ -1,9 +1,13 @@
 import { inviteRoutes } from './auth/invites';
 import { authRoutes } from './auth/routes';
 import type { Context } from './context';
+import { guideRoutes } from './guides/routes';
 import type { Api } from './http/api';
+import { integrationRoutes } from './integration/routes';
 import { jobRoutes } from './jobs/routes';
 import { memberRoutes } from './members/routes';
+import { moveInRoutes } from './moveIns/routes';
+import { pairingRoutes } from './pairings/routes';
 import { photoRoutes } from './photos/routes';
 import { propertyRoutes } from './projects/properties';
 import { projectRoutes } from './projects/routes';
@@ -23,6 +27,10 @@ export const FEATURES: ((api: Api, context: Context) => void)[] = [
   jobRoutes,
   taskRoutes,
   photoRoutes,
+  integrationRoutes,
+  pairingRoutes,
+  guideRoutes,
+  moveInRoutes,
   qaRoutes,
   syncRoutes,
 ];

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Member, RegisterInput } from '@smart-home/domain/schemas/account';
 import type { Context } from '../context';
 import { type Tx, write } from '../db/write';
+import { addGuide } from '../guides/queries';
+import { STARTER_GUIDES } from '../guides/starterGuides';
 import { errors } from '../http/errors';
 import { hashPassword } from './passwords';
 import { type Grant, openSession } from './sessions';
@@ -26,6 +28,7 @@ export async function register(context: Context, input: RegisterInput): Promise<
       .executeTakeFirst();
     if (!organization) throw errors.signupClosed();
     const orgId = organization.id;
+    for (const guide of STARTER_GUIDES) await addGuide(tx, orgId, guide);
     return createAccount(tx, { orgId, displayName, email, role: 'admin' }, passwordHash);
   });
 }

@@ -87,7 +87,11 @@ const EVIDENCE = `
     id TEXT primary key, "orgId" TEXT not null, "jobId" TEXT not null, "taskId" ${ownedBy('tasks')},
     attempt integer not null, serial TEXT not null, "deviceCategory" TEXT not null, state TEXT not null,
     "platformDeviceId" TEXT, "deviceName" TEXT, message TEXT, "requestedBy" TEXT not null,
-    "requestedAt" TEXT not null, unique ("taskId", attempt));
+    "requestedAt" TEXT not null, "deviceKey" TEXT, "hasSecret" integer not null, moved integer not null,
+    awaited integer not null, "holdsDevice" integer not null, unique ("taskId", attempt));
+  create index pairings_by_label on pairings ("orgId", "deviceKey");
+  create index pairings_by_device on pairings ("orgId", "platformDeviceId");
+  create index pairings_pending on pairings (id) where state = 'pending';
   create index pairings_of_job on pairings ("jobId", attempt);
   create table "troubleshootLogs" (
     id TEXT not null, "jobId" TEXT not null, "taskId" ${ownedBy('tasks')}, position integer not null,
@@ -101,7 +105,9 @@ const EVIDENCE = `
   create table "moveIns" (
     id TEXT primary key, "jobId" ${ownedBy('jobs')}, attempt integer not null, "firstName" TEXT not null,
     "lastName" TEXT not null, email TEXT, phone TEXT, "moveInDate" TEXT not null, state TEXT not null,
-    message TEXT, "requestedBy" TEXT not null, "requestedAt" TEXT not null, unique ("jobId", attempt))`;
+    message TEXT, refusal TEXT, "requestedBy" TEXT not null, "requestedAt" TEXT not null,
+    unique ("jobId", attempt));
+  create index move_ins_pending on "moveIns" ("requestedAt") where state = 'pending'`;
 
 // Socket.IO's PostgreSQL adapter sweeps this table, where it parks events too large for NOTIFY.
 const SOCKET_ATTACHMENTS = `

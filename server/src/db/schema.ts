@@ -120,6 +120,16 @@ export interface Tables {
     /** Orders a task's pairings. */
     attempt: number;
     requestedBy: string;
+    /** The serial in one spelling. Null for a masked code, which names no device. */
+    deviceKey: string | null;
+    /** The label had a secret part, which the platform's messages might quote. */
+    hasSecret: Flag;
+    /** The installer confirmed that the device was moved from another task. */
+    moved: Flag;
+    /** The platform may yet report success, even after the attempt has timed out. */
+    awaited: Flag;
+    /** Its device is the one that satisfies the task now. */
+    holdsDevice: Flag;
   };
   troubleshootLogs: Omit<TroubleshootLog, 'stepsTried'> & {
     jobId: string;
@@ -141,6 +151,8 @@ export interface Tables {
     lastName: string;
     email: string | null;
     phone: string | null;
+    /** The platform's words. They can name the resident, so they stay out of `message`, which phones cache. */
+    refusal: string | null;
     requestedBy: string;
     requestedAt: string;
   };

@@ -1,3 +1,4 @@
+import { NOT_LINKED } from '@smart-home/domain/rules/pairing';
 import { countOf } from '@smart-home/domain/rules/wording';
 
 export class ApiError extends Error {
@@ -33,6 +34,14 @@ export const errors = {
       'needs_confirmation',
       `Saving discards the work on ${titles.map((title) => `“${title}”`).join(', ')}`,
     ),
+  notLinked: () => new ApiError(409, 'not_linked', NOT_LINKED),
+  noPlatformAddress: () =>
+    new ApiError(
+      409,
+      'no_platform',
+      'This server has no platform address. Its operator must set PLATFORM_URL.',
+    ),
+  platformFailed: (message: string) => new ApiError(409, 'platform_failed', message),
 
   tooLarge: (message: string) => new ApiError(413, 'too_large', message),
 
@@ -40,6 +49,15 @@ export const errors = {
     new ApiError(422, 'invalid_input', message, fields),
   invalidField: (field: string, message: string) =>
     new ApiError(422, 'invalid_input', message, { [field]: message }),
+  doubtfulLabel: (doubt: string) => new ApiError(422, 'needs_confirmation', doubt),
+  /** `fields.moved` is there when confirming a move would succeed. */
+  alreadyPaired: (message: string, movable: boolean) =>
+    new ApiError(
+      422,
+      'already_paired',
+      message,
+      movable ? { moved: 'Confirm that it was moved' } : undefined,
+    ),
   keyReused: () =>
     new ApiError(422, 'key_reused', 'This was already saved with other values. Refresh to see them.'),
 

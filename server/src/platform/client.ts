@@ -15,7 +15,7 @@ const message = words.pipe(z.string().min(1)).catch('The platform gave no reason
 const platformId = z.string().regex(/^\P{Cc}{1,200}$/u);
 const failed = z.object({ state: z.literal('failed'), message });
 
-const accountReply = z.object({ ok: z.literal(true) });
+const accountReply = z.object({ ok: z.literal(true), demo: z.boolean().default(false) });
 const unitReply = z.object({ propertyId: platformId, unitId: platformId });
 const pairingReply = z.discriminatedUnion('state', [
   z.object({ state: z.literal('pending') }),
@@ -60,9 +60,7 @@ export function connectPlatform({ url, apiKey, timeoutMs = PLATFORM_TIMEOUT_MS }
   }
 
   return {
-    async testCredentials() {
-      await call('/v1/account', accountReply);
-    },
+    testCredentials: () => call('/v1/account', accountReply),
     resolveUnit: (address) => call('/v1/units/resolve', unitReply, address),
     startPairing: (key, request) => call('/v1/pairings', pairingReply, request, key),
     readPairing: (key) =>

@@ -33,7 +33,8 @@ export type MoveInAnswer = { state: 'done' } | { state: 'failed'; message: strin
 
 /** One organization's link to the smart home platform. Every call rejects only with a PlatformError. */
 export interface Platform {
-  testCredentials(): Promise<void>;
+  /** `demo` says that no real device or resident is behind this platform. */
+  testCredentials(): Promise<{ demo: boolean }>;
   resolveUnit(address: UnitAddress): Promise<PlatformUnit>;
   /** The key also names the pairing, so it can be read even when this reply is lost. */
   startPairing(key: string, request: PairingRequest): Promise<PairingAnswer>;
