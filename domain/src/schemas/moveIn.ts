@@ -16,6 +16,8 @@ export const moveInSchema = moveInStatusSchema.extend({
   lastName: z.string(),
   email: z.string().nullable(),
   phone: z.string().nullable(),
+  /** Installers cannot read projects, but are told when they have finished one. */
+  projectCompleted: z.boolean(),
 });
 export type MoveIn = z.infer<typeof moveInSchema>;
 

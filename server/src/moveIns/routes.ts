@@ -18,7 +18,8 @@ export function moveInRoutes(api: Api, context: Context): void {
 
   async function replyFor(id: string): Promise<MoveIn> {
     const moveIn = await readMoveIn(db, id);
-    return { ...moveIn, message: moveIn.refusal ?? moveIn.message };
+    const projectCompleted = moveIn.projectStatus === 'completed';
+    return { ...moveIn, message: moveIn.refusal ?? moveIn.message, projectCompleted };
   }
 
   api.post(

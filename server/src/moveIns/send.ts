@@ -1,5 +1,6 @@
 import { completeMoveIn } from '@smart-home/domain/rules/moveIn';
 import { NOT_LINKED } from '@smart-home/domain/rules/pairing';
+import type { ProjectStatus } from '@smart-home/domain/schemas/project';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db, Tables } from '../db/schema';
@@ -15,15 +16,16 @@ import { orFault, PlatformError } from '../platform/platform';
 
 export const RESEND_MS = 10_000;
 
-type Stored = Tables['moveIns'] & { orgId: string };
+type Stored = Tables['moveIns'] & { orgId: string; projectStatus: ProjectStatus };
 type Outcome = Pick<Stored, 'state' | 'message' | 'refusal'>;
 
 export async function readMoveIn(db: Db, id: string): Promise<Stored> {
   const moveIn = await db
     .selectFrom('moveIns')
     .innerJoin('jobs', 'jobs.id', 'moveIns.jobId')
+    .innerJoin('projects', 'projects.id', 'jobs.projectId')
     .selectAll('moveIns')
-    .select('orgId')
+    .select(['jobs.orgId', 'projects.status as projectStatus'])
     .where('moveIns.id', '=', id)
     .executeTakeFirst();
   if (!moveIn) throw errors.notFound('move-in');
