@@ -14,56 +14,58 @@ export class ApiError extends Error {
 
 /** Every refusal that the server adds to those of the domain's rules. Messages are fit to show. */
 export const errors = {
-  notSignedIn: () => new ApiError(401, 'not_signed_in', 'Sign in to continue'),
-  wrongCredentials: () => new ApiError(401, 'wrong_credentials', 'The email or password is wrong'),
-  inviteSpent: () =>
+  notSignedIn: (): ApiError => new ApiError(401, 'not_signed_in', 'Sign in to continue'),
+  wrongCredentials: (): ApiError => new ApiError(401, 'wrong_credentials', 'The email or password is wrong'),
+  inviteSpent: (): ApiError =>
     new ApiError(401, 'link_spent', 'This invite was already used or has expired. Ask for a new one.'),
 
-  notAllowed: () => new ApiError(403, 'not_allowed', 'Not allowed'),
-  signupClosed: () => new ApiError(403, 'signup_closed', 'Not allowed'),
+  notAllowed: (): ApiError => new ApiError(403, 'not_allowed', 'Not allowed'),
+  signupClosed: (): ApiError => new ApiError(403, 'signup_closed', 'Not allowed'),
 
-  notFound: (what: string) => new ApiError(404, 'not_found', `This ${what} does not exist or was removed`),
+  notFound: (what: string): ApiError =>
+    new ApiError(404, 'not_found', `This ${what} does not exist or was removed`),
 
-  wrongState: (message: string) => new ApiError(409, 'wrong_state', message),
-  duplicate: () => new ApiError(409, 'duplicate', 'This already exists. Refresh and try again.'),
-  emailTaken: (message = 'This email already has an account. Sign in instead.') =>
+  wrongState: (message: string): ApiError => new ApiError(409, 'wrong_state', message),
+  duplicate: (): ApiError => new ApiError(409, 'duplicate', 'This already exists. Refresh and try again.'),
+  emailTaken: (message = 'This email already has an account. Sign in instead.'): ApiError =>
     new ApiError(409, 'email_taken', message, { email: message }),
-  wouldLoseWork: (titles: string[]) =>
+  wouldLoseWork: (titles: string[]): ApiError =>
     new ApiError(
       409,
       'needs_confirmation',
       `Saving discards the work on ${titles.map((title) => `“${title}”`).join(', ')}`,
     ),
-  notLinked: () => new ApiError(409, 'not_linked', NOT_LINKED),
-  noPlatformAddress: () =>
+  notLinked: (): ApiError => new ApiError(409, 'not_linked', NOT_LINKED),
+  noPlatformAddress: (): ApiError =>
     new ApiError(
       409,
       'no_platform',
       'This server has no platform address. Its operator must set PLATFORM_URL.',
     ),
-  platformFailed: (message: string) => new ApiError(409, 'platform_failed', message),
+  platformFailed: (message: string): ApiError => new ApiError(409, 'platform_failed', message),
 
-  tooLarge: (message: string) => new ApiError(413, 'too_large', message),
+  tooLarge: (message: string): ApiError => new ApiError(413, 'too_large', message),
 
-  invalid: (message: string, fields?: Record<string, string>) =>
+  invalid: (message: string, fields?: Record<string, string>): ApiError =>
     new ApiError(422, 'invalid_input', message, fields),
-  invalidField: (field: string, message: string) =>
+  invalidField: (field: string, message: string): ApiError =>
     new ApiError(422, 'invalid_input', message, { [field]: message }),
-  doubtfulLabel: (doubt: string) => new ApiError(422, 'needs_confirmation', doubt),
+  doubtfulLabel: (doubt: string): ApiError => new ApiError(422, 'needs_confirmation', doubt),
   /** `fields.moved` is there when confirming a move would succeed. */
-  alreadyPaired: (message: string, movable: boolean) =>
+  alreadyPaired: (message: string, movable: boolean): ApiError =>
     new ApiError(
       422,
       'already_paired',
       message,
       movable ? { moved: 'Confirm that it was moved' } : undefined,
     ),
-  keyReused: () =>
+  keyReused: (): ApiError =>
     new ApiError(422, 'key_reused', 'This was already saved with other values. Refresh to see them.'),
 
-  tooManyAttempts: (minutes: number) =>
+  tooManyAttempts: (minutes: number): ApiError =>
     new ApiError(429, 'too_many_attempts', `Too many attempts. Try again in ${countOf(minutes, 'minute')}.`),
 
-  serverError: () => new ApiError(500, 'server_error', 'Something went wrong on the server. Try again.'),
-  diskFull: () => new ApiError(507, 'disk_full', 'The server’s disk is full. Tell an admin.'),
+  serverError: (): ApiError =>
+    new ApiError(500, 'server_error', 'Something went wrong on the server. Try again.'),
+  diskFull: (): ApiError => new ApiError(507, 'disk_full', 'The server’s disk is full. Tell an admin.'),
 };
