@@ -1,0 +1,46 @@
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import type { JobDetail } from '@smart-home/domain/schemas/job';
+import type { MemberClient } from '../../server/src/client/apiClient';
+import { createCrew, type Crew, type JobOptions, testJpeg } from '../../server/src/testing/crew';
+import { startTestServer, type TestServer } from '../../server/src/testing/server';
+import { type Network, type Packet, Phone } from './phone';
+
+/** One server for the file, and a new organization for each test. */
+export function useField() {
+  const field = {
+    server: undefined as unknown as TestServer,
+    crew: undefined as unknown as Crew,
+
+    async phoneOf(member: MemberClient = field.crew.installer) {
+      const phone = new Phone(field.server, await testJpeg());
+      await phone.signIn(member);
+      await phone.sync();
+      return phone;
+    },
+
+    /** A job of today, on the installer's phone. */
+    async working(...tasks: NonNullable<JobOptions['tasks']>) {
+      const job = await field.crew.addJob({ tasks });
+      return { job, taskId: job.tasks[0]!.id, phone: await field.phoneOf() };
+    },
+
+    onServer: ({ id }: { id: string }) => field.crew.manager.get<JobDetail>(`/jobs/${id}`),
+  };
+  beforeAll(async () => void (field.server = await startTestServer()));
+  beforeEach(async () => void (field.crew = await createCrew(field.server)));
+  afterAll(() => field.server.stop());
+  return field;
+}
+
+/** Gives the phone this network, and returns the list to which its packets are added. */
+export function record(phone: Phone, network: Network = phone.direct): Packet[] {
+  const packets: Packet[] = [];
+  phone.network = (packet) => {
+    packets.push(packet);
+    return network(packet);
+  };
+  return packets;
+}
+
+export const kinds = (phone: Phone) =>
+  phone.state.entries.map(({ edit, setAside }) => (setAside ? `${edit.kind}: ${setAside.code}` : edit.kind));
