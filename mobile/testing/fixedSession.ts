@@ -1,0 +1,19 @@
+import { installer } from '@smart-home/domain/testing/builders';
+import { engine } from '@/services/device';
+
+const claims = btoa(JSON.stringify({ sub: installer.memberId, role: 'installer', exp: 4_000_000_000 }));
+const session = {
+  accessToken: `header.${claims.replace(/=/g, '')}.signature`,
+  refreshToken: 'fixed-refresh-token',
+  member: { id: installer.memberId, displayName: installer.memberName, role: 'installer' },
+  organization: { timeZone: 'UTC' },
+};
+
+/** Signs the engine in without starting its timers. Every other call gets `reply`. */
+export function signInWithFixedToken(reply: object = {}): Promise<void> {
+  globalThis.fetch = jest.fn(async (url) => {
+    const text = async () => JSON.stringify(String(url).startsWith('/api/auth/') ? session : reply);
+    return { status: 200, headers: new Map(), text };
+  }) as never;
+  return engine.signIn('/auth/login', {});
+}
