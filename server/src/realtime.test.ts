@@ -1,0 +1,51 @@
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { createCrew } from './testing/crew';
+import { listen } from './testing/events';
+import { startTestServer } from './testing/server';
+
+let server, crew;
+beforeAll(async () => {
+  server = await startTestServer();
+  crew = await createCrew(server);
+});
+afterAll(() => server.stop());
+
+async function hear(member) {
+  const listener = await listen(server.url, member.session.accessToken);
+  onTestFinished(listener.close);
+  return listener;
+}
+const about = ({ events }, job) => events.filter(({ jobId }) => jobId === job.id);
+
+test('a socket needs a valid token', async () => {
+  await expect(listen(server.url, 'nonsense')).rejects.toThrow('not_signed_in');
+});
+
+test('events go only to those who may see the job, and to the installer who lost it', async () => {
+  const [colleague, bystander, strangers] = [await crew.addMember('installer'), await crew.addMember('installer'), await createCrew(server)];
+  const [manager, owner, heir, other, stranger] = await Promise.all([crew.manager, crew.installer, colleague, bystander, strangers.admin].map(hear));
+  const job = await crew.submit(await crew.addJob());
+  const { version } = await crew.manager.patch(`/jobs/${job.id}`, { assigneeId: colleague.id });
+  const handover = { name: 'job:updated', jobId: job.id, projectId: job.projectId, status: 'submitted', version };
+  for (const listener of [manager, owner, heir]) await expect.poll(() => about(listener, job).at(-1)).toEqual(handover);
+  expect(about(manager, job).filter(({ name }) => name === 'qa:submitted')).toHaveLength(1);
+  expect(about(heir, job)).toHaveLength(1);
+
+  // Events arrive in order, so a later one proves that none was on its way.
+  const later = [await crew.addJob({ assignee: bystander }), await strangers.addJob()];
+  await expect.poll(() => about(other, later[0]).length * about(stranger, later[1]).length).toBeGreaterThan(0);
+  expect([...about(other, job), ...about(stranger, job)]).toEqual([]);
+});
+
+test('a member can be disconnected', async () => {
+  const { socket } = await hear(crew.installer);
+  server.context.realtime.disconnect(crew.installer.id);
+  await expect.poll(() => socket.connected).toBe(false);
+});
+
+test('a restart drops sockets in a way that lets them reconnect', async () => {
+  const { socket } = await hear(crew.manager);
+  const dropped = new Promise((resolve) => socket.once('disconnect', resolve));
+  await server.restart();
+  expect(await dropped).toBe('transport close');
+});
