@@ -17,12 +17,16 @@ test('two processes share sessions, photos and events', { timeout: 60_000 }, asy
   await crew.link();
   const job = await crew.addJob({ tasks: [TASKS.pairing, TASKS.photo] });
   const { session, password } = crew.installer;
-  const listeners = [await listen(first.url, session.accessToken), await listen(second.url, session.accessToken)];
+  const listeners = [
+    await listen(first.url, session.accessToken),
+    await listen(second.url, session.accessToken),
+  ];
   onTestFinished(() => listeners.forEach(({ close }) => close()));
 
   await pairDevice(crew.installer, job.tasks[0], 'SN-1234', () => first.clock.advance(STAND_IN_JOIN_MS));
   const paired = expect.objectContaining({ name: 'pairing:updated', jobId: job.id, state: 'paired' });
-  for (const { events } of listeners) await expect.poll(() => events, { timeout: 10_000 }).toContainEqual(paired);
+  for (const { events } of listeners)
+    await expect.poll(() => events, { timeout: 10_000 }).toContainEqual(paired);
 
   const jpeg = await testJpeg();
   const photoId = await addPhoto(new MemberClient(second.url, session, password), job.tasks[1], jpeg);

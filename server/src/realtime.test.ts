@@ -22,18 +22,33 @@ test('a socket needs a valid token', async () => {
 });
 
 test('events go only to those who may see the job, and to the installer who lost it', async () => {
-  const [colleague, bystander, strangers] = [await crew.addMember('installer'), await crew.addMember('installer'), await createCrew(server)];
-  const [manager, owner, heir, other, stranger] = await Promise.all([crew.manager, crew.installer, colleague, bystander, strangers.admin].map(hear));
+  const [colleague, bystander, strangers] = [
+    await crew.addMember('installer'),
+    await crew.addMember('installer'),
+    await createCrew(server),
+  ];
+  const [manager, owner, heir, other, stranger] = await Promise.all(
+    [crew.manager, crew.installer, colleague, bystander, strangers.admin].map(hear),
+  );
   const job = await crew.submit(await crew.addJob());
   const { version } = await crew.manager.patch(`/jobs/${job.id}`, { assigneeId: colleague.id });
-  const handover = { name: 'job:updated', jobId: job.id, projectId: job.projectId, status: 'submitted', version };
-  for (const listener of [manager, owner, heir]) await expect.poll(() => about(listener, job).at(-1)).toEqual(handover);
+  const handover = {
+    name: 'job:updated',
+    jobId: job.id,
+    projectId: job.projectId,
+    status: 'submitted',
+    version,
+  };
+  for (const listener of [manager, owner, heir])
+    await expect.poll(() => about(listener, job).at(-1)).toEqual(handover);
   expect(about(manager, job).filter(({ name }) => name === 'qa:submitted')).toHaveLength(1);
   expect(about(heir, job)).toHaveLength(1);
 
   // Events arrive in order, so a later one proves that none was on its way.
   const later = [await crew.addJob({ assignee: bystander }), await strangers.addJob()];
-  await expect.poll(() => about(other, later[0]).length * about(stranger, later[1]).length).toBeGreaterThan(0);
+  await expect
+    .poll(() => about(other, later[0]).length * about(stranger, later[1]).length)
+    .toBeGreaterThan(0);
   expect([...about(other, job), ...about(stranger, job)]).toEqual([]);
 });
 

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 import { hasRole } from '@smart-home/domain/rules/roles';
 import type { Member } from '@smart-home/domain/schemas/account';
@@ -18,6 +19,8 @@ export interface Realtime {
   /** Closes a member's sockets, in every process. */
   disconnect(memberId: string): void;
   /** Drops this process's sockets, which then reconnect by themselves. */
+  dropSockets(): void;
+  /** Sends on the events in hand, and closes the pool. */
   close(): Promise<void>;
 }
 
@@ -32,10 +35,15 @@ interface Options {
 const managersRoom = (orgId: string): string => `managers:${orgId}`;
 const memberRoom = (memberId: string): string => `member:${memberId}`;
 
-export function startRealtime({ httpServer, pool, authenticate, log }: Options): Realtime {
+export async function startRealtime({ httpServer, pool, authenticate, log }: Options): Promise<Realtime> {
   const io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: 10_000 });
   const logFailure = (err: unknown): void => log.error({ err }, 'Realtime failed');
-  if (pool) io.adapter(createAdapter(pool, { errorHandler: logFailure }));
+  if (pool) {
+    io.adapter(createAdapter(pool, { errorHandler: logFailure }));
+    // Until its LISTEN is through, the adapter hears nothing and cannot be closed.
+    const [listener] = await once(pool, 'acquire');
+    await once(listener, 'drain');
+  }
 
   io.use(async (socket, next) => {
     try {
@@ -56,9 +64,11 @@ export function startRealtime({ httpServer, pool, authenticate, log }: Options):
       io.local.in(memberRoom(memberId)).disconnectSockets(true);
       if (pool) io.in(memberRoom(memberId)).disconnectSockets(true);
     },
+    dropSockets: () => void io.engine.close(),
     async close() {
-      io.engine.close();
+      await pool?.query('select 1').catch(logFailure);
       await io.sockets.adapter.close();
+      await pool?.end();
     },
   };
 }

@@ -47,9 +47,9 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     accessTokens: createAccessTokens(secret, now),
     background: createBackground(log),
     publicUrl: () => settings.publicUrl ?? app.listeningOrigin,
-    realtime: startRealtime({
+    realtime: await startRealtime({
       httpServer: app.server,
-      pool: database.pool,
+      pool: database.eventPool,
       authenticate: (token) => authenticate(context, token),
       log,
     }),
@@ -57,9 +57,11 @@ export async function startServer(settings: Settings, options: ServerOptions = {
 
   async function stop(): Promise<void> {
     const impatience = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-    await Promise.all([app.close(), context.realtime.close()]);
+    context.realtime.dropSockets();
+    await app.close();
     clearTimeout(impatience);
     await context.background.stop();
+    await context.realtime.close();
     await database.db.destroy();
   }
 

@@ -10,7 +10,8 @@ export interface Zone {
 }
 
 export function isTimeZone(timeZone: string): boolean {
-  return !Number.isNaN(toZonedTime(0, timeZone).getTime());
+  // date-fns-tz keeps its zones in a plain object, and throws on a name such as "constructor".
+  return !(timeZone in {}) && !Number.isNaN(toZonedTime(0, timeZone).getTime());
 }
 
 export function utcOffsetMinutes(zone: Zone, now: number): number {

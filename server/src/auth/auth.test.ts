@@ -13,10 +13,13 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const login = (email, password = PASSWORD, headers?) => server.api.send('POST', '/auth/login', { email, password }, headers);
+const login = (email, password = PASSWORD, headers?) =>
+  server.api.send('POST', '/auth/login', { email, password }, headers);
 const refresh = (refreshToken) => server.api.send('POST', '/auth/refresh', { refreshToken });
-const jobsWith = async (token) => (await server.api.send('GET', '/jobs', undefined, { authorization: `Bearer ${token}` })).status;
-const accept = (token) => server.api.send('POST', '/auth/invite/accept', { token, displayName: 'Nia', password: 'another password' });
+const jobsWith = async (token) =>
+  (await server.api.send('GET', '/jobs', undefined, { authorization: `Bearer ${token}` })).status;
+const accept = (token) =>
+  server.api.send('POST', '/auth/invite/accept', { token, displayName: 'Nia', password: 'another password' });
 
 test('an email’s case and stray spaces do not matter, and the token says who and until when', async () => {
   const { body } = await login(` ${crew.manager.email.toUpperCase()} `);
@@ -52,15 +55,22 @@ test('the web build’s refresh token travels only in an HttpOnly cookie', async
   const cookie = headers.get('set-cookie').split(';')[0];
   const call = (path, extra) => server.api.send('POST', path, undefined, { cookie, ...extra });
   expect((await call('/auth/refresh', {})).status).toBe(401);
-  expect((await call('/auth/refresh', web)).body).toMatchObject({ refreshToken: '', member: { id: crew.installer.id } });
+  expect((await call('/auth/refresh', web)).body).toMatchObject({
+    refreshToken: '',
+    member: { id: crew.installer.id },
+  });
   expect((await call('/auth/logout', web)).headers.get('set-cookie')).toContain('Max-Age=0');
   expect((await call('/auth/refresh', web)).status).toBe(401);
 });
 
 test('guesses at one account are limited, even all at once, and the rest of the crew still signs in', async () => {
   const { email } = await crew.addMember('installer');
-  for (let round = 0; round < 3; round += 1) await Promise.all([1, 2, 3, 4].map(() => login(email, 'a guess')));
-  expect(await login(email)).toMatchObject({ status: 429, body: { message: expect.stringContaining('15 minutes') } });
+  for (let round = 0; round < 3; round += 1)
+    await Promise.all([1, 2, 3, 4].map(() => login(email, 'a guess')));
+  expect(await login(email)).toMatchObject({
+    status: 429,
+    body: { message: expect.stringContaining('15 minutes') },
+  });
   const others = await Promise.all(Array.from({ length: 15 }, () => login(crew.installer.email)));
   expect(others.filter(({ status }) => status !== 200)).toEqual([]);
   server.clock.advance(15 * MINUTE);
@@ -76,12 +86,14 @@ test('an inactive member’s tokens and password stop working at once', async ()
 });
 
 test('an invite works once, and no table holds its token, a session’s or a password', async () => {
-  const invite = () => crew.admin.post('/invites', { email: 'nia@example.com', role: 'manager' }, { 'idempotency-key': 'nia' });
+  const invite = () =>
+    crew.admin.post('/invites', { email: 'nia@example.com', role: 'manager' }, { 'idempotency-key': 'nia' });
   const { token, link } = await invite();
   expect(link).toBe(`${server.url}/join?token=${token}`);
   expect((await invite()).token).toBe(token);
   const stored = (await dumpDatabase(server)).join('\n');
-  for (const secret of [token, crew.admin.session.refreshToken, PASSWORD]) expect(stored).not.toContain(secret);
+  for (const secret of [token, crew.admin.session.refreshToken, PASSWORD])
+    expect(stored).not.toContain(secret);
 
   const replies = await Promise.all([accept(token), accept(token)]);
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 401]);
@@ -105,7 +117,9 @@ test('sign-up closes after the first organization, even when two register togeth
   expect((await closed.api.get('/health')).signupOpen).toBe(true);
   const organization = { organizationName: 'First', timeZone: 'UTC', displayName: 'Al', password: PASSWORD };
   const replies = await Promise.all(
-    ['a', 'b'].map((name) => closed.api.send('POST', '/auth/register', { ...organization, email: `${name}@example.com` })),
+    ['a', 'b'].map((name) =>
+      closed.api.send('POST', '/auth/register', { ...organization, email: `${name}@example.com` }),
+    ),
   );
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 403]);
   expect((await closed.api.get('/health')).signupOpen).toBe(false);

@@ -2,6 +2,7 @@ import { todayIn } from '@smart-home/domain/rules/dates';
 import type { Actor } from '@smart-home/domain/rules/tasks';
 import type { Member } from '@smart-home/domain/schemas/account';
 import type { Context } from '../context';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
 import type { Tx } from '../db/write';
 import { errors } from '../http/errors';
@@ -11,15 +12,18 @@ export interface Caller extends Member {
   timeZone: string;
 }
 
-export async function findCaller(db: Db, memberId: string): Promise<Caller | undefined> {
-  const row = await db
+const activeMember = prepared(['memberId'], (db, { memberId }) =>
+  db
     .selectFrom('members')
     .innerJoin('organizations', 'organizations.id', 'members.orgId')
     .select(['members.id', 'orgId', 'userId', 'displayName', 'email', 'role', 'timeZone'])
     .where('members.id', '=', memberId)
-    .where('active', '=', 1)
-    .executeTakeFirst();
-  return row && { ...row, active: true };
+    .where('active', '=', 1),
+);
+
+export async function findCaller(db: Db, memberId: string): Promise<Caller | undefined> {
+  const [row] = await activeMember(db, { memberId });
+  return row && Object.assign(row, { active: true });
 }
 
 /** The member is read on every request, so a removal takes effect at once. */
@@ -34,6 +38,15 @@ export function actorOf(caller: Member, tx: Tx): Actor {
   return { memberId: caller.id, memberName: caller.displayName, now: tx.now };
 }
 
+// Asking Intl for a zone's date costs as much as a query, and the answer holds for the whole minute.
+const todays = new Map<string, { minute: number; date: string }>();
+
 export function todayFor(context: Context, caller: Caller): string {
-  return todayIn(caller, context.now());
+  const now = context.now();
+  const minute = Math.floor(now / 60_000);
+  const known = todays.get(caller.timeZone);
+  if (known?.minute === minute) return known.date;
+  const date = todayIn(caller, now);
+  todays.set(caller.timeZone, { minute, date });
+  return date;
 }

@@ -32,11 +32,21 @@ async function expectRefused(client, refused, status, headers?) {
 async function expectToSeeNothing(client) {
   const reads = routes.filter(({ name, namesRecord }) => !namesRecord && /^GET|\/sync/.test(name));
   const { id: projectId, propertyId } = crew.project;
-  const filters = ['', `projectId=${projectId}`, `propertyId=${propertyId}`, 'view=past', 'view=today', 'status=submitted'];
+  const filters = [
+    '',
+    `projectId=${projectId}`,
+    `propertyId=${propertyId}`,
+    'view=past',
+    'view=today',
+    'status=submitted',
+  ];
   for (const route of reads) {
     for (const filter of filters) {
       const { body } = await send(client, { ...route, path: `${route.path}?${filter}` });
-      expect(recordIds.filter((id) => JSON.stringify(body).includes(id)), route.name).toEqual([]);
+      expect(
+        recordIds.filter((id) => JSON.stringify(body).includes(id)),
+        route.name,
+      ).toEqual([]);
       if (/jobs|qa/.test(route.name)) expect(body.total ?? 0, route.name).toBe(0);
     }
   }
@@ -44,7 +54,9 @@ async function expectToSeeNothing(client) {
 
 test('only signing in and the health check are public', async () => {
   const { paths } = await server.api.get('/openapi.json');
-  const open = Object.keys(paths).filter((path) => Object.values(paths[path]).some((one) => one['x-access'] === 'public'));
+  const open = Object.keys(paths).filter((path) =>
+    Object.values(paths[path]).some((one) => one['x-access'] === 'public'),
+  );
   expect(open.filter((path) => !path.startsWith('/api/auth/'))).toEqual(['/api/health']);
 });
 
@@ -56,18 +68,34 @@ test('with no token, or an altered one, every other route gives 401', async () =
 });
 
 test('a role that is too low gives 403', async () => {
-  await expectRefused(crew.installer, routes.filter(({ access }) => access !== 'installer'), 403);
-  await expectRefused(crew.manager, routes.filter(({ access }) => access === 'admin'), 403);
+  await expectRefused(
+    crew.installer,
+    routes.filter(({ access }) => access !== 'installer'),
+    403,
+  );
+  await expectRefused(
+    crew.manager,
+    routes.filter(({ access }) => access === 'admin'),
+    403,
+  );
 });
 
 test('another installer can read and change nothing', async () => {
   const other = await crew.addMember('installer');
-  await expectRefused(other, routes.filter(({ namesRecord }) => namesRecord), 403);
+  await expectRefused(
+    other,
+    routes.filter(({ namesRecord }) => namesRecord),
+    403,
+  );
   await expectToSeeNothing(other);
 });
 
 test('another organization can read and change nothing', async () => {
-  await expectRefused(strangers.admin, routes.filter(({ namesRecord }) => namesRecord), 404);
+  await expectRefused(
+    strangers.admin,
+    routes.filter(({ namesRecord }) => namesRecord),
+    404,
+  );
   await expectToSeeNothing(strangers.admin);
 });
 
@@ -82,7 +110,11 @@ test('one foreign record among the caller’s own fails the whole request', asyn
     ['PATCH', `/jobs/${own.id}`, { assigneeId: crew.installer.id }],
     ['PATCH', `/jobs/${own.id}`, { tasks: [{ ...TASKS.note, id: foreign.tasks[0].id }] }],
   ];
-  await expectRefused(strangers.manager, mixed.map(([method, path, body]) => ({ name: path, method, path, body })), 404);
+  await expectRefused(
+    strangers.manager,
+    mixed.map(([method, path, body]) => ({ name: path, method, path, body })),
+    404,
+  );
 });
 
 test('the same requests reach their records when the organization’s own admin sends them', async () => {

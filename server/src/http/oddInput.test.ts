@@ -3,7 +3,19 @@ import { createCrew } from '../testing/crew';
 import { everyRoute } from '../testing/everyRoute';
 import { startTestServer } from '../testing/server';
 
-const ODD_TEXT = ['', ' ', 'a\0b', "'; drop table jobs; --", '__proto__', 'x'.repeat(6000), '-1', '1e99', '2027-02-30', '0000-01-01', '9999-12-31T23:59:59-23:00'];
+const ODD_TEXT = [
+  '',
+  ' ',
+  'a\0b',
+  "'; drop table jobs; --",
+  '__proto__',
+  'x'.repeat(6000),
+  '-1',
+  '1e99',
+  '2027-02-30',
+  '0000-01-01',
+  '9999-12-31T23:59:59-23:00',
+];
 const ODD_VALUES = [...ODD_TEXT, '\ud800', undefined, null, true, -1, 1.5, 2 ** 53, [], [null], {}];
 
 let server, crew, routes;
@@ -54,12 +66,22 @@ test.each([
   ['an oversized body', 'application/json', `"${'x'.repeat(2 * 1024 * 1024)}"`, 413, 'at most 2 MB'],
   ['a missing field', 'application/json', '{"email":"a@example.com"}', 422, 'Enter a password'],
 ])('%s is refused with its cause', async (_what, type, body, status, cause) => {
-  const reply = await fetch(`${server.url}/api/auth/login`, { method: 'POST', headers: { 'content-type': type }, body });
+  const reply = await fetch(`${server.url}/api/auth/login`, {
+    method: 'POST',
+    headers: { 'content-type': type },
+    body,
+  });
   expect([reply.status, (await reply.json()).message]).toEqual([status, expect.stringContaining(cause)]);
   expect(Number(reply.headers.get('x-server-time'))).toBeGreaterThan(0);
 });
 
 test('invalid input names each field', async () => {
-  const { body } = await crew.manager.send('POST', '/templates', { name: ' ', tasks: [{ title: 'x'.repeat(121), type: 'note' }] });
-  expect(body.fields).toEqual({ name: 'Enter the template’s name', 'tasks.0.title': 'Use at most 120 characters' });
+  const { body } = await crew.manager.send('POST', '/templates', {
+    name: ' ',
+    tasks: [{ title: 'x'.repeat(121), type: 'note' }],
+  });
+  expect(body.fields).toEqual({
+    name: 'Enter the template’s name',
+    'tasks.0.title': 'Use at most 120 characters',
+  });
 });

@@ -13,10 +13,16 @@ afterAll(() => server.stop());
 /** Walks every page, and checks each one's total. */
 async function pages(member, query, size) {
   const replies = [];
-  do replies.push(await member.get(`/jobs?${new URLSearchParams({ ...query, size, page: replies.length + 1 })}`));
+  do
+    replies.push(
+      await member.get(`/jobs?${new URLSearchParams({ ...query, size, page: replies.length + 1 })}`),
+    );
   while (replies.at(-1).items.length > 0);
   const items = replies.flatMap((reply) => reply.items);
-  expect(replies.map(({ total }) => total), JSON.stringify(query)).toEqual(replies.map(() => items.length));
+  expect(
+    replies.map(({ total }) => total),
+    JSON.stringify(query),
+  ).toEqual(replies.map(() => items.length));
   return items;
 }
 
@@ -27,8 +33,11 @@ test('today is the organization’s, for jobs and deadlines, and saving a date d
   const saved = await manager.patch(`/jobs/${job.id}`, { scheduledDate: job.scheduledDate });
   expect(saved.scheduledDate).toBe('2027-07-22');
   expect((await installer.get('/jobs?view=today')).total).toBe(1);
-  const create = (deadline) => manager.send('POST', '/projects', { name: 'Due', propertyId: job.propertyId, deadline });
-  expect((await create('2027-07-21')).body.fields).toEqual({ deadline: 'The deadline cannot be in the past' });
+  const create = (deadline) =>
+    manager.send('POST', '/projects', { name: 'Due', propertyId: job.propertyId, deadline });
+  expect((await create('2027-07-21')).body.fields).toEqual({
+    deadline: 'The deadline cannot be in the past',
+  });
   const { body: project } = await create('2027-07-22');
   expect(project).toMatchObject({ overdue: false, percentComplete: 0 });
 
@@ -42,7 +51,11 @@ test('units sort as people count, across pages', async () => {
   const unitLabels = ['10', '2', '23B', '1', '23A', 'B-10', 'B-2'];
   const { items } = await crew.manager.post(`/projects/${crew.project.id}/jobs`, { unitLabels });
   const jobIds = items.map(({ id }) => id);
-  await crew.manager.post('/jobs/assign', { jobIds, assigneeId: crew.installer.id, scheduledDate: crew.date(-1) });
+  await crew.manager.post('/jobs/assign', {
+    jobIds,
+    assigneeId: crew.installer.id,
+    scheduledDate: crew.date(-1),
+  });
   for (const query of [{}, { view: 'past' }]) {
     const listed = await pages(crew.installer, query, 3);
     expect(listed.map(({ unitLabel }) => unitLabel)).toEqual(['1', '2', '10', '23A', '23B', 'B-2', 'B-10']);
@@ -81,7 +94,13 @@ test('every view, filter and total agrees with the domain’s rule', async () =>
     }
   }
 
-  const filters = [{}, { status: 'completed' }, { status: 'rejected' }, { projectId: projects[0].id }, { propertyId: projects[1].propertyId }];
+  const filters = [
+    {},
+    { status: 'completed' },
+    { status: 'rejected' },
+    { projectId: projects[0].id },
+    { propertyId: projects[1].propertyId },
+  ];
   const byUnit = (a, b) => compareUnits(a.unitLabel, b.unitLabel) || compareText(a.id, b.id);
   for (const member of [installer, manager]) {
     for (const view of [undefined, ...JOB_VIEWS]) {
@@ -91,7 +110,10 @@ test('every view, filter and total agrees with the domain’s rule', async () =>
         const matching = jobs.filter((job) => wanted.every(([key, value]) => job[key] === value));
         const expected = view ? jobsInView(matching, view, crew.date()) : matching.sort(byUnit);
         const listed = await pages(member, { ...filter, ...(view && { view }) }, 7);
-        expect(listed.map(({ id }) => id), `${view} ${JSON.stringify(filter)}`).toEqual(expected.map(({ id }) => id));
+        expect(
+          listed.map(({ id }) => id),
+          `${view} ${JSON.stringify(filter)}`,
+        ).toEqual(expected.map(({ id }) => id));
       }
     }
   }

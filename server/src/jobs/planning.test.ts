@@ -29,15 +29,22 @@ test('500 units are added, given a template and assigned, each once on a double 
   expect(again).toEqual(added);
   const jobIds = added.items.map(({ id }) => id);
   const { id } = await template(Object.values(TASKS));
-  expect(await doubleTap(`/templates/${id}/apply`, { jobIds })).toEqual(Array(2).fill({ applied: 500, skipped: 0 }));
+  expect(await doubleTap(`/templates/${id}/apply`, { jobIds })).toEqual(
+    Array(2).fill({ applied: 500, skipped: 0 }),
+  );
   await doubleTap('/jobs/assign', { jobIds, assigneeId: crew.installer.id, scheduledDate: crew.date(4) });
   const { items, total } = await manager.get(`/jobs?projectId=${project.id}&size=500`);
   expect(total).toBe(500);
-  expect(new Set(items.map((job) => `${job.status} ${job.tasksTotal} v${job.version}`))).toEqual(new Set(['scheduled 5 v3']));
+  expect(new Set(items.map((job) => `${job.status} ${job.tasksTotal} v${job.version}`))).toEqual(
+    new Set(['scheduled 5 v3']),
+  );
 });
 
 test('a bulk action with one bad member does nothing, and names it', async () => {
-  const [open, full] = [await crew.addJob({ unitLabel: '7a' }), await crew.addJob({ unitLabel: '8', tasks: Array(100).fill(TASKS.note) })];
+  const [open, full] = [
+    await crew.addJob({ unitLabel: '7a' }),
+    await crew.addJob({ unitLabel: '8', tasks: Array(100).fill(TASKS.note) }),
+  ];
   const completed = await crew.review(await crew.submit(await crew.addJob({ unitLabel: '9' })));
   const { id } = await template([TASKS.note]);
   const add = `/projects/${crew.project.id}/jobs`;
@@ -47,7 +54,11 @@ test('a bulk action with one bad member does nothing, and names it', async () =>
     [add, { unitLabels: ['b1', 'B1'] }, 'Listed more than once: B1'],
     [add, { unitLabels: units(501) }, 'at most 500'],
     [`/templates/${id}/apply`, { jobIds: [open.id, full.id] }, 'Unit 8 would have more than 100 tasks'],
-    ['/jobs/assign', { jobIds: [open.id, completed.id], assigneeId: manager.id, scheduledDate: crew.date() }, 'Unit 9 is completed'],
+    [
+      '/jobs/assign',
+      { jobIds: [open.id, completed.id], assigneeId: manager.id, scheduledDate: crew.date() },
+      'Unit 9 is completed',
+    ],
   ]) {
     expect((await manager.send('POST', path, body)).body.message).toContain(cause);
   }
@@ -56,7 +67,9 @@ test('a bulk action with one bad member does nothing, and names it', async () =>
 
 test('two managers adding the same unit at once make one job', async () => {
   const add = (member) => member.send('POST', `/projects/${crew.project.id}/jobs`, { unitLabels: ['Race'] });
-  expect((await Promise.all([add(manager), add(crew.admin)])).map(({ status }) => status).sort()).toEqual([200, 422]);
+  expect((await Promise.all([add(manager), add(crew.admin)])).map(({ status }) => status).sort()).toEqual([
+    200, 422,
+  ]);
 });
 
 test('a template appends copies in order, and skips jobs that have started', async () => {
@@ -73,11 +86,20 @@ test('a template appends copies in order, and skips jobs that have started', asy
 
 test('renaming, reordering and reassigning keep the work', async () => {
   const job = await crew.addJob({ tasks: [TASKS.note, TASKS.checklist] });
-  const { job: worked } = await editTask(crew.installer, job.tasks[0], { status: 'done', result: { text: 'Kept' } });
+  const { job: worked } = await editTask(crew.installer, job.tasks[0], {
+    status: 'done',
+    result: { text: 'Kept' },
+  });
   const [note, checklist] = worked.tasks;
-  const saved = await manager.patch(`/jobs/${job.id}`, { tasks: [checklist, { ...note, title: 'Renamed' }], assigneeId: manager.id });
+  const saved = await manager.patch(`/jobs/${job.id}`, {
+    tasks: [checklist, { ...note, title: 'Renamed' }],
+    assigneeId: manager.id,
+  });
   expect(saved).toMatchObject({ status: 'in_progress', assigneeName: 'Mia Manager', tasksDone: 1 });
-  expect(saved.tasks).toEqual([{ ...checklist, position: 0 }, { ...note, position: 1, title: 'Renamed' }]);
+  expect(saved.tasks).toEqual([
+    { ...checklist, position: 0 },
+    { ...note, position: 1, title: 'Renamed' },
+  ]);
 });
 
 test('replacing a task that has work on it needs a confirmation', async () => {
@@ -98,5 +120,7 @@ test('a submitted job keeps its tasks and cannot be deleted, but its notes can c
   const job = await crew.submit(await crew.addJob());
   expect((await manager.send('PATCH', `/jobs/${job.id}`, { tasks: [], confirmed: true })).status).toBe(409);
   expect((await manager.send('DELETE', `/jobs/${job.id}`)).status).toBe(409);
-  expect((await manager.patch(`/jobs/${job.id}`, { tasks: job.tasks, notes: 'Gate code 12' })).notes).toBe('Gate code 12');
+  expect((await manager.patch(`/jobs/${job.id}`, { tasks: job.tasks, notes: 'Gate code 12' })).notes).toBe(
+    'Gate code 12',
+  );
 });

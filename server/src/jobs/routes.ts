@@ -27,7 +27,11 @@ const jobList = { 200: listOf(jobSchema) };
 export function jobRoutes(api: Api, context: Context): void {
   api.get(
     '/jobs',
-    { schema: { summary: 'List jobs', access: 'installer', querystring: jobsQuery, response: jobList } },
+    {
+      schema: { summary: 'List jobs', access: 'installer', querystring: jobsQuery, response: jobList },
+      // The busiest route. `toJob` gives exactly the schema's fields, so they are not checked again.
+      serializerCompiler: () => (list) => JSON.stringify(list),
+    },
     ({ caller, query }) => listJobs(context.db, caller, query, todayFor(context, caller)),
   );
 

@@ -1,6 +1,6 @@
 import { compareText } from '@smart-home/domain/rules/unitLabels';
 import type { Job, JobStatus } from '@smart-home/domain/schemas/job';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { batches } from '../db/rows';
 import type { Db, Tables } from '../db/schema';
 import type { Tx } from '../db/write';
@@ -67,32 +67,34 @@ export interface Totals {
   lastPastDay: string;
 }
 
-export async function readTotals(db: Db, filter: TallyFilter, today: string): Promise<Totals> {
+export function readTotals(db: Db, filter: TallyFilter, today: string): Promise<Totals> {
   const { scope, propertyId, status } = filter;
   const tallies = db
     .selectFrom('jobTallies')
-    .select((eb) => ['day', 'status', eb.fn.sum<number>('total').as('total')])
+    .select(['day', 'status', 'total'])
     .where((eb) => eb.and({ scope, propertyId, status }))
-    .where('total', '>', 0)
-    .groupBy(['day', 'status']);
-  const rows = await tallies
-    .where('day', '<=', ANY_DATE)
-    .unionAll(tallies.where('day', '>=', today))
-    .execute();
-
-  const totals = { all: 0, upcoming: 0, past: 0, lastPastDay: today };
-  for (const { day, status, total } of rows) {
-    const completed = status === 'completed';
-    if (day <= ANY_DATE) {
-      totals.all += total;
-      if (day === ANY_DATE || completed) totals.past += total;
-      continue;
-    }
-    if (day > today) totals.upcoming += total;
-    if (!completed) totals.past -= total;
-    else if (day > totals.lastPastDay) totals.lastPastDay = day;
-  }
-  return totals;
+    .where('total', '>', sql.lit(0));
+  const completed = sql`status = 'completed'`;
+  const sumOf = (total: unknown) => sql<number>`coalesce(sum(${total}), 0)`;
+  return db
+    .selectFrom(
+      tallies
+        .where('day', '<=', ANY_DATE)
+        .unionAll(tallies.where('day', '>=', today))
+        .as('tallies'),
+    )
+    .select([
+      sumOf(sql`case when day <= ${ANY_DATE} then total end`).as('all'),
+      sumOf(sql`case when day > ${today} then total end`).as('upcoming'),
+      // Past is every dated job and every completed one, less those still to be done today or later.
+      sumOf(sql`case
+        when day = ${ANY_DATE} or day = ${UNDATED} and ${completed} then total
+        when day >= ${today} and not ${completed} then -total end`).as('past'),
+      sql<string>`coalesce(max(case when day > ${today} and ${completed} then day end), ${today})`.as(
+        'lastPastDay',
+      ),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 export function propertiesWorkedBy(
@@ -104,5 +106,5 @@ export function propertiesWorkedBy(
     .select('propertyId')
     .where('scope', '=', memberId)
     .where('day', '<=', ANY_DATE)
-    .where('total', '>', 0);
+    .where('total', '>', sql.lit(0));
 }

@@ -46,6 +46,8 @@ export async function storeUpload(folder: string, upload: Readable): Promise<str
     await Promise.all([flush(full, 'file'), flush(small, 'file'), flush(folder, 'folder')]);
     return file;
   } catch (error) {
+    // The unread rest would stall the connection's next request.
+    upload.resume();
     await discardFiles(folder, file);
     throw upload.readableAborted ? errors.invalid('The upload was cut short') : error;
   }

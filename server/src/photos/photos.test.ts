@@ -31,7 +31,10 @@ async function filesOnDisk() {
 test('a photo is served as it was sent, with a small thumbnail', async () => {
   const id = await addPhoto(crew.installer, await photoTask(), jpeg);
   expect((await download(id)).body.equals(jpeg)).toBe(true);
-  expect(await sharp((await download(id, 'thumbnail')).body).metadata()).toMatchObject({ width: 480, height: 360 });
+  expect(await sharp((await download(id, 'thumbnail')).body).metadata()).toMatchObject({
+    width: 480,
+    height: 360,
+  });
 });
 
 test('a photo over 2048 px is reduced to it', async () => {
@@ -54,7 +57,11 @@ test('an announced photo counts toward the maximum, never the minimum, and is dr
   const [task, missing] = [await photoTask(2, 3), randomUUID()];
   await addPhoto(crew.installer, task, jpeg);
   await announce(task, missing);
-  const early = await crew.installer.send('PATCH', `/tasks/${task.id}`, { updatedAt: LATEST, reviewRound: 0, status: 'done' });
+  const early = await crew.installer.send('PATCH', `/tasks/${task.id}`, {
+    updatedAt: LATEST,
+    reviewRound: 0,
+    status: 'done',
+  });
   expect(early.body.code).toBe('task_incomplete');
   await addPhoto(crew.installer, task, jpeg);
   expect((await announce(task)).body.code).toBe('too_many_photos');
@@ -82,7 +89,10 @@ test('a file that is no whole JPEG, or is too large, is refused and leaves nothi
     [Buffer.alloc(10 * 1024 * 1024 + 1), 413, '10 MB'],
   ];
   for (const [bytes, status, cause] of refusals) {
-    expect(await upload(id, bytes)).toMatchObject({ status, body: { message: expect.stringContaining(cause) } });
+    expect(await upload(id, bytes)).toMatchObject({
+      status,
+      body: { message: expect.stringContaining(cause) },
+    });
   }
   const unmeasured = await fetch(`${server.url}/api/photos/${id}/file`, {
     method: 'PUT',
@@ -99,7 +109,9 @@ test('a removed photo’s file goes after a day, unless a review judged it', asy
   const task = await photoTask(1, 1);
   const judged = await addPhoto(crew.installer, task, jpeg);
   await crew.review(await crew.submit({ id: task.jobId }), { [task.id]: 'Photo is unclear' });
-  expect((await crew.installer.send('DELETE', `/photos/${judged}?reviewRound=0`)).body.code).toBe('stale_round');
+  expect((await crew.installer.send('DELETE', `/photos/${judged}?reviewRound=0`)).body.code).toBe(
+    'stale_round',
+  );
   await crew.installer.delete(`/photos/${judged}?reviewRound=1`);
   const unjudged = await addPhoto(crew.installer, task, jpeg, { reviewRound: 1 });
   const removal = await crew.installer.delete(`/photos/${unjudged}`);

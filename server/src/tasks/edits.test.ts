@@ -19,7 +19,9 @@ const patch = (task, edit, headers?) =>
 
 test('an illegal step is refused with a clear message and no change', async () => {
   const twoPhotos = { ...TASKS.photo, config: { minPhotos: 2, maxPhotos: 2 } };
-  const job = await crew.addJob({ tasks: [twoPhotos, TASKS.checklist, TASKS.pairing, TASKS.note, TASKS.moveIn] });
+  const job = await crew.addJob({
+    tasks: [twoPhotos, TASKS.checklist, TASKS.pairing, TASKS.note, TASKS.moveIn],
+  });
   const [photo, checklist, pairing, note, moveIn] = job.tasks;
   await addPhoto(crew.installer, photo, await testJpeg());
   const before = await read(job);
@@ -31,7 +33,10 @@ test('an illegal step is refused with a clear message and no change', async () =
     [await patch(note, { status: 'done', result: { text: ' ' } }), 'Write the note'],
     [await patch(moveIn, { status: 'done' }), 'Move the resident in'],
     [await crew.installer.send('POST', `/jobs/${job.id}/submit`, { reviewRound: 0 }), 'Finish 4 tasks first'],
-    [await crew.manager.send('POST', `/jobs/${job.id}/review`, { reviewRound: 0, verdicts: [] }), 'not waiting for QA'],
+    [
+      await crew.manager.send('POST', `/jobs/${job.id}/review`, { reviewRound: 0, verdicts: [] }),
+      'not waiting for QA',
+    ],
     [await crew.installer.send('POST', '/move-ins', { jobId: job.id, ...resident }), 'Move-in is locked'],
   ];
   for (const [reply, cause] of refusals) {
@@ -50,7 +55,9 @@ test('the last write wins, and a stamp from the future counts as now', async () 
   const [task] = job.tasks;
   server.clock.advance(60_000);
   await editTask(crew.installer, task, { updatedAt: stamp(-10_000), result: { text: 'newer' } });
-  expect((await patch(task, { updatedAt: stamp(-20_000), result: { text: 'older' } })).body.code).toBe('stale_write');
+  expect((await patch(task, { updatedAt: stamp(-20_000), result: { text: 'older' } })).body.code).toBe(
+    'stale_write',
+  );
   await editTask(crew.installer, task, { updatedAt: stamp(86_400_000), result: { text: 'wrong clock' } });
   const last = await editTask(crew.installer, task, { updatedAt: stamp(), result: { text: 'right clock' } });
   expect(last.job).toMatchObject({ status: 'in_progress', tasks: [{ result: { text: 'right clock' } }] });
@@ -59,7 +66,9 @@ test('the last write wins, and a stamp from the future counts as now', async () 
 
 test('simultaneous edits of one job all count', async () => {
   const job = await crew.addJob({ tasks: Array(8).fill(TASKS.note) });
-  await Promise.all(job.tasks.map((task) => editTask(crew.installer, task, { status: 'done', result: { text: 'ok' } })));
+  await Promise.all(
+    job.tasks.map((task) => editTask(crew.installer, task, { status: 'done', result: { text: 'ok' } })),
+  );
   expect(await read(job)).toMatchObject({ tasksDone: 8, version: job.version + 8 });
 });
 
@@ -80,7 +89,8 @@ test('a repeat under the same key changes nothing and gives the job as it now st
 
 test('a refused write does not spend its key', async () => {
   const job = await crew.addJob();
-  const submit = () => crew.installer.send('POST', `/jobs/${job.id}/submit`, { reviewRound: 0 }, { 'idempotency-key': job.id });
+  const submit = () =>
+    crew.installer.send('POST', `/jobs/${job.id}/submit`, { reviewRound: 0 }, { 'idempotency-key': job.id });
   expect((await submit()).status).toBe(409);
   await crew.finishTasks(job);
   expect((await submit()).body.status).toBe('submitted');
@@ -88,7 +98,13 @@ test('a refused write does not spend its key', async () => {
 
 test('a troubleshooting log sent four times is kept once', async () => {
   const job = await crew.addJob();
-  const log = { id: randomUUID(), taskId: job.tasks[0].id, guideId: 'general', stepsTried: ['Reset'], outcome: 'resolved' };
+  const log = {
+    id: randomUUID(),
+    taskId: job.tasks[0].id,
+    guideId: 'general',
+    stepsTried: ['Reset'],
+    outcome: 'resolved',
+  };
   await Promise.all([1, 2, 3, 4].map(() => crew.installer.post('/troubleshoot-logs', log)));
   expect((await read(job)).tasks[0].troubleshootLogs).toMatchObject([log]);
 });

@@ -28,7 +28,10 @@ interface OpenApi {
 }
 
 /** A request for each route in the server's own OpenAPI document. A route with no sample is an error. */
-export async function everyRoute(server: TestServer, crew: Crew): Promise<{ routes: RouteCase[]; recordIds: string[] }> {
+export async function everyRoute(
+  server: TestServer,
+  crew: Crew,
+): Promise<{ routes: RouteCase[]; recordIds: string[] }> {
   const { samples, recordIds } = await makeSamples(server, crew);
   const { paths } = await server.api.get<OpenApi>('/openapi.json');
   const routes = Object.entries(paths).flatMap(([address, operations]) =>
@@ -50,26 +53,46 @@ export async function everyRoute(server: TestServer, crew: Crew): Promise<{ rout
     }),
   );
   // Deletions last, so that every other sample still finds its record.
-  return { routes: routes.sort((a, b) => Number(a.method === 'DELETE') - Number(b.method === 'DELETE')), recordIds };
+  return {
+    routes: routes.sort((a, b) => Number(a.method === 'DELETE') - Number(b.method === 'DELETE')),
+    recordIds,
+  };
 }
 
-async function makeSamples(server: TestServer, crew: Crew): Promise<{ samples: Record<string, Sample>; recordIds: string[] }> {
+async function makeSamples(
+  server: TestServer,
+  crew: Crew,
+): Promise<{ samples: Record<string, Sample>; recordIds: string[] }> {
   const { manager, installer, project } = crew;
   await crew.link();
-  const job = await crew.addJob({ tasks: [TASKS.note, TASKS.photo, TASKS.pairing, TASKS.pairing, TASKS.checklist] });
+  const job = await crew.addJob({
+    tasks: [TASKS.note, TASKS.photo, TASKS.pairing, TASKS.pairing, TASKS.checklist],
+  });
   const [note, photo, paired, unpaired, blocked] = job.tasks;
   if (!note || !photo || !paired || !unpaired || !blocked) throw new Error('The job lacks tasks');
   const jpeg = await testJpeg();
   const photoId = await addPhoto(installer, photo, jpeg);
-  const pairing = await pairDevice(installer, paired, `SN-${job.id}`, () => server.clock.advance(STAND_IN_JOIN_MS));
+  const pairing = await pairDevice(installer, paired, `SN-${job.id}`, () =>
+    server.clock.advance(STAND_IN_JOIN_MS),
+  );
   const edit = { updatedAt: LATEST, reviewRound: 0 };
   await installer.patch(`/tasks/${blocked.id}`, { ...edit, status: 'blocked', blockReason: 'No key' });
   const fresh = await crew.addJob();
   const submitted = await crew.submit(await crew.addJob());
-  const approvedJob = async () => crew.review(await crew.submit(await crew.addJob({ tasks: [TASKS.note, TASKS.moveIn] })));
+  const approvedJob = async () =>
+    crew.review(await crew.submit(await crew.addJob({ tasks: [TASKS.note, TASKS.moveIn] })));
   const approved = await approvedJob();
-  const resident = { firstName: 'Ana', lastName: 'Lee', email: 'ana@example.com', phone: '', moveInDate: crew.date(1) };
-  const moveIn = await installer.post<{ id: string }>('/move-ins', { jobId: (await approvedJob()).id, ...resident });
+  const resident = {
+    firstName: 'Ana',
+    lastName: 'Lee',
+    email: 'ana@example.com',
+    phone: '',
+    moveInDate: crew.date(1),
+  };
+  const moveIn = await installer.post<{ id: string }>('/move-ins', {
+    jobId: (await approvedJob()).id,
+    ...resident,
+  });
   const templateBody = { name: 'Standard', tasks: Object.values(TASKS) };
   const template = await manager.post<{ id: string }>('/templates', templateBody);
   const guideId = (await manager.get<List<Guide>>('/guides')).items[0]?.id ?? '';
@@ -78,7 +101,9 @@ async function makeSamples(server: TestServer, crew: Crew): Promise<{ samples: R
 
   const samples: Record<string, Sample> = {
     'GET /health': {},
-    'POST /auth/register': { body: { organizationName: 'New', timeZone: 'UTC', email: 'new@example.com', ...newcomer } },
+    'POST /auth/register': {
+      body: { organizationName: 'New', timeZone: 'UTC', email: 'new@example.com', ...newcomer },
+    },
     'POST /auth/login': { body: { email: 'nobody@example.com', password: PASSWORD } },
     'POST /auth/refresh': { body: { refreshToken: 'unknown' } },
     'POST /auth/logout': { body: { refreshToken: 'unknown' } },
@@ -100,17 +125,36 @@ async function makeSamples(server: TestServer, crew: Crew): Promise<{ samples: R
     'POST /templates/{id}/apply': { id: template.id, body: { jobIds: [fresh.id] } },
     'GET /jobs': {},
     'GET /jobs/{id}': { id: job.id },
-    'POST /jobs/assign': { body: { jobIds: [fresh.id], assigneeId: installer.id, scheduledDate: crew.date(1) } },
+    'POST /jobs/assign': {
+      body: { jobIds: [fresh.id], assigneeId: installer.id, scheduledDate: crew.date(1) },
+    },
     'PATCH /jobs/{id}': {
       id: fresh.id,
-      body: { unitLabel: '901', assigneeId: installer.id, scheduledDate: crew.date(), notes: '', tasks: [TASKS.photo], confirmed: true },
+      body: {
+        unitLabel: '901',
+        assigneeId: installer.id,
+        scheduledDate: crew.date(),
+        notes: '',
+        tasks: [TASKS.photo],
+        confirmed: true,
+      },
     },
     'DELETE /jobs/{id}': { id: fresh.id },
     'POST /jobs/{id}/start': { id: job.id, body: { reviewRound: 0 } },
     'POST /jobs/{id}/submit': { id: job.id, body: { reviewRound: 0 } },
-    'PATCH /tasks/{id}': { id: note.id, body: { ...edit, status: 'blocked', result: { text: 'Hi' }, blockReason: 'Why' } },
+    'PATCH /tasks/{id}': {
+      id: note.id,
+      body: { ...edit, status: 'blocked', result: { text: 'Hi' }, blockReason: 'Why' },
+    },
     'POST /troubleshoot-logs': {
-      body: { id: randomUUID(), taskId: note.id, guideId: 'general', stepsTried: ['Reset'], outcome: 'resolved', note: '' },
+      body: {
+        id: randomUUID(),
+        taskId: note.id,
+        guideId: 'general',
+        stepsTried: ['Reset'],
+        outcome: 'resolved',
+        note: '',
+      },
     },
     'POST /photos': { body: { id: randomUUID(), taskId: photo.id, takenAt: job.updatedAt, reviewRound: 0 } },
     'PUT /photos/{id}/file': { id: photoId, body: jpeg },
@@ -119,7 +163,9 @@ async function makeSamples(server: TestServer, crew: Crew): Promise<{ samples: R
     'DELETE /photos/{id}': { id: photoId },
     'PUT /integration': { body: { apiKey: STAND_IN_KEY } },
     'POST /integration/test': { body: { apiKey: STAND_IN_KEY } },
-    'POST /pairings': { body: { taskId: unpaired.id, serial: 'SILENT-1', deviceCategory: 'lock', confirmed: true, moved: true } },
+    'POST /pairings': {
+      body: { taskId: unpaired.id, serial: 'SILENT-1', deviceCategory: 'lock', confirmed: true, moved: true },
+    },
     'GET /pairings/{id}': { id: pairing.id },
     'GET /guides': {},
     'POST /guides': { body: guideBody },
@@ -131,7 +177,10 @@ async function makeSamples(server: TestServer, crew: Crew): Promise<{ samples: R
     'GET /qa/blocked': {},
     'POST /jobs/{id}/review': {
       id: submitted.id,
-      body: { reviewRound: 0, verdicts: [{ taskId: submitted.tasks[0]?.id, verdict: 'rejected', comment: 'Redo' }] },
+      body: {
+        reviewRound: 0,
+        verdicts: [{ taskId: submitted.tasks[0]?.id, verdict: 'rejected', comment: 'Redo' }],
+      },
     },
     'GET /jobs/{id}/reviews': { id: approved.id },
     'POST /sync': { body: { known: { [randomUUID()]: 1 } } },
