@@ -14,8 +14,19 @@ export interface PreparedJpeg {
   reduced?: Buffer;
 }
 
-/** Decodes the whole file, so one that is cut short or is no JPEG is refused. */
-export async function prepareJpeg(path: string): Promise<PreparedJpeg> {
+let lastInLine: Promise<unknown> = Promise.resolve();
+
+/**
+ * Decodes the whole file, so one that is cut short or is no JPEG is refused. Photos take turns, which
+ * bounds memory and leaves Node's other threads to the disk and to sign-ins.
+ */
+export function prepareJpeg(path: string): Promise<PreparedJpeg> {
+  const prepared = lastInLine.then(() => decode(path));
+  lastInLine = prepared.catch(() => {});
+  return prepared;
+}
+
+async function decode(path: string): Promise<PreparedJpeg> {
   const open = () => sharp(path, { failOn: 'error', limitInputPixels: false, autoOrient: true });
   const within = (edge: number): Promise<Buffer> =>
     open().resize(edge, edge, { fit: 'inside', withoutEnlargement: true }).jpeg().toBuffer();
