@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import { errorSchema } from '@smart-home/domain/schemas/fields';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import type { Api } from './api';
 
 /** Serves the OpenAPI document that the routes' own schemas make. */
@@ -9,7 +9,7 @@ export async function describeRoutes(api: Api): Promise<void> {
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Smart Home Installation', version },
+      info: { title: 'Smart Home Installation', version: manifest.version },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
     },
     transform(route) {
