@@ -45,7 +45,12 @@ test('a move-in completes every move-in task, the job and its project, and the j
   const project = await crew.addProject('Birch House');
   const job = await approvedJob({ project, tasks: [TASKS.moveIn, TASKS.note, TASKS.moveIn] });
   await editTask(crew.installer, job.tasks[0], { reviewRound: 1, status: 'blocked', blockReason: 'No keys' });
-  expect((await moveIn(job)).body).toMatchObject({ ...RESIDENT, state: 'done', message: null, projectCompleted: true });
+  expect((await moveIn(job)).body).toMatchObject({
+    ...RESIDENT,
+    state: 'done',
+    message: null,
+    projectCompleted: true,
+  });
 
   const completed = await read(job);
   expect(completed).toMatchObject({ status: 'completed', tasksDone: 3, moveIn: { state: 'done' } });

@@ -60,7 +60,7 @@ async function askPlatform(context: Context, moveIn: Stored): Promise<Outcome> {
   );
   if (answer instanceof PlatformError) {
     // Even a 401 is no refusal, because an earlier send may have got through.
-    if (answer.fault !== 'refused') return { state: 'pending', message: answer.message, refusal: null };
+    if (answer.fault !== 'refused') return { state: 'pending', message: answer.whileRetrying, refusal: null };
   } else if (answer.state === 'done') {
     return { state: 'done', message: null, refusal: null };
   }

@@ -35,7 +35,7 @@ export async function askPlatform(context: Context, { orgId, taskId }: Attempt):
       if (attempt.state !== 'pending' || age >= PAIRING_TIMEOUT_MS) return;
       if (answer) {
         // The device may be joining all the same, so a failed read only explains the wait.
-        const message = safeWords(attempt, answer.message);
+        const message = safeWords(attempt, answer.whileRetrying);
         if (message !== attempt.message) await changePending(context, attempt, { message });
       } else if (age > ARRIVAL_MS) {
         await changePending(context, attempt, { state: 'failed', message: NEVER_ARRIVED });

@@ -56,6 +56,8 @@ const MESSAGES = {
 
 export type PlatformFault = keyof typeof MESSAGES;
 
+const ADMIN_FAULTS: PlatformFault[] = ['unauthorized', 'not_found'];
+
 /** A call that brought no answer. The message is written for an installer. */
 export class PlatformError extends Error {
   constructor(
@@ -64,6 +66,11 @@ export class PlatformError extends Error {
   ) {
     super(message);
     this.name = 'PlatformError';
+  }
+
+  /** For while the server is still trying, when "try again" would be the wrong advice. */
+  get whileRetrying(): string {
+    return ADMIN_FAULTS.includes(this.fault) ? this.message : this.message.replace(/\. .*/, '.');
   }
 }
 
