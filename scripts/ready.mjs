@@ -77,8 +77,11 @@ export function buildServer() {
 }
 
 export function buildWeb() {
-  return buildIfStale('web app', 'dist/web/index.html', ['mobile', 'scripts/build-web.mjs'], () =>
-    run('node', ['scripts/build-web.mjs'], { stdio: TO_STANDARD_ERROR }),
+  return buildIfStale(
+    'web app',
+    'dist/web/index.html',
+    ['mobile', 'scripts/build-web.mjs', 'scripts/service-worker.mjs'],
+    () => run('node', ['scripts/build-web.mjs'], { stdio: TO_STANDARD_ERROR }),
   );
 }
 

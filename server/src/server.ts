@@ -57,8 +57,14 @@ export async function startServer(settings: Settings, options: ServerOptions = {
 
   async function stop(): Promise<void> {
     const impatience = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-    context.realtime.dropSockets();
+    // A connection that was busy when closing began would otherwise be kept alive after its reply.
+    const sweep = setInterval(() => {
+      context.realtime.dropSockets();
+      app.server.closeIdleConnections();
+    }, 20);
     await app.close();
+    context.realtime.dropSockets();
+    clearInterval(sweep);
     clearTimeout(impatience);
     await context.background.stop();
     await context.realtime.close();

@@ -7,6 +7,7 @@ import type { Api } from './api';
 import { replyWithError } from './errorHandler';
 import { errors } from './errors';
 import { guardRoutes } from './guard';
+import { readJsonBodies } from './jsonBody';
 import { SERVER_LIMITS } from './limits';
 import { describeRoutes } from './openApi';
 
@@ -40,7 +41,7 @@ export async function serveApi(app: FastifyInstance, context: Context): Promise<
     async (api: Api) => {
       api.setValidatorCompiler(validatorCompiler);
       api.setSerializerCompiler(serializerCompiler);
-      acceptEmptyJson(api);
+      readJsonBodies(api);
       api.addHook('onSend', (_request, reply, payload, done) => {
         reply.header('x-server-time', context.now()).header('x-content-type-options', 'nosniff');
         if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
@@ -53,14 +54,5 @@ export async function serveApi(app: FastifyInstance, context: Context): Promise<
       for (const feature of FEATURES) feature(api, context);
     },
     { prefix: '/api' },
-  );
-}
-
-// Many clients name the JSON type on every call, also on those with no body.
-function acceptEmptyJson(api: Api): void {
-  const parse = api.getDefaultJsonParser('error', 'error');
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parse(request, body, done),
   );
 }

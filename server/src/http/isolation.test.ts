@@ -62,6 +62,9 @@ test('only signing in and the health check are public', async () => {
 
 test('with no token, or an altered one, every other route gives 401', async () => {
   await expectRefused(server.api, routes, 401);
+  for (const { path } of routes.filter(({ method }) => method === 'GET')) {
+    expect((await fetch(`${server.url}/api${path}`, { method: 'HEAD' })).status, path).toBe(401);
+  }
   const [head, , signature] = crew.installer.session.accessToken.split('.');
   const claims = crew.admin.session.accessToken.split('.')[1];
   await expectRefused(server.api, routes, 401, { authorization: `Bearer ${head}.${claims}.${signature}` });

@@ -64,6 +64,7 @@ test.each([
   ['broken JSON', 'application/json', '{"email":', 422, 'not valid JSON'],
   ['a form', 'application/x-www-form-urlencoded', 'email=a', 422, 'application/json'],
   ['an oversized body', 'application/json', `"${'x'.repeat(2 * 1024 * 1024)}"`, 413, 'at most 2 MB'],
+  ['a million values', 'application/json', JSON.stringify(Array(1e6).fill(0)), 413, '50,000 values'],
   ['a missing field', 'application/json', '{"email":"a@example.com"}', 422, 'Enter a password'],
 ])('%s is refused with its cause', async (_what, type, body, status, cause) => {
   const reply = await fetch(`${server.url}/api/auth/login`, {
