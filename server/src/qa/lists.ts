@@ -2,8 +2,9 @@ import { id, type List, pageQuery } from '@smart-home/domain/schemas/fields';
 import { type Job, jobSchema } from '@smart-home/domain/schemas/job';
 import { sql } from 'kysely';
 import * as z from 'zod';
-import { listed, offsetOf, paged } from '../db/rows';
+import { groupBy, listed, offsetOf, paged } from '../db/rows';
 import type { Db } from '../db/schema';
+import { readSelection } from '../jobs/access';
 import { selectJobs, toJob } from '../jobs/rows';
 import { readTotals } from '../jobs/tallies';
 
@@ -36,22 +37,21 @@ export async function listQueue(db: Db, orgId: string, query: QaQuery, today: st
 }
 
 export async function listBlocked(db: Db, orgId: string, query: QaQuery): Promise<List<BlockedTask>> {
-  const blocked = selectJobs(db)
-    .innerJoin('tasks', 'tasks.jobId', 'jobs.id')
-    .select(['tasks.id as taskId', 'title', 'blockReason', 'tasks.updatedAt as blockedAt'])
-    .where((eb) => eb.and({ orgId, propertyId: query.propertyId }))
-    .where('tasks.status', '=', sql.lit('blocked'))
-    .orderBy('tasks.updatedAt')
-    .orderBy('tasks.id');
+  // With a join, SQLite would start from all of the organization's jobs, not from the few blocked tasks.
+  const ownJob = sql`(select id from jobs where id = tasks."jobId" and "orgId" = ${orgId}
+    and "propertyId" = coalesce(${query.propertyId ?? null}, "propertyId"))`;
+  const blocked = db
+    .selectFrom('tasks')
+    .select(['id as taskId', 'title', 'blockReason', 'updatedAt', 'jobId'])
+    .where('status', '=', sql.lit('blocked'))
+    .where(ownJob, 'is not', null)
+    .orderBy('updatedAt')
+    .orderBy('id');
   const { items, total } = await paged(blocked, query);
+  const jobIds = items.map(({ jobId }) => jobId);
+  const jobsWithId = groupBy(jobIds.length > 0 ? await readSelection(db, jobIds) : [], (job) => job.id);
   return {
-    items: items.map(({ taskId, title, blockReason, blockedAt, ...job }) => ({
-      taskId,
-      title,
-      blockReason,
-      updatedAt: blockedAt,
-      job: toJob(job),
-    })),
+    items: items.flatMap(({ jobId, ...task }) => jobsWithId(jobId).map((job) => ({ ...task, job }))),
     total,
   };
 }
