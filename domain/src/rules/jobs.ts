@@ -42,6 +42,10 @@ export function workRefusal(job: HasStatus, task: Task): Refusal | null {
   return task.status === 'done' ? new Refusal('task_read_only', 'This task is done and read-only') : null;
 }
 
+export function canWork(job: HasStatus, task: Task): boolean {
+  return workRefusal(job, task) === null;
+}
+
 export function assertCanWork(job: HasStatus, task: Task): void {
   const refusal = workRefusal(job, task);
   if (refusal) throw refusal;

@@ -1,0 +1,1 @@
+export { CreateOrganization as default } from '@/components/auth/CreateOrganization';

@@ -1,0 +1,1 @@
+export { TaskRunner as default } from '@/components/tasks/TaskRunner';

@@ -1,0 +1,33 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { ThemeProvider } from 'react-native-paper';
+import { GuardedRoutes } from '@/components/shell/GuardedRoutes';
+import { Shell } from '@/components/shell/Shell';
+import { paperTheme } from '@/constants/paperTheme';
+import { useAppFonts } from '@/hooks/useAppFonts';
+import { queryClient } from '@/services/queryClient';
+import { restoreSession, useSession } from '@/stores/session';
+
+void SplashScreen.preventAutoHideAsync();
+void restoreSession();
+
+export default function RootLayout(): ReactElement | null {
+  const restored = useSession(({ state }) => state !== 'loading');
+  const ready = useAppFonts() && restored;
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+  if (!ready) return null;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider theme={paperTheme}>
+        <StatusBar style="light" />
+        <Shell>
+          <GuardedRoutes />
+        </Shell>
+      </ThemeProvider>
+    </QueryClientProvider>
+  );
+}

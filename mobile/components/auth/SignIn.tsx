@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { loginInput } from '@smart-home/domain/schemas/account';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '@/components/ui/Button';
+import { FormText } from '@/components/ui/FormText';
+import { Problem } from '@/components/ui/Notice';
+import { EMAIL_KEYS } from '@/components/ui/TextField';
+import { useHealth } from '@/hooks/useHealth';
+import { useSubmit } from '@/hooks/useSubmit';
+import { startSession } from '@/stores/session';
+import { AuthCard } from './AuthCard';
+
+export function SignIn(): ReactElement {
+  const health = useHealth();
+  const form = useForm({ resolver: zodResolver(loginInput), defaultValues: { email: '', password: '' } });
+  const { submit, busy, problem } = useSubmit(form, (values) => startSession('/auth/login', values));
+  return (
+    <AuthCard
+      title="Welcome"
+      subtitle="Your units for today are inside."
+      below={
+        health?.signupOpen && (
+          <Button
+            variant="link"
+            label="Create an organization"
+            onPress={() => router.push('/create-organization')}
+          />
+        )
+      }
+    >
+      <FormText
+        control={form.control}
+        name="email"
+        label="Email"
+        {...EMAIL_KEYS}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormText
+        control={form.control}
+        name="password"
+        label="Password"
+        secureTextEntry
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Problem message={problem} />
+      <Button label="Sign in" busy={busy} onPress={submit} />
+    </AuthCard>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import type { TaskProps } from '@/components/tasks/runner';
+import { TaskFrame } from '@/components/tasks/TaskFrame';
+
+export function PairingTask({ job, task }: TaskProps): ReactElement {
+  return (
+    <TaskFrame job={job} task={task}>
+      {null}
+    </TaskFrame>
+  );
+}

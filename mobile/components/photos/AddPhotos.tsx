@@ -1,0 +1,73 @@
+import type { Task } from '@smart-home/domain/schemas/task';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Notice, Problem } from '@/components/ui/Notice';
+import { Touch } from '@/components/ui/Touch';
+import { color, radius, space, tones } from '@/constants/theme';
+import { messageOf } from '@/services/format';
+import { addPhotos } from '@/services/photos/capture';
+import { openAppSettings } from '@/services/settings';
+
+export function AddPhotos({ task, full }: { task: Task; full: boolean }): ReactElement {
+  const [denied, setDenied] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  const add = (source: 'camera' | 'library'): void => {
+    setProblem(undefined);
+    addPhotos(task.jobId, task.id, source).then(
+      (outcome) => setDenied(outcome === 'denied'),
+      (error: unknown) => setProblem(messageOf(error)),
+    );
+  };
+  return (
+    <>
+      <Problem message={problem} />
+      {denied && (
+        <Notice
+          role="alert"
+          tone="pending"
+          title="The camera is not allowed"
+          message="Choose a photo from the library, or allow the camera in settings."
+        >
+          <Button variant="link" label="Open settings" onPress={openAppSettings} />
+        </Notice>
+      )}
+      {full ? (
+        <AppText ink="muted" center>
+          That is the most this task takes. Remove a photo to replace it.
+        </AppText>
+      ) : (
+        <>
+          <Touch onPress={() => add('camera')} style={styles.camera}>
+            <Camera aria-hidden size={32} color={tones.progress} />
+            <AppText variant="title" ink="link">
+              Take photo
+            </AppText>
+          </Touch>
+          <Button
+            variant="secondary"
+            icon={Images}
+            label="Choose from library"
+            onPress={() => add('library')}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  camera: {
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.xl,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: tones.progress,
+    borderRadius: radius.card,
+    backgroundColor: color.card,
+  },
+});

@@ -1,0 +1,40 @@
+import { doneProblem } from '@smart-home/domain/rules/tasks';
+import type { Task } from '@smart-home/domain/schemas/task';
+import Check from 'lucide-react-native/icons/check';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Problem } from '@/components/ui/Notice';
+import { useAttempt } from '@/hooks/useAttempt';
+import { buzz } from '@/services/haptics';
+import { editTask } from '@/services/work';
+import { useAdvance } from './runner';
+
+interface Props {
+  task: Task;
+  /** Something to acknowledge before the task counts as done. */
+  caveat?: { title: string; message: string; confirmLabel: string };
+}
+
+/** Finishes the task and opens the next. Tapped too early, it says what is missing until that is put right. */
+export function DoneButton({ task, caveat }: Props): ReactElement {
+  const advance = useAdvance();
+  const { problem, attempt } = useAttempt();
+  const [asking, setAsking] = useState(false);
+  const missing = doneProblem(task);
+  const finish = (): void => {
+    setAsking(false);
+    attempt(() => {
+      editTask(task.jobId, task.id, { status: 'done' });
+      buzz('success');
+      advance();
+    });
+  };
+  return (
+    <>
+      <Problem message={problem && missing} />
+      <Button label="Done" icon={Check} onPress={caveat && !missing ? () => setAsking(true) : finish} />
+      {asking && caveat && <ConfirmSheet {...caveat} onConfirm={finish} onClose={() => setAsking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { color, grounds, radius, space } from '@/constants/theme';
+import { AppText } from './AppText';
+import { Touch } from './Touch';
+
+interface Props {
+  label: string;
+  checked: boolean;
+  /** Left out, the row is read-only. */
+  onToggle?: () => void;
+  role?: 'checkbox' | 'radio';
+}
+
+/** A whole row as the target, for a gloved thumb. */
+export function CheckRow({ label, checked, onToggle, role = 'checkbox' }: Props): ReactElement {
+  return (
+    <Touch
+      role={role}
+      aria-checked={checked}
+      disabled={!onToggle}
+      onPress={() => onToggle?.()}
+      style={[styles.row, checked && styles.checkedRow]}
+    >
+      <CheckMark checked={checked} round={role === 'radio'} />
+      <AppText>{label}</AppText>
+    </Touch>
+  );
+}
+
+export function CheckMark({ checked, round }: { checked: boolean; round?: boolean }): ReactElement {
+  return (
+    <View style={[styles.box, round && styles.round, checked && styles.checkedBox]}>
+      {checked && <Check aria-hidden size={18} strokeWidth={3} color={color.white} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: color.border,
+    borderRadius: radius.card,
+    backgroundColor: color.card,
+  },
+  checkedRow: { backgroundColor: color.raised },
+  box: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: grounds.dark.muted,
+    borderRadius: 6,
+  },
+  round: { borderRadius: radius.pill },
+  checkedBox: { borderColor: color.button, backgroundColor: color.button },
+});

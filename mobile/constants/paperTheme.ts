@@ -1,0 +1,24 @@
+import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { color, font, grounds } from './theme';
+
+export const paperTheme: MD3Theme = {
+  ...MD3DarkTheme,
+  roundness: 2,
+  fonts: configureFonts({ config: { fontFamily: font.regular } }),
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: grounds.dark.link,
+    onPrimary: color.canvas,
+    primaryContainer: color.raised,
+    background: color.canvas,
+    surface: color.card,
+    onSurface: grounds.dark.text,
+    onSurfaceVariant: grounds.dark.muted,
+    outline: color.border,
+    outlineVariant: color.border,
+    error: grounds.dark.danger,
+    inverseSurface: grounds.dark.text,
+    inverseOnSurface: grounds.light.text,
+    inversePrimary: grounds.light.link,
+  },
+};
