@@ -1,0 +1,17 @@
+const { getIOSPreset, getAndroidPreset } = require('jest-expo/config/getPlatformPreset');
+
+function project({ watchPlugins, ...preset }) {
+  return {
+    ...preset,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: [...preset.setupFiles, '<rootDir>/testing/nativeModules.ts'],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      '^@/(.*)$': '<rootDir>/$1',
+    },
+  };
+}
+
+module.exports = { testTimeout: 120_000, projects: [project(getIOSPreset()), project(getAndroidPreset())] };
