@@ -1,6 +1,6 @@
 // Builds the app's web version into dist/web.
 import { execFileSync } from 'node:child_process';
-import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { copyFile, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -27,6 +27,13 @@ function exportApp() {
   );
 }
 
+/** The scanner's decoder, from the very copy of zxing-wasm that the bundle was built with. */
+async function copyDecoder() {
+  const name = 'zxing_reader.wasm';
+  const wasm = createRequire(require.resolve('barcode-detector')).resolve(`zxing-wasm/reader/${name}`);
+  await copyFile(wasm, join(out, name));
+}
+
 async function precompress() {
   const names = (await readdir(out, { recursive: true })).filter((name) =>
     /\.(js|css|html|ttf|wasm)$/.test(name),
@@ -42,6 +49,7 @@ async function precompress() {
 }
 
 exportApp();
+await copyDecoder();
 await precompress();
 await rm(target, { recursive: true, force: true });
 await rename(out, target);

@@ -1,7 +1,12 @@
 /** Every route file by its group, the group's first screen first. A test holds this to the `app` folder. */
 export const ROUTES = {
   auth: ['sign-in', 'create-organization'],
-  installer: ['index', 'jobs/[jobId]/index', 'jobs/[jobId]/tasks/[taskId]'],
+  installer: [
+    'index',
+    'jobs/[jobId]/index',
+    'jobs/[jobId]/tasks/[taskId]',
+    'jobs/[jobId]/troubleshoot/[taskId]',
+  ],
   manager: [],
   admin: [],
 } satisfies Record<string, string[]>;

@@ -1,11 +1,85 @@
+import { moveInLocks } from '@smart-home/domain/rules/moveIn';
+import { unitName } from '@smart-home/domain/rules/wording';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { DemoMark } from '@/components/pairing/DemoMark';
 import type { TaskProps } from '@/components/tasks/runner';
 import { TaskFrame } from '@/components/tasks/TaskFrame';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { openSection } from '@/services/navigation';
+import { MoveInForm } from './MoveInForm';
+import { ResidentFacts } from './ResidentFacts';
+import { useMoveIn } from './useMoveIn';
 
 export function MoveInTask({ job, task }: TaskProps): ReactElement {
+  const moveIn = useMoveIn(job);
+  const toToday = <Button label="Back to Today" onPress={() => openSection('/')} guarded />;
+
+  if (job.moveIn?.state === 'done') {
+    return (
+      <TaskFrame job={job} task={task} footer={toToday}>
+        <View role="status">
+          <EmptyState
+            icon={CircleCheck}
+            tone="done"
+            title="Resident moved in"
+            message={`${unitName(job.unitLabel)} is complete.`}
+          >
+            <DemoMark />
+          </EmptyState>
+        </View>
+        {moveIn?.projectCompleted && (
+          <Notice tone="done" title="Project complete" message="Every unit in it is finished." />
+        )}
+        <ResidentFacts job={job} resident={moveIn} />
+      </TaskFrame>
+    );
+  }
+
+  if (job.moveIn?.state === 'pending') {
+    return (
+      <TaskFrame job={job} task={task} footer={toToday}>
+        <View role="status">
+          <EmptyState
+            icon={Hourglass}
+            tone="pending"
+            title="Waiting for the platform"
+            message="The move-in is saved, and is sent again until the platform answers. You can leave this screen."
+          />
+        </View>
+        {job.moveIn.message ? <Notice tone="pending" title="Last try" message={job.moveIn.message} /> : null}
+        <ResidentFacts job={job} resident={moveIn} />
+      </TaskFrame>
+    );
+  }
+
+  const locks = moveInLocks(job);
+  if (locks.length === 0) return <MoveInForm job={job} task={task} refused={moveIn} />;
   return (
-    <TaskFrame job={job} task={task}>
-      {null}
+    <TaskFrame
+      job={job}
+      task={task}
+      footer={<Button label="Move in resident" disabledBecause="Finish the steps above first" />}
+    >
+      <EmptyState icon={Lock} title="Move-in is locked" message="It opens after these steps." />
+      <Card>
+        {locks.map((lock, index) => (
+          <Row key={index} gap="md">
+            <AppText variant="strong" ink="muted">
+              {index + 1}
+            </AppText>
+            <AppText>{lock}</AppText>
+          </Row>
+        ))}
+      </Card>
     </TaskFrame>
   );
 }

@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
+import ListX from 'lucide-react-native/icons/list-x';
+import type { ReactElement } from 'react';
+import { OpenJob } from '@/components/jobs/OpenJob';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { GuideSteps } from './GuideSteps';
+
+export function TroubleshootScreen(): ReactElement {
+  const { jobId, taskId } = useLocalSearchParams<{ jobId: string; taskId: string }>();
+  return (
+    <OpenJob jobId={jobId} back={`/jobs/${jobId}/tasks/${taskId}`}>
+      {(job) => {
+        const task = job.tasks.find(({ id }) => id === taskId);
+        return task ? (
+          <GuideSteps job={job} task={task} />
+        ) : (
+          <EmptyState icon={ListX} title="This task was removed" />
+        );
+      }}
+    </OpenJob>
+  );
+}
