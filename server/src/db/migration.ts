@@ -69,7 +69,7 @@ const JOBS = `
   create table "jobTallies" (
     "orgId" ${ownedBy('organizations')}, scope TEXT not null, day TEXT not null, "propertyId" TEXT not null,
     status TEXT not null, total integer not null, primary key (scope, day, "propertyId", status));
-  create index job_tallies_in_use on "jobTallies" (scope, day, "propertyId", status, total) where total > 0;
+  create index job_tallies_in_use on "jobTallies" (scope, "propertyId", day, status, total) where total > 0;
   create table tasks (
     id TEXT primary key, "jobId" ${ownedBy('jobs')}, position integer not null, title TEXT not null,
     type TEXT not null, config TEXT not null, status TEXT not null, result TEXT, "blockReason" TEXT,

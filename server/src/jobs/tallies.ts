@@ -7,32 +7,33 @@ import type { Tx } from '../db/write';
 import { UNDATED } from './rows';
 
 // Stored counts of jobs, so that a list's total costs the same however long the history grows.
-// Each job is counted for its organization and its assignee, under its own day and under ANY_DATE.
+// Each job is counted for its organization and its assignee, under its own property and day and under any.
 
 /** Sorts after UNDATED and before every date. */
 const ANY_DATE = '*';
+const ANY_PROPERTY = '*';
 
 export interface Counted {
   job: Job;
   by: number;
 }
 
+function placesOf(orgId: string, job: Job): Omit<Tables['jobTallies'], 'total'>[] {
+  const { assigneeId, scheduledDate, status } = job;
+  const days = scheduledDate ? [scheduledDate, ANY_DATE] : [UNDATED];
+  return (assigneeId ? [orgId, assigneeId] : [orgId]).flatMap((scope) =>
+    [job.propertyId, ANY_PROPERTY].flatMap((propertyId) =>
+      days.map((day) => ({ orgId, scope, propertyId, day, status })),
+    ),
+  );
+}
+
 export async function adjustTallies(tx: Tx, orgId: string, counted: Counted[]): Promise<void> {
   const tallies = new Map<string, Tables['jobTallies']>();
   for (const { job, by } of counted) {
-    const { propertyId, status, assigneeId, scheduledDate } = job;
-    for (const scope of assigneeId ? [orgId, assigneeId] : [orgId]) {
-      for (const day of scheduledDate ? [scheduledDate, ANY_DATE] : [UNDATED]) {
-        const key = [scope, day, propertyId, status].join();
-        tallies.set(key, {
-          orgId,
-          scope,
-          day,
-          propertyId,
-          status,
-          total: (tallies.get(key)?.total ?? 0) + by,
-        });
-      }
+    for (const place of placesOf(orgId, job)) {
+      const key = Object.values(place).join();
+      tallies.set(key, { ...place, total: (tallies.get(key)?.total ?? 0) + by });
     }
   }
   // In one order for every write, so that two cannot deadlock.
@@ -68,7 +69,7 @@ export interface Totals {
 }
 
 export function readTotals(db: Db, filter: TallyFilter, today: string): Promise<Totals> {
-  const { scope, propertyId, status } = filter;
+  const { scope, propertyId = ANY_PROPERTY, status } = filter;
   const tallies = db
     .selectFrom('jobTallies')
     .select(['day', 'status', 'total'])
