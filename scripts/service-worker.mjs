@@ -8,8 +8,6 @@ export async function addServiceWorker(folder) {
     swDest: join(folder, 'sw.js'),
     // The barcode decoder is left out: pairing needs a connection anyway.
     globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
-    // Expo keeps packages' fonts under a node_modules path, which the default would skip.
-    globIgnores: [],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     // These names hold a hash, so the copies that the page has just loaded will do.
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
