@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { addServiceWorker } from './service-worker.mjs';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const mobile = join(root, 'mobile');
@@ -50,6 +51,7 @@ async function precompress() {
 
 exportApp();
 await copyDecoder();
+await addServiceWorker(out);
 await precompress();
 await rm(target, { recursive: true, force: true });
 await rename(out, target);

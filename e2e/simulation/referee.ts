@@ -8,7 +8,7 @@ import type { Answer, Packet, Phone } from './phone';
 interface Saved {
   phone: Phone;
   entry: Entry;
-  /** The version that the server's job had when the edit was made. */
+  /** The first version that may vouch for it: the server's at that moment, or any that the phone had yet to see. */
   since: number;
   /** The QA round on the installer's screen at that moment. */
   roundSeen: number;
@@ -70,8 +70,9 @@ export class Referee {
   seeQueue(phone: Phone) {
     for (const entry of phone.state.entries) {
       if (this.saved.some((known) => known.entry.id === entry.id)) continue;
-      const roundSeen = phone.state.jobs[entry.jobId]!.reviewRound;
-      this.saved.push({ phone, entry, roundSeen, since: this.latest(entry.jobId).version });
+      const { reviewRound: roundSeen, version } = phone.state.jobs[entry.jobId]!;
+      const since = Math.min(version + 1, this.latest(entry.jobId).version);
+      this.saved.push({ phone, entry, roundSeen, since });
     }
   }
 

@@ -3,9 +3,6 @@ import * as SecureStore from 'expo-secure-store';
 import { signInWithFixedToken } from '@/testing/fixedSession';
 import { engine } from './device';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
   getItemAsync: jest.fn(async () => 'fixed-refresh-token'),

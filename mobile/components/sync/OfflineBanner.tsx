@@ -1,3 +1,59 @@
-export function OfflineBanner(): null {
-  return null;
+import type { LucideIcon } from 'lucide-react-native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { space, tint, type Tone, tones } from '@/constants/theme';
+import { useOnline } from '@/hooks/useWork';
+import { workspace } from '@/services/work';
+import { useDeviceStore, useWorkStore } from '@/stores/work';
+import { STORAGE_FULL } from './wording';
+
+/** Under the header: the one thing about the connection or the storage that most needs saying. */
+export function OfflineBanner(): ReactElement | null {
+  const online = useOnline();
+  const unsaved = useDeviceStore(({ saveState }) => saveState === 'failed');
+  const overdue = useWorkStore(({ entries, stalled }) =>
+    entries.find(({ expectsUploads, setAside, jobId }) => expectsUploads && !setAside && jobId in stalled),
+  );
+
+  if (unsaved) return <Strip icon={HardDrive} tone="failed" text={STORAGE_FULL} />;
+  if (overdue) {
+    const text = `${online ? '' : 'You’re offline. '}The photos for “${overdue.taskTitle}” have not uploaded yet. They are saved on this phone and will be sent.`;
+    return (
+      <Strip icon={CloudUpload} tone="pending" text={text}>
+        <Button variant="secondary" label="Got it" onPress={() => workspace().acknowledgeUploads()} />
+      </Strip>
+    );
+  }
+  if (online) return null;
+  return <Strip icon={WifiOff} tone="pending" text="You’re offline. Task work is saved on this phone." />;
 }
+
+interface StripProps {
+  icon: LucideIcon;
+  tone: Tone;
+  text: string;
+  children?: ReactNode;
+}
+
+function Strip({ icon: Icon, tone, text, children }: StripProps): ReactElement {
+  return (
+    <Row role="status" aria-live="polite" style={[styles.strip, { backgroundColor: tint(tones[tone]) }]}>
+      <Icon aria-hidden size={18} color={tones[tone]} />
+      <AppText variant="label" tone={tone} style={styles.text}>
+        {text}
+      </AppText>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  text: { flex: 1 },
+});

@@ -1,3 +1,60 @@
-export function SyncIndicator(): null {
-  return null;
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { useGround } from '@/components/ui/Ground';
+import { Touch } from '@/components/ui/Touch';
+import { color, radius, size, space } from '@/constants/theme';
+import { useOnline, useUnsentCount } from '@/hooks/useWork';
+import { useDeviceStore, useWorkStore } from '@/stores/work';
+import { SyncSheet } from './SyncSheet';
+
+/** The header's button: synced, N waiting, or needs a look. */
+export function SyncIndicator(): ReactElement {
+  const [open, setOpen] = useState(false);
+  const ground = useGround();
+  const count = useUnsentCount();
+  const online = useOnline();
+  const stalled = useWorkStore((work) => Object.keys(work.stalled).length > 0);
+  const refused = useWorkStore(({ entries }) => entries.some(({ setAside }) => setAside));
+  const unsaved = useDeviceStore(({ saveState }) => saveState === 'failed');
+
+  const { Icon, label, ink, spelled } =
+    refused || unsaved
+      ? { Icon: CloudAlert, label: 'Needs a look', ink: color.accent, spelled: true }
+      : count > 0
+        ? // An edit that is on its way gets no words, or the title would jump with every tick.
+          { Icon: CloudUpload, label: `${count} waiting`, ink: ground.text, spelled: !online || stalled }
+        : { Icon: CloudCheck, label: 'Synced', ink: ground.text, spelled: false };
+
+  return (
+    <>
+      <Touch aria-label={label} testID="sync-indicator" onPress={() => setOpen(true)} style={styles.target}>
+        <View style={styles.face}>
+          <Icon aria-hidden size={22} color={ink} />
+          {spelled && (
+            <AppText variant="badge" maxFontSizeMultiplier={1.3} style={{ color: ink }}>
+              {label}
+            </AppText>
+          )}
+        </View>
+      </Touch>
+      {open && <SyncSheet onClose={() => setOpen(false)} />}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  target: { height: size.touch, padding: space.xs },
+  face: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 9,
+    borderRadius: radius.card,
+    backgroundColor: color.glass,
+  },
+});

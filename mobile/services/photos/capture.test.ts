@@ -12,9 +12,6 @@ const mockFiles = new Set<string>();
 const mockUpload = jest.fn();
 const mockResize = jest.fn();
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => jest.requireActual('crypto').randomFillSync(bytes),
 }));

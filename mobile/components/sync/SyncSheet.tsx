@@ -1,0 +1,66 @@
+import { unitName } from '@smart-home/domain/rules/wording';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Problem } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { useSaveState } from '@/hooks/useWork';
+import { type Entry, isWaiting } from '@/services/engine/state';
+import { syncNow, workspace } from '@/services/work';
+import { useWorkStore } from '@/stores/work';
+import { SetAsideCard, WaitingCard } from './QueueCards';
+import { distinct, STORAGE_FULL } from './wording';
+
+function byJob(entries: Entry[]): { first: Entry; all: Entry[] }[] {
+  return distinct(entries.map(({ jobId }) => jobId)).flatMap((jobId) => {
+    const all = entries.filter((entry) => entry.jobId === jobId);
+    return all[0] ? { first: all[0], all } : [];
+  });
+}
+
+/** What is only on this phone, and why. */
+export function SyncSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const entries = useWorkStore((work) => work.entries);
+  const unsaved = useSaveState() === 'failed';
+  const [discarding, setDiscarding] = useState<Entry>();
+  const [syncing, setSyncing] = useState(false);
+
+  if (discarding) {
+    return (
+      <ConfirmSheet
+        danger
+        title={`Discard the work on ${unitName(discarding.unitLabel)}?`}
+        message="The ticks, text and photos that were set aside are deleted from this phone. The server has no copy of them."
+        confirmLabel="Discard for good"
+        cancelLabel="Keep it"
+        onClose={() => setDiscarding(undefined)}
+        onConfirm={() => {
+          workspace().discard(discarding.jobId);
+          setDiscarding(undefined);
+        }}
+      />
+    );
+  }
+
+  const sync = (): void => {
+    setSyncing(true);
+    void syncNow().then(() => setSyncing(false));
+  };
+  const footer = <Button variant="secondary" label="Sync now" busy={syncing} onPress={sync} />;
+  return (
+    <Sheet title="Sync" onClose={onClose} footer={footer}>
+      <Problem message={unsaved ? STORAGE_FULL : undefined} />
+      {byJob(entries.filter(({ setAside }) => setAside)).map(({ first, all }) => (
+        <SetAsideCard key={first.jobId} job={first} entries={all} onDiscard={() => setDiscarding(first)} />
+      ))}
+      {byJob(entries.filter(isWaiting)).map(({ first, all }) => (
+        <WaitingCard key={first.jobId} job={first} entries={all} />
+      ))}
+      {entries.length === 0 && (
+        <EmptyState icon={CloudCheck} tone="done" title="Synced" message="The server has all your work." />
+      )}
+    </Sheet>
+  );
+}
