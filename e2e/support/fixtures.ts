@@ -16,7 +16,7 @@ interface Fixtures {
   server: TestServer;
   crew: Crew;
   /** Another browser with storage of its own; given a member, it is signed in and on Today. */
-  phone: (member?: { member: { email: string } }, options?: BrowserContextOptions) => Promise<Page>;
+  phone: (member?: { email: string }, options?: BrowserContextOptions) => Promise<Page>;
 }
 
 /** Chromium logs every refused or failed request as an error. */
@@ -51,7 +51,7 @@ export const test = base.extend<Fixtures>({
       const page = await context.newPage();
       page.on('websocket', (socket) => checkAddress(socket.url()));
       await page.goto('/');
-      if (who) await signIn(page, who.member.email);
+      if (who) await signIn(page, who.email);
       return page;
     });
     const seen = [...faults];

@@ -7,6 +7,6 @@ export const ROUTES = {
     'jobs/[jobId]/tasks/[taskId]',
     'jobs/[jobId]/troubleshoot/[taskId]',
   ],
-  manager: [],
+  manager: ['qa/[jobId]', 'qa/index'],
   admin: [],
 } satisfies Record<string, string[]>;

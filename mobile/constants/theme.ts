@@ -81,4 +81,12 @@ export const type = {
 
 export const radius = { badge: 4, control: 8, card: 12, sheet: 16, signIn: 28, pill: 999 } as const;
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
-export const size = { touch: 48, header: 56, drawer: 280, wideFrom: 768, content: 720 } as const;
+export const size = {
+  touch: 48,
+  header: 56,
+  drawer: 280,
+  rail: 72,
+  queue: 300,
+  wideFrom: 768,
+  content: 720,
+} as const;

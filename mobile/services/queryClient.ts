@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient } from '@tanstack/react-query';
 import { engine } from './device';
 import { RequestError } from './engine/requestError';
 import { staleLists } from './staleLists';
@@ -17,15 +17,18 @@ export const queryClient: QueryClient = new QueryClient({
   },
 });
 
-staleLists.subscribe(() => {
-  void queryClient.invalidateQueries(
-    {
-      predicate: ({ queryKey, state }) => LIVE_KEYS.includes(String(queryKey[0])) || state.status === 'error',
-    },
-    // On a slow link, steady events would otherwise cancel every fetch before it ends.
-    { cancelRefetch: false },
-  );
-});
+const isLive = ({ queryKey, state }: Query): boolean =>
+  LIVE_KEYS.includes(String(queryKey[0])) || state.status === 'error';
+
+// Cancelling would starve a slow link under steady events. But a fetch that is under way may have
+// read before the change, so it is followed by another.
+async function refreshLists(): Promise<void> {
+  const underWay = queryClient.isFetching({ predicate: isLive }) > 0;
+  await queryClient.invalidateQueries({ predicate: isLive }, { cancelRefetch: false });
+  if (underWay) await queryClient.invalidateQueries({ predicate: isLive }, { cancelRefetch: false });
+}
+
+staleLists.subscribe(() => void refreshLists());
 
 engine.session.subscribe(({ member }, before) => {
   if (before.member && member?.id !== before.member.id) queryClient.clear();

@@ -1,7 +1,7 @@
 import type { JobDetail } from '../schemas/job';
 import type { Review, ReviewInput, Verdict } from '../schemas/review';
 import type { Task } from '../schemas/task';
-import { installTasks, withTasks } from './jobs';
+import { findTask, installTasks, withTasks } from './jobs';
 import { Refusal } from './refusal';
 import { type Actor, reopen } from './tasks';
 
@@ -45,6 +45,12 @@ function assertUndecided(job: JobDetail, seenRound: number): void {
   if (job.status !== 'submitted') throw new Refusal('wrong_state', 'This job is not waiting for QA');
 }
 
+/** A rejection needs a comment: names the first task whose rejection has none. */
+export function commentProblem(job: JobDetail, given: ReviewInput['verdicts']): string | undefined {
+  const silent = given.find(({ verdict, comment }) => verdict === 'rejected' && !comment?.trim());
+  return silent && `Say what to redo in “${findTask(job, silent.taskId).title}”`;
+}
+
 function fullVerdicts(job: JobDetail, given: ReviewInput['verdicts']): Verdict[] {
   const tasks = installTasks(job);
   const byTask = new Map(given.map((verdict) => [verdict.taskId, verdict]));
@@ -52,10 +58,10 @@ function fullVerdicts(job: JobDetail, given: ReviewInput['verdicts']): Verdict[]
   if (given.some(({ taskId }) => !tasks.some(({ id }) => id === taskId))) {
     throw new Refusal('invalid_input', 'A verdict names a task that is not under review in this job');
   }
+  const problem = commentProblem(job, given);
+  if (problem) throw new Refusal('invalid_input', problem);
   return tasks.map(({ id, title }) => {
     const { verdict = 'approved', comment } = byTask.get(id) ?? {};
-    if (verdict === 'rejected' && !comment)
-      throw new Refusal('invalid_input', `Say what to redo in “${title}”`);
     return { taskId: id, title, verdict, comment: comment || null };
   });
 }

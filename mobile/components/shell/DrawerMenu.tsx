@@ -4,7 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Ground } from '@/components/ui/Ground';
@@ -14,7 +14,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Touch } from '@/components/ui/Touch';
 import { ROLE_NAME } from '@/constants/statuses';
 import { color, grounds, type Ink, radius, size, space } from '@/constants/theme';
-import { useQaCount } from '@/hooks/useQa';
+import { useQaCount } from '@/hooks/useQaCount';
 import { useTodayJobs } from '@/hooks/useTodayJobs';
 import { openSection } from '@/services/navigation';
 import { useMember, useOrganization } from '@/stores/session';
@@ -27,6 +27,9 @@ export function DrawerMenu({ onClose }: { onClose?: () => void }): ReactElement 
   const organization = useOrganization();
   const insets = useSafeAreaInsets();
   const path = usePathname();
+  // A tablet has no room for the full drawer beside both the queue and a review, so it keeps only the icons.
+  const { width } = useWindowDimensions();
+  const rail = !onClose && path.startsWith('/qa') && width < size.wideFrom + size.drawer;
   const counts: Record<string, number | undefined> = {
     '/': useTodayJobs().today.length,
     '/qa': useQaCount(hasRole(member.role, 'manager')),
@@ -35,32 +38,37 @@ export function DrawerMenu({ onClose }: { onClose?: () => void }): ReactElement 
     <Ground value="blue">
       <View
         role="navigation"
-        style={[styles.drawer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+        style={[styles.drawer, rail && styles.rail, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         <Row spread style={styles.top}>
-          <AppText variant="title" numberOfLines={2}>
-            {organization.name}
-          </AppText>
+          {!rail && (
+            <AppText variant="title" numberOfLines={2}>
+              {organization.name}
+            </AppText>
+          )}
           {onClose && <IconButton glass icon={X} label="Close menu" onPress={onClose} />}
         </Row>
         <ScrollView contentContainerStyle={styles.rows}>
-          <Row gap="md" style={styles.member}>
-            <Initials name={member.displayName} />
-            <Column grow gap="xs">
-              <AppText variant="strong" numberOfLines={2}>
-                {member.displayName}
-              </AppText>
-              <AppText variant="caption" ink="muted">
-                {ROLE_NAME[member.role]}
-              </AppText>
-            </Column>
-          </Row>
+          {!rail && (
+            <Row gap="md" style={styles.member}>
+              <Initials name={member.displayName} />
+              <Column grow gap="xs">
+                <AppText variant="strong" numberOfLines={2}>
+                  {member.displayName}
+                </AppText>
+                <AppText variant="caption" ink="muted">
+                  {ROLE_NAME[member.role]}
+                </AppText>
+              </Column>
+            </Row>
+          )}
           {SECTIONS.filter(({ role }) => hasRole(member.role, role)).map(({ label, href, icon }) => (
             <MenuRow
               key={href}
               label={label}
               icon={icon}
               count={counts[href]}
+              rail={rail}
               ink={path === href || path.startsWith(`${href}/`) ? 'link' : 'muted'}
               onPress={() => {
                 onClose?.();
@@ -70,7 +78,9 @@ export function DrawerMenu({ onClose }: { onClose?: () => void }): ReactElement 
           ))}
         </ScrollView>
         <View style={styles.bottom}>
-          <SignOut>{(ask) => <MenuRow label="Sign out" icon={LogOut} ink="danger" onPress={ask} />}</SignOut>
+          <SignOut>
+            {(ask) => <MenuRow label="Sign out" icon={LogOut} ink="danger" rail={rail} onPress={ask} />}
+          </SignOut>
         </View>
       </View>
     </Ground>
@@ -82,22 +92,26 @@ interface RowProps {
   icon: LucideIcon;
   ink: Ink;
   count?: number;
+  rail: boolean;
   onPress: () => void;
 }
 
-function MenuRow({ label, icon: Icon, ink, count, onPress }: RowProps): ReactElement {
+function MenuRow({ label, icon: Icon, ink, count, rail, onPress }: RowProps): ReactElement {
   const active = ink === 'link';
   return (
     <Touch
+      aria-label={rail ? label : undefined}
       aria-current={active ? 'page' : undefined}
       onPress={onPress}
       style={[styles.row, active && styles.active]}
     >
       <Icon aria-hidden size={20} color={grounds.blue[ink]} />
-      <AppText variant="strong" ink={ink} style={styles.label}>
-        {label}
-      </AppText>
-      {count ? (
+      {!rail && (
+        <AppText variant="strong" ink={ink} style={styles.label}>
+          {label}
+        </AppText>
+      )}
+      {count && !rail ? (
         <AppText variant="badge" style={styles.count}>
           {count}
         </AppText>
@@ -115,6 +129,7 @@ const styles = StyleSheet.create({
     borderRightColor: color.glass,
     backgroundColor: color.navy,
   },
+  rail: { width: size.rail },
   top: { minHeight: size.header, paddingLeft: space.xl, paddingRight: space.md },
   rows: { gap: space.xs, padding: space.md },
   member: {

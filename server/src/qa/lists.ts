@@ -1,7 +1,8 @@
+import type { BlockedTask } from '@smart-home/domain/schemas/qa';
 import { id, type List, pageQuery } from '@smart-home/domain/schemas/fields';
-import { type Job, jobSchema } from '@smart-home/domain/schemas/job';
+import { type Job } from '@smart-home/domain/schemas/job';
 import { sql } from 'kysely';
-import * as z from 'zod';
+import type * as z from 'zod';
 import { groupBy, listed, offsetOf, paged } from '../db/rows';
 import type { Db } from '../db/schema';
 import { readSelection } from '../jobs/access';
@@ -10,15 +11,6 @@ import { readTotals } from '../jobs/tallies';
 
 export const qaQuery = pageQuery.extend({ propertyId: id.optional() });
 type QaQuery = z.infer<typeof qaQuery>;
-
-export const blockedTaskSchema = z.object({
-  taskId: z.string(),
-  title: z.string(),
-  blockReason: z.string().nullable(),
-  updatedAt: z.string(),
-  job: jobSchema,
-});
-type BlockedTask = z.infer<typeof blockedTaskSchema>;
 
 // Statuses are written into these queries, because a partial index is not chosen for a parameter.
 

@@ -1,8 +1,7 @@
 import { listOf } from '@smart-home/domain/schemas/fields';
 import { jobDetailSchema, jobSchema } from '@smart-home/domain/schemas/job';
-import { reviewInput, reviewSchema } from '@smart-home/domain/schemas/review';
-import { taskSchema } from '@smart-home/domain/schemas/task';
-import * as z from 'zod';
+import { blockedTaskSchema, judgedReviewSchema } from '@smart-home/domain/schemas/qa';
+import { reviewInput } from '@smart-home/domain/schemas/review';
 import { actorOf, todayFor } from '../auth/caller';
 import type { Context } from '../context';
 import { write } from '../db/write';
@@ -10,7 +9,7 @@ import { type Api, idParams } from '../http/api';
 import { once } from '../http/idempotency';
 import { assertJobVisible, lockJobFor } from '../jobs/access';
 import { loadJob } from '../jobs/load';
-import { blockedTaskSchema, listBlocked, listQueue, qaQuery } from './lists';
+import { listBlocked, listQueue, qaQuery } from './lists';
 import { decide, readReviews } from './reviews';
 
 export function qaRoutes(api: Api, context: Context): void {
@@ -67,7 +66,7 @@ export function qaRoutes(api: Api, context: Context): void {
         summary: 'List a job’s decisions, each with the tasks as they were judged',
         access: 'installer',
         params: idParams,
-        response: { 200: listOf(reviewSchema.extend({ evidence: z.array(taskSchema) })) },
+        response: { 200: listOf(judgedReviewSchema) },
       },
     },
     async ({ caller, params }) => {

@@ -1,0 +1,17 @@
+import * as z from 'zod';
+import { jobSchema } from './job';
+import { reviewSchema } from './review';
+import { taskSchema } from './task';
+
+export const blockedTaskSchema = z.object({
+  taskId: z.string(),
+  title: z.string(),
+  blockReason: z.string().nullable(),
+  updatedAt: z.string(),
+  job: jobSchema,
+});
+export type BlockedTask = z.infer<typeof blockedTaskSchema>;
+
+/** A decision, with the tasks as they were when it was made. */
+export const judgedReviewSchema = reviewSchema.extend({ evidence: z.array(taskSchema) });
+export type JudgedReview = z.infer<typeof judgedReviewSchema>;
