@@ -38,7 +38,12 @@ await main(async () => {
   announce('Anyone on this network can open the demo. Scan the code below with Expo Go.');
   await run('expo', ['start', ...process.argv.slice(2)], {
     cwd: join(ROOT, 'mobile'),
-    env: { EXPO_PUBLIC_API_URL: origin, REACT_NATIVE_PACKAGER_HOSTNAME: hostname },
+    env: {
+      EXPO_PUBLIC_API_URL: origin,
+      REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
+      // Expo would otherwise rewrite files in the checkout.
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+    },
     signal: stopExpo.signal,
   });
   process.exit();
