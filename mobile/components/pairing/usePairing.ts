@@ -109,7 +109,9 @@ export function usePairing(task: Task): PairingControls {
     void request(async () => {
       const { state } = await api.get<Pairing>(`/pairings/${latest?.id}`);
       await refreshJob(task.jobId);
-      if (state !== 'paired') scanAgain();
+      if (state === 'paired') return;
+      scanAgain();
+      setProblem('Scan or type the label again. This phone does not keep codes.');
     });
   }
 
