@@ -1,4 +1,4 @@
-import { unitName } from '@smart-home/domain/rules/wording';
+import { countOf, unitName } from '@smart-home/domain/rules/wording';
 import type { Job } from '@smart-home/domain/schemas/job';
 import { memo, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function taskCount({ tasksDone, tasksTotal }: Job): string {
-  return tasksTotal === 0 ? 'No tasks yet' : `${tasksDone} of ${tasksTotal} tasks done`;
+  return tasksTotal === 0 ? 'No tasks yet' : `${tasksDone} of ${countOf(tasksTotal, 'task')} done`;
 }
 
 export const JobCard = memo(function JobCard({ job, aside }: Props): ReactElement {

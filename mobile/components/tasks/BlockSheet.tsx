@@ -17,9 +17,11 @@ interface Props {
 
 export function BlockSheet({ jobId, taskId, draft = '', onClose, onBlocked }: Props): ReactElement {
   const [reason, setReason] = useState(draft);
+  const [refused, setRefused] = useState<string>();
   const { problem, attempt } = useAttempt();
   const block = (): void =>
     attempt(() => {
+      setRefused(reason);
       editTask(jobId, taskId, { status: 'blocked', blockReason: reason.trim() });
       onClose();
       onBlocked();
@@ -34,7 +36,7 @@ export function BlockSheet({ jobId, taskId, draft = '', onClose, onBlocked }: Pr
       <TextField
         label="Reason"
         hint="Managers see this in the QA Queue. Your work on the task is kept."
-        error={problem}
+        error={reason === refused ? problem : undefined}
         multiline
         autoFocus
         maxLength={LIMITS.comment}

@@ -33,7 +33,13 @@ export function DoneButton({ task, caveat }: Props): ReactElement {
   return (
     <>
       <Problem message={problem && missing} />
-      <Button label="Done" icon={Check} onPress={caveat && !missing ? () => setAsking(true) : finish} />
+      {/* A rejected task can open ready to finish, under the thumb that just finished the last one. */}
+      <Button
+        label="Done"
+        icon={Check}
+        guarded={!missing}
+        onPress={caveat && !missing ? () => setAsking(true) : finish}
+      />
       {asking && caveat && <ConfirmSheet {...caveat} onConfirm={finish} onClose={() => setAsking(false)} />}
     </>
   );

@@ -49,7 +49,9 @@ export function RunnerEnd({ job, removed }: { job: JobDetail; removed: boolean }
           message="Submit this unit for a manager to check."
         />
       ) : (
-        <EmptyState icon={ListTodo} title="Where this unit stands" />
+        <EmptyState icon={ListTodo} title="Where this unit stands">
+          <Button variant="link" label="Back to Today" onPress={() => openSection('/')} />
+        </EmptyState>
       )}
       <Column gap="sm">
         {job.tasks.map((task) => (
