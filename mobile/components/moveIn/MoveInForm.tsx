@@ -64,7 +64,8 @@ export function MoveInForm({
     </>
   );
   return (
-    <TaskFrame job={job} task={task} footer={footer}>
+    // The key scrolls each new refusal into view.
+    <TaskFrame key={job.moveIn?.id} job={job} task={task} footer={footer}>
       {job.moveIn && (
         <Notice role="alert" tone="failed" title="Move-in refused" message={(refused ?? job.moveIn).message}>
           <DemoMark />

@@ -14,7 +14,8 @@ import { useCamera } from './useCamera';
 const BARCODES: BarcodeSettings = {
   barcodeTypes: ['qr', 'datamatrix', 'code128', 'code39', 'code93', 'ean13', 'ean8', 'upc_a'],
 };
-const HEIGHT = { share: 0.4, least: 190, most: 360 };
+/** `around` is the header, the task's heading and the footer, so the torch shows without scrolling. */
+const HEIGHT = { around: 404, least: 160, most: 360 };
 
 interface Props {
   /** Shown over the picture. */
@@ -26,7 +27,7 @@ interface Props {
 export function Scanner({ caption, onRead }: Props): ReactElement {
   const { state, onBroken } = useCamera();
   const [torch, setTorch] = useState(false);
-  const height = Math.min(Math.max(useWindowDimensions().height * HEIGHT.share, HEIGHT.least), HEIGHT.most);
+  const height = Math.min(Math.max(useWindowDimensions().height - HEIGHT.around, HEIGHT.least), HEIGHT.most);
   // On the web the camera keeps the first handler that it is given, even past its last frame.
   const handler = useRef<Props['onRead']>(undefined);
   useEffect(() => {
