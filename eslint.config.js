@@ -2,6 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
+const EXPO_APPS = ['mobile/**', 'bench/empty-app/**'];
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'mobile/testing/**'];
 
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
@@ -13,7 +14,7 @@ const otherWorkspaces = (...names) => ({
 export default defineConfig(
   { ignores: ['**/dist/', '**/.expo/', 'data/', 'demo-data/', 'test-results/', '**/expo-env.d.ts'] },
   {
-    files: ['mobile/**'],
+    files: EXPO_APPS,
     extends: [expo],
     // tsc checks imports, and much faster.
     rules: Object.fromEntries(
@@ -28,7 +29,7 @@ export default defineConfig(
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
   },
-  { ignores: ['mobile/**'], extends: [typescript.configs.recommended] },
+  { ignores: EXPO_APPS, extends: [typescript.configs.recommended] },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,

@@ -18,13 +18,10 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BLUE },
-    // Expo's template and libraries ask for these; the system photo picker needs none of them.
-    blockedPermissions: [
-      'RECORD_AUDIO',
-      'SYSTEM_ALERT_WINDOW',
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-    ].map((name) => `android.permission.${name}`),
+    // Expo's template asks for these. WRITE_EXTERNAL_STORAGE stays: the camera needs it before Android 10.
+    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [

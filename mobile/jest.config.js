@@ -3,6 +3,10 @@ const { getIOSPreset, getAndroidPreset } = require('jest-expo/config/getPlatform
 function project({ watchPlugins, ...preset }) {
   return {
     ...preset,
+    // The date picker's colour library ships as ES modules only.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(color|'),
+    ),
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [...preset.setupFiles, '<rootDir>/testing/nativeModules.ts'],
     moduleNameMapper: {

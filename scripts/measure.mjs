@@ -1,4 +1,4 @@
-// Runs one of the programs in bench/ against the built server.
+// Runs a program in bench/ against the built server.
 import { buildServer, install } from './ready.mjs';
 import { main, run } from './shell.mjs';
 

@@ -41,7 +41,7 @@ function addToHash(hash, path) {
   }
 }
 
-async function buildIfStale(name, output, inputs, build) {
+export async function buildIfStale(name, output, inputs, build) {
   const hash = createHash('sha256');
   for (const input of ['domain/src', 'package-lock.json', ...inputs]) addToHash(hash, input);
   const digest = hash.digest('hex');
@@ -80,7 +80,7 @@ export function buildWeb() {
   return buildIfStale(
     'web app',
     'dist/web/index.html',
-    ['mobile', 'scripts/build-web.mjs', 'scripts/service-worker.mjs'],
+    ['mobile', 'scripts/build-web.mjs', 'scripts/export.mjs', 'scripts/service-worker.mjs'],
     () => run('node', ['scripts/build-web.mjs'], { stdio: TO_STANDARD_ERROR }),
   );
 }

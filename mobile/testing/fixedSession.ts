@@ -2,11 +2,14 @@ import { installer } from '@smart-home/domain/testing/builders';
 import { engine } from '@/services/device';
 
 const claims = btoa(JSON.stringify({ sub: installer.memberId, role: 'installer', exp: 4_000_000_000 }));
+export const FIXED_ACCOUNT = {
+  member: { id: installer.memberId, displayName: installer.memberName, role: 'installer' },
+  organization: { timeZone: 'UTC' },
+};
 const session = {
   accessToken: `header.${claims.replace(/=/g, '')}.signature`,
   refreshToken: 'fixed-refresh-token',
-  member: { id: installer.memberId, displayName: installer.memberName, role: 'installer' },
-  organization: { timeZone: 'UTC' },
+  ...FIXED_ACCOUNT,
 };
 
 /** Signs the engine in without starting its timers. Every other call gets `reply`. */

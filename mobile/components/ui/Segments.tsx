@@ -29,7 +29,7 @@ export function Segments<Value>({ label, options, value, onChange, tabs }: Props
               chosen && { borderWidth: 2, borderColor: tones[tone], backgroundColor: tint(tones[tone]) },
             ]}
           >
-            <AppText variant="strong" ink="muted" tone={chosen ? tone : undefined} center>
+            <AppText variant="strong" tone={chosen ? tone : undefined} center>
               {option.label}
             </AppText>
           </Touch>
