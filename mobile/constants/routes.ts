@@ -6,6 +6,7 @@ export const ROUTES = {
     'jobs/[jobId]/index',
     'jobs/[jobId]/tasks/[taskId]',
     'jobs/[jobId]/troubleshoot/[taskId]',
+    'schedule',
   ],
   manager: ['qa/[jobId]', 'qa/index'],
   admin: [],

@@ -1,0 +1,119 @@
+import { JOB_STATUSES } from '@smart-home/domain/rules/jobs';
+import type { Job } from '@smart-home/domain/schemas/job';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { JobCard } from '@/components/jobs/JobCard';
+import { PropertyChips } from '@/components/jobs/PropertyChips';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/CardList';
+import { Chips } from '@/components/ui/Chips';
+import { EmptyState, Loading } from '@/components/ui/EmptyState';
+import { Loaded, NotLoaded } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import { JOB_STATUS } from '@/constants/statuses';
+import { space } from '@/constants/theme';
+import type { PagedList } from '@/hooks/usePagedList';
+import { useOnline, useToday } from '@/hooks/useWork';
+import { nearDate } from '@/services/format';
+import { useMember } from '@/stores/session';
+import { type ScheduleFilter, useSchedule, useScheduleProperties } from './useSchedule';
+
+const STATUSES = [
+  { value: undefined, label: 'Any status' },
+  ...JOB_STATUSES.map((value) => ({ value, label: JOB_STATUS[value].label })),
+];
+
+const EMPTY = {
+  upcoming: { title: 'No upcoming jobs', message: 'Jobs dated after today appear here.' },
+  past: { title: 'No past jobs', message: 'Earlier and completed jobs appear here.' },
+};
+
+export function ScheduleScreen(): ReactElement {
+  const [filter, setFilter] = useState<ScheduleFilter>({ view: 'upcoming' });
+  const { view, propertyId, status } = filter;
+  const list = useSchedule(filter);
+  const properties = useScheduleProperties();
+  const today = useToday();
+  const member = useMember();
+
+  const aside = (job: Job): string =>
+    [
+      job.assigneeId !== member.id && job.assigneeName,
+      job.scheduledDate && nearDate(job.scheduledDate, today),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+
+  return (
+    <Screen title="Schedule" scroll={false}>
+      <View style={styles.filters}>
+        <View style={styles.tabs}>
+          <Segments<ScheduleFilter['view']>
+            tabs
+            label="When"
+            value={view}
+            onChange={(chosen) => setFilter({ ...filter, view: chosen })}
+            options={[
+              { value: 'upcoming', label: 'Upcoming' },
+              { value: 'past', label: 'Past' },
+            ]}
+          />
+        </View>
+        <PropertyChips
+          properties={properties}
+          value={propertyId}
+          onChange={(chosen) => setFilter({ ...filter, propertyId: chosen })}
+        />
+        <Chips
+          label="Status"
+          options={STATUSES}
+          value={status}
+          onChange={(chosen) => setFilter({ ...filter, status: chosen })}
+        />
+      </View>
+      <Loaded from={list}>
+        {(jobs) => (
+          <CardList
+            key={JSON.stringify(filter)}
+            data={jobs}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <JobCard job={item} aside={aside(item)} />}
+            onEndReached={list.loadMore}
+            ListFooterComponent={<ListEnd list={list} />}
+            ListEmptyComponent={
+              propertyId || status ? (
+                <EmptyState icon={CalendarDays} title="No jobs match these filters">
+                  <Button variant="link" label="Clear filters" onPress={() => setFilter({ view })} />
+                </EmptyState>
+              ) : (
+                <EmptyState icon={CalendarDays} {...EMPTY[view]} />
+              )
+            }
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+/** Says why the list may stop short. */
+function ListEnd({ list }: { list: PagedList<Job> }): ReactElement | null {
+  if (!useOnline()) {
+    return (
+      <AppText variant="caption" ink="muted" center style={styles.note}>
+        These are the jobs on this phone. Any others load when you are back online.
+      </AppText>
+    );
+  }
+  if (list.loadingMore) return <Loading />;
+  return list.error ? <NotLoaded error={list.error} refetch={list.refetch} /> : null;
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: space.lg, paddingTop: space.lg },
+  tabs: { marginBottom: space.xs },
+  note: { padding: space.lg },
+});

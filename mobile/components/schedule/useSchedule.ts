@@ -1,0 +1,42 @@
+import { jobsInView } from '@smart-home/domain/rules/views';
+import type { Job, JobStatus } from '@smart-home/domain/schemas/job';
+import { useMemo } from 'react';
+import { type PagedList, usePagedList } from '@/hooks/usePagedList';
+import { useProperties } from '@/hooks/useProperties';
+import { useMyJobs, useOnline, useToday } from '@/hooks/useWork';
+
+export interface ScheduleFilter {
+  view: 'upcoming' | 'past';
+  propertyId?: string;
+  status?: JobStatus;
+}
+
+/** The server's pages, with the phone's own copies on top. Offline it is whatever the phone holds. */
+export function useSchedule({ view, propertyId, status }: ScheduleFilter): PagedList<Job> {
+  const list = usePagedList<Job>('jobs', '/jobs', { view, propertyId, status });
+  const mine = useMyJobs();
+  const online = useOnline();
+  const today = useToday();
+  const fetched = list.data;
+
+  const data = useMemo(() => {
+    if (online && !fetched) return undefined;
+    const jobs = new Map(fetched?.map((job) => [job.id, job]));
+    for (const job of mine) {
+      const listed = jobs.get(job.id);
+      if (listed ? job.version >= listed.version : !online) jobs.set(job.id, job);
+    }
+    if (online) return [...jobs.values()];
+    return jobsInView([...jobs.values()], view, today).filter(
+      (job) => (!propertyId || job.propertyId === propertyId) && (!status || job.status === status),
+    );
+  }, [fetched, mine, online, propertyId, status, today, view]);
+
+  return { ...list, data, loadMore: () => online && list.loadMore() };
+}
+
+/** The properties to filter by; without the server's list, those of the cached jobs. */
+export function useScheduleProperties(): { id: string; name: string }[] {
+  const cached = new Map(useMyJobs().map((job) => [job.propertyId, job.propertyName]));
+  return useProperties().data ?? [...cached].map(([id, name]) => ({ id, name }));
+}
