@@ -17,7 +17,7 @@ test('Today leads into the Task Runner, which works with no signal', async () =>
   );
 
   expect(await screen.findByText('0 of 5 tasks done')).toBeOnTheScreen();
-  globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
+  jest.mocked(fetch).mockRejectedValue(new TypeError('Network request failed'));
   await press(/Unit 101/);
   await press('Start job');
   await press('Door closes', 'checkbox');

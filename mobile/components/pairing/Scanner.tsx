@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { color, radius, space, tones } from '@/constants/theme';
-import { CameraDenied } from './CameraDenied';
+import { CameraDenied } from '@/components/ui/CameraDenied';
 import { useCamera } from './useCamera';
 
 // Retail barcodes are read too, so that the installer is told why that label is the wrong one.

@@ -5,12 +5,12 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Notice, Problem } from '@/components/ui/Notice';
+import { CameraDenied } from '@/components/ui/CameraDenied';
+import { Problem } from '@/components/ui/Notice';
 import { Touch } from '@/components/ui/Touch';
 import { color, radius, space, tones } from '@/constants/theme';
 import { messageOf } from '@/services/format';
 import { addPhotos } from '@/services/photos/capture';
-import { openAppSettings } from '@/services/settings';
 
 export function AddPhotos({ task, full }: { task: Task; full: boolean }): ReactElement {
   const [denied, setDenied] = useState(false);
@@ -25,16 +25,7 @@ export function AddPhotos({ task, full }: { task: Task; full: boolean }): ReactE
   return (
     <>
       <Problem message={problem} />
-      {denied && (
-        <Notice
-          role="alert"
-          tone="pending"
-          title="The camera is not allowed"
-          message="Choose a photo from the library, or allow the camera in settings."
-        >
-          <Button variant="link" label="Open settings" onPress={openAppSettings} />
-        </Notice>
-      )}
+      {denied && <CameraDenied instead="Choose a photo from the library" />}
       {full ? (
         <AppText ink="muted" center>
           That is the most this task takes. Remove a photo to replace it.

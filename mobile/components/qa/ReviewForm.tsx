@@ -18,7 +18,7 @@ import { TaskReview } from './TaskReview';
 import { useDecision } from './useDecision';
 
 export function ReviewForm({ job }: { job: JobDetail }): ReactElement {
-  const { marks, mark, button, problem } = useDecision(job);
+  const { marks, draft, button, problem } = useDecision(job);
   const earlier = useEarlierReview(job);
   const [unfolded, setUnfolded] = useState(false);
   const withVerdict = (wanted: Task['verdict']): Task[] =>
@@ -31,7 +31,7 @@ export function ReviewForm({ job }: { job: JobDetail }): ReactElement {
       task={task}
       before={earlier?.evidence.find(({ id }) => id === task.id)}
       mark={marks[task.id]}
-      onMark={mark}
+      draft={draft}
     />
   );
   const footer = (

@@ -12,7 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
 import { Tag } from '@/components/ui/Tag';
 import { TextField } from '@/components/ui/TextField';
-import type { Mark } from '@/stores/qa';
+import { type Mark, setDraft } from '@/stores/qa';
 import { Evidence, TroubleshootLogs } from './Evidence';
 
 const STARTERS: Record<TaskType, string[]> = {
@@ -28,14 +28,15 @@ interface Props {
   /** The task as the previous round judged it. */
   before: Task | undefined;
   mark: Mark | undefined;
-  onMark: (taskId: string, mark: Mark) => void;
+  draft: string;
 }
 
 /** One task's evidence, and its verdict. */
-export const TaskReview = memo(function TaskReview({ task, before, mark, onMark }: Props): ReactElement {
+export const TaskReview = memo(function TaskReview({ task, before, mark, draft }: Props): ReactElement {
   const reworked = task.verdict === 'rejected';
   const comment = mark?.comment ?? '';
-  const reject = (words: string): void => onMark(task.id, { verdict: 'rejected', comment: words });
+  const onMark = (next: Mark): void => setDraft(draft, { [task.id]: next });
+  const reject = (words: string): void => onMark({ verdict: 'rejected', comment: words });
   return (
     <View role="group" aria-label={task.title}>
       <Card tone={mark?.verdict === 'rejected' ? 'failed' : undefined}>
@@ -62,7 +63,7 @@ export const TaskReview = memo(function TaskReview({ task, before, mark, onMark 
         <Segments<Mark['verdict']>
           label={`Verdict on ${task.title}`}
           value={mark?.verdict ?? (task.verdict === 'approved' ? 'approved' : undefined)}
-          onChange={(verdict) => onMark(task.id, { verdict, comment })}
+          onChange={(verdict) => onMark({ verdict, comment })}
           options={[
             { value: 'approved', label: 'Approve', tone: 'done' },
             { value: 'rejected', label: 'Reject', tone: 'failed' },

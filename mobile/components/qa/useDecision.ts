@@ -2,19 +2,20 @@ import { installTasks } from '@smart-home/domain/rules/jobs';
 import { commentProblem } from '@smart-home/domain/rules/review';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import type { ButtonProps } from '@/components/ui/Button';
 import { useOnline } from '@/hooks/useWork';
 import { buzz } from '@/services/haptics';
 import { api } from '@/services/http';
 import { storeJob } from '@/services/work';
-import { draftKey, type Mark, type Marks, setDraft, useDrafts } from '@/stores/qa';
+import { draftKey, type Marks, setDraft, useDrafts } from '@/stores/qa';
 import { useMember } from '@/stores/session';
 import { reviewQuery } from './queries';
 
 interface Decision {
   marks: Marks;
-  mark: (taskId: string, mark: Mark) => void;
+  /** Where marks are kept. */
+  draft: string;
   /** The pinned button, which says what it will do. */
   button: ButtonProps;
   problem: string | undefined;
@@ -58,7 +59,7 @@ export function useDecision(job: JobDetail): Decision {
 
   return {
     marks,
-    mark: useCallback((taskId, mark) => setDraft(key, { [taskId]: mark }), [key]),
+    draft: key,
     problem: decision.error?.message,
     button: {
       label: labelFor(verdicts.length - rejected, rejected),

@@ -18,7 +18,7 @@ export function PhotoTask({ job, task }: TaskProps): ReactElement {
   const { min, max } = photoRange(task);
   const held = task.photos.filter(hasFile);
   const unsent = held.filter(({ uploadState }) => uploadState !== 'uploaded');
-  const queued = unsent.length > 0 && (!online || unsent.some(({ uploadState }) => uploadState === 'failed'));
+  const queued = unsent.length > 0 && !online;
   const caveat = {
     title: `${countOf(unsent.length, 'photo')} not uploaded yet`,
     message: 'Photos stay on this phone and upload when there is a connection. QA gets the job after that.',

@@ -6,7 +6,7 @@ export function readHomeKit(text: string): Reading | undefined {
     // Nine characters hold the setup code, and the next four the setup id.
     if (/^[0-9A-Z]{13,}$/.test(payload)) return masked('HomeKit QR', `X-HM://${payload}`);
     return {
-      refusal: 'This HomeKit code is cut short. Scan it again, or type the 8 digits printed beside it.',
+      refusal: 'This HomeKit code is cut short. Scan it again, or type the code beside it with its dashes.',
     };
   }
   if (/^\d{3}[ -]+\d{2}[ -]+\d{3}$/.test(text)) {

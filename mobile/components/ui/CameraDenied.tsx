@@ -9,7 +9,7 @@ export function CameraDenied({ instead }: { instead: string }): ReactElement {
   return (
     <Notice tone="pending" title="The camera is not available" message={`${instead}.`}>
       {Platform.OS === 'web' ? (
-        <AppText ink="muted">To scan, allow the camera in the browser’s settings for this site.</AppText>
+        <AppText ink="muted">Or allow the camera in the browser’s settings for this site.</AppText>
       ) : (
         <Button variant="link" label="Open settings" onPress={openAppSettings} />
       )}
