@@ -8,6 +8,17 @@ export const ROUTES = {
     'jobs/[jobId]/troubleshoot/[taskId]',
     'schedule',
   ],
-  manager: ['qa/[jobId]', 'qa/index'],
+  manager: [
+    'qa/[jobId]',
+    'qa/index',
+    'projects/index',
+    'projects/new',
+    'projects/[projectId]/index',
+    'projects/[projectId]/edit',
+    'projects/[projectId]/jobs/[jobId]',
+    'templates/index',
+    'templates/new',
+    'templates/[templateId]',
+  ],
   admin: [],
 } satisfies Record<string, string[]>;

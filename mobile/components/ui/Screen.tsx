@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TopBar } from '@/components/shell/TopBar';
@@ -12,6 +12,7 @@ interface PaneProps {
   footer?: ReactNode;
   /** False when the child scrolls by itself, as a CardList does. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 interface ScreenProps {
@@ -35,12 +36,13 @@ export function Frame({ title, back, children }: ScreenProps): ReactElement {
 }
 
 /** Content at a readable width, with its pinned footer. */
-export function Pane({ children, footer, scroll = true }: PaneProps): ReactElement {
+export function Pane({ children, footer, scroll = true, scrollRef }: PaneProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={styles.fill}>
       {scroll ? (
         <ScrollView
+          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[

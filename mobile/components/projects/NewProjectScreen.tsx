@@ -1,0 +1,119 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { deadlineProblem } from '@smart-home/domain/rules/projects';
+import { type Project, projectInput, type Property, propertyInput } from '@smart-home/domain/schemas/project';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { FormDate, FormSelect } from '@/components/editing/FormPickers';
+import { SaveButton } from '@/components/editing/SaveButton';
+import { useLeaveGuard } from '@/components/editing/useLeaveGuard';
+import { useRequestKey } from '@/components/editing/useRequestKey';
+import { wholeNumber } from '@/components/editing/wholeNumber';
+import { FormText } from '@/components/ui/FormText';
+import { SectionTitle } from '@/components/ui/Layout';
+import { Loaded } from '@/components/ui/Loaded';
+import { Frame, Pane } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import { useProperties } from '@/hooks/useProperties';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useToday } from '@/hooks/useWork';
+import { api } from '@/services/http';
+import { queryClient } from '@/services/queryClient';
+import { refreshPlans, rememberProject } from './queries';
+
+const typedProperty = propertyInput.extend({
+  unitCount: z.string().transform(wholeNumber).pipe(propertyInput.shape.unitCount),
+});
+const newProjectInput = z.discriminatedUnion('source', [
+  projectInput.extend({
+    source: z.literal('existing'),
+    propertyId: z.string().min(1, 'Choose a property'),
+    property: z.unknown(),
+  }),
+  projectInput.extend({ source: z.literal('new'), propertyId: z.string(), property: typedProperty }),
+]);
+
+export function NewProjectScreen(): ReactElement {
+  return (
+    <Frame title="New project" back="/projects">
+      <Loaded from={useProperties()}>{(properties) => <NewProjectForm properties={properties} />}</Loaded>
+    </Frame>
+  );
+}
+
+function NewProjectForm({ properties }: { properties: Property[] }): ReactElement {
+  const today = useToday();
+  const form = useForm({
+    resolver: zodResolver(newProjectInput),
+    defaultValues: {
+      name: '',
+      deadline: '',
+      source: properties.length > 0 ? 'existing' : 'new',
+      propertyId: '',
+      property: { name: '', addressLine: '', city: '', unitCount: '' },
+    },
+  });
+  const { control } = form;
+  const source = useController({ control, name: 'source' }).field;
+  const { question, release } = useLeaveGuard(form.formState.isDirty);
+  const propertyOnce = useRequestKey();
+  const projectOnce = useRequestKey();
+
+  const saving = useSubmit(form, async (values) => {
+    const { name, deadline } = values;
+    // Checked here too, so that a refused project leaves no property behind.
+    const late = deadlineProblem(deadline, today);
+    if (late) return form.setError('deadline', { message: late });
+    let { propertyId } = values;
+    if (values.source === 'new') {
+      propertyId = (await api.post<Property>('/properties', values.property, propertyOnce)).id;
+      void queryClient.invalidateQueries({ queryKey: ['properties'] });
+    }
+    const project = await api.post<Project>('/projects', { name, deadline, propertyId }, projectOnce);
+    rememberProject(project);
+    void refreshPlans();
+    release();
+    router.replace(`/projects/${project.id}`);
+  });
+
+  return (
+    <Pane footer={<SaveButton label="Create project" {...saving} />}>
+      <FormText control={control} name="name" label="Project name" />
+      <FormDate control={control} name="deadline" label="Deadline" earliest={today} />
+      <SectionTitle>Where</SectionTitle>
+      {properties.length > 0 && (
+        <Segments
+          label="Which property"
+          value={source.value}
+          onChange={source.onChange}
+          options={[
+            { value: 'existing', label: 'Existing property' },
+            { value: 'new', label: 'New property' },
+          ]}
+        />
+      )}
+      {source.value === 'existing' ? (
+        <FormSelect
+          control={control}
+          name="propertyId"
+          label="Property"
+          options={properties.map(({ id, name, city }) => ({ value: id, label: `${name}, ${city}` }))}
+        />
+      ) : (
+        <>
+          <FormText control={control} name="property.name" label="Property name" autoCapitalize="words" />
+          <FormText
+            control={control}
+            name="property.addressLine"
+            label="Street address"
+            autoCapitalize="words"
+          />
+          <FormText control={control} name="property.city" label="City" autoCapitalize="words" />
+          <FormText control={control} name="property.unitCount" label="Number of units" inputMode="numeric" />
+        </>
+      )}
+      {question}
+    </Pane>
+  );
+}

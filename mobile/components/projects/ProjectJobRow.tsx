@@ -1,0 +1,85 @@
+import { unitName } from '@smart-home/domain/rules/wording';
+import type { Job } from '@smart-home/domain/schemas/job';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { taskCount } from '@/components/jobs/JobCard';
+import { AppText } from '@/components/ui/AppText';
+import { CheckMark } from '@/components/ui/CheckRow';
+import { Column, Row } from '@/components/ui/Layout';
+import { Tag } from '@/components/ui/Tag';
+import { Touch } from '@/components/ui/Touch';
+import { color, grounds, radius, space } from '@/constants/theme';
+import { nearDate } from '@/services/format';
+
+interface Props {
+  job: Job;
+  today: string;
+  selected: boolean;
+  onSelect: (jobs: Job[], on: boolean) => void;
+}
+
+export const ProjectJobRow = memo(function ProjectJobRow({
+  job,
+  today,
+  selected,
+  onSelect,
+}: Props): ReactElement {
+  const unit = unitName(job.unitLabel);
+  const plan = [job.assigneeName, job.scheduledDate && nearDate(job.scheduledDate, today)].filter(Boolean);
+  return (
+    <View style={[styles.row, selected && styles.selected]}>
+      <Touch
+        role="checkbox"
+        aria-label={`Select ${unit}`}
+        aria-checked={selected}
+        onPress={() => onSelect([job], !selected)}
+        style={styles.box}
+      >
+        <CheckMark checked={selected} />
+      </Touch>
+      <Touch onPress={() => router.navigate(`/projects/${job.projectId}/jobs/${job.id}`)} style={styles.open}>
+        <Column grow gap="xs">
+          <Row spread wrap style={styles.line}>
+            <AppText variant="strong">{unit}</AppText>
+            <AppText variant="caption" ink="muted">
+              {taskCount(job)}
+            </AppText>
+          </Row>
+          {plan.length > 0 && (
+            <Row spread wrap style={styles.line}>
+              <AppText variant="caption" ink="muted">
+                {plan.join(' · ')}
+              </AppText>
+              {job.needsReassigning && <Tag tone="pending" label="Needs reassigning" />}
+            </Row>
+          )}
+        </Column>
+        <ChevronRight aria-hidden size={18} color={grounds.dark.muted} />
+      </Touch>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: color.border,
+    borderRadius: radius.card,
+    backgroundColor: color.card,
+  },
+  selected: { borderColor: color.button, backgroundColor: color.raised },
+  box: { justifyContent: 'center', paddingLeft: space.md - 1, paddingRight: space.md },
+  open: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.md,
+    paddingRight: space.sm,
+  },
+  line: { rowGap: space.xs },
+});
