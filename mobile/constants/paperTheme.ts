@@ -1,4 +1,5 @@
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
+import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes';
 import { color, font, grounds } from './theme';
 
 export const paperTheme: MD3Theme = {

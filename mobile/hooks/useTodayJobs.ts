@@ -1,15 +1,14 @@
 import { jobsInView } from '@smart-home/domain/rules/views';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import { useMemo } from 'react';
-import { useMyJobs, useToday } from './useWork';
+import { useToday } from './useWork';
 
 export interface TodayJobs {
   today: JobDetail[];
   attention: JobDetail[];
 }
 
-export function useTodayJobs(): TodayJobs {
-  const jobs = useMyJobs();
+export function useTodayJobs(jobs: JobDetail[]): TodayJobs {
   const date = useToday();
   return useMemo(
     () => ({ today: jobsInView(jobs, 'today', date), attention: jobsInView(jobs, 'attention', date) }),

@@ -1,4 +1,5 @@
 import { todayIn } from '@smart-home/domain/rules/dates';
+import { isInView } from '@smart-home/domain/rules/views';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Template } from '@smart-home/domain/schemas/template';
 import type { Guide } from '@smart-home/domain/schemas/troubleshoot';
@@ -17,6 +18,15 @@ const DATE_CHECK_MS = 5_000;
 export function useMyJobs(): JobDetail[] {
   const { id } = useMember();
   return useWorkStore(useShallow(({ jobs }) => Object.values(jobs).filter((job) => job.assigneeId === id)));
+}
+
+export function useTodayCount(): number {
+  const { id } = useMember();
+  const today = useToday();
+  return useWorkStore(
+    ({ jobs }) =>
+      Object.values(jobs).filter((job) => job.assigneeId === id && isInView(job, 'today', today)).length,
+  );
 }
 
 export function useJob(jobId: string): JobDetail | undefined {
@@ -66,13 +76,10 @@ export function useOpenJob(jobId: string): OpenJob {
   return { job, error: missing && failure?.jobId === jobId ? failure.error : null, retry };
 }
 
-/** A job's edits that wait to be sent, and whether its Submit is one of them. */
-export function useUnsent(jobId: string): { count: number; submit: boolean } {
-  return useWorkStore(
-    useShallow(({ entries }) => {
-      const waiting = entries.filter((entry) => entry.jobId === jobId && isWaiting(entry));
-      return { count: waiting.length, submit: waiting.some(({ edit }) => edit.kind === 'submit') };
-    }),
+/** Whether a job's Submit still waits to be sent. */
+export function useSubmitUnsent(jobId: string): boolean {
+  return useWorkStore(({ entries }) =>
+    entries.some((entry) => entry.jobId === jobId && entry.edit.kind === 'submit' && isWaiting(entry)),
   );
 }
 

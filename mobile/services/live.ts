@@ -10,7 +10,7 @@ const BEAT_MS = 5_000;
 const BEATS_WITHOUT_SOCKET = 3;
 /** Guides and templates have no event, and a fetch that followed one may have failed. */
 const BEATS_WITH_SOCKET = 24;
-const AFTER_FIRST_PAINT_MS = 300;
+const AFTER_FIRST_PAINT_MS = 1_000;
 
 const isOnline = (): boolean => engine.device.getState().online;
 

@@ -1,6 +1,6 @@
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row, SectionTitle } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -18,12 +18,17 @@ export function JobDetailScreen(): ReactElement {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   return (
     <OpenJob jobId={jobId} back="/">
-      {(job) => <JobPane job={job} />}
+      {(job) => <DeferredPane key={job.id} job={job} />}
     </OpenJob>
   );
 }
 
-function JobPane({ job }: { job: JobDetail }): ReactElement {
+// Job Detail stays mounted beneath the Task Runner. Deferred, it is redrawn after a tap shows, not before.
+function DeferredPane({ job }: { job: JobDetail }): ReactElement {
+  return <JobPane job={useDeferredValue(job)} />;
+}
+
+const JobPane = memo(function JobPane({ job }: { job: JobDetail }): ReactElement {
   const rejected = job.tasks.filter(({ status }) => status === 'rejected');
   const others = job.tasks.filter(({ status }) => status !== 'rejected');
   return (
@@ -51,4 +56,4 @@ function JobPane({ job }: { job: JobDetail }): ReactElement {
       <ReviewHistory reviews={job.reviews} />
     </Pane>
   );
-}
+});

@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Notice';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useOnline, useUnsent } from '@/hooks/useWork';
+import { useOnline, useSubmitUnsent } from '@/hooks/useWork';
 import { buzz } from '@/services/haptics';
 import { openTask } from '@/services/navigation';
 import { startJob, submitJob } from '@/services/work';
@@ -21,7 +21,7 @@ import { useMember } from '@/stores/session';
 export function NextStepButton({ job, guarded }: { job: JobDetail; guarded?: boolean }): ReactElement {
   const { problem, attempt } = useAttempt();
   const online = useOnline();
-  const unsent = useUnsent(job.id);
+  const unsent = useSubmitUnsent(job.id);
   const reviews = hasRole(useMember().role, 'manager');
 
   const button = (): ButtonProps => {
@@ -64,7 +64,7 @@ export function NextStepButton({ job, guarded }: { job: JobDetail; guarded?: boo
             label: job.status === 'unassigned' ? 'Start job' : 'Submit for QA',
             disabledBecause: step.reason,
           };
-        if (unsent.submit)
+        if (unsent)
           return {
             label: 'Waiting to send',
             disabledBecause: 'Saved on this phone. It goes to QA once it is sent.',

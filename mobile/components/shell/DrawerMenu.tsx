@@ -15,7 +15,7 @@ import { Touch } from '@/components/ui/Touch';
 import { ROLE_NAME } from '@/constants/statuses';
 import { color, grounds, type Ink, radius, size, space } from '@/constants/theme';
 import { useQaCount } from '@/hooks/useQaCount';
-import { useTodayJobs } from '@/hooks/useTodayJobs';
+import { useTodayCount } from '@/hooks/useWork';
 import { openSection } from '@/services/navigation';
 import { useMember, useOrganization } from '@/stores/session';
 import { SECTIONS } from './sections';
@@ -31,7 +31,7 @@ export function DrawerMenu({ onClose }: { onClose?: () => void }): ReactElement 
   const { width } = useWindowDimensions();
   const rail = !onClose && path.startsWith('/qa') && width < size.wideFrom + size.drawer;
   const counts: Record<string, number | undefined> = {
-    '/': useTodayJobs().today.length,
+    '/': useTodayCount(),
     '/qa': useQaCount(hasRole(member.role, 'manager')),
   };
   return (

@@ -1,7 +1,7 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useGround } from '@/components/ui/Ground';
@@ -11,23 +11,33 @@ import { useOnline, useUnsentCount } from '@/hooks/useWork';
 import { useDeviceStore, useWorkStore } from '@/stores/work';
 import { SyncSheet } from './SyncSheet';
 
+interface Props {
+  count: number;
+  /** Edits are waiting for longer than a request takes. */
+  delayed: boolean;
+  needsLook: boolean;
+}
+
 /** The header's button: synced, N waiting, or needs a look. */
 export function SyncIndicator(): ReactElement {
-  const [open, setOpen] = useState(false);
-  const ground = useGround();
-  const count = useUnsentCount();
+  // Deferred, so that a tick is painted before the headers are.
+  const count = useDeferredValue(useUnsentCount());
   const online = useOnline();
   const stalled = useWorkStore((work) => Object.keys(work.stalled).length > 0);
   const refused = useWorkStore(({ entries }) => entries.some(({ setAside }) => setAside));
   const unsaved = useDeviceStore(({ saveState }) => saveState === 'failed');
+  return <SyncButton count={count} delayed={!online || stalled} needsLook={refused || unsaved} />;
+}
 
-  const { Icon, label, ink, spelled } =
-    refused || unsaved
-      ? { Icon: CloudAlert, label: 'Needs a look', ink: color.accent, spelled: true }
-      : count > 0
-        ? // An edit that is on its way gets no words, or the title would jump with every tick.
-          { Icon: CloudUpload, label: `${count} waiting`, ink: ground.text, spelled: !online || stalled }
-        : { Icon: CloudCheck, label: 'Synced', ink: ground.text, spelled: false };
+const SyncButton = memo(function SyncButton({ count, delayed, needsLook }: Props): ReactElement {
+  const [open, setOpen] = useState(false);
+  const ground = useGround();
+  const { Icon, label, ink, spelled } = needsLook
+    ? { Icon: CloudAlert, label: 'Needs a look', ink: color.accent, spelled: true }
+    : count > 0
+      ? // An edit that is on its way gets no words, or the title would jump with every tick.
+        { Icon: CloudUpload, label: `${count} waiting`, ink: ground.text, spelled: delayed }
+      : { Icon: CloudCheck, label: 'Synced', ink: ground.text, spelled: false };
 
   return (
     <>
@@ -44,7 +54,7 @@ export function SyncIndicator(): ReactElement {
       {open && <SyncSheet onClose={() => setOpen(false)} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { height: size.touch, padding: space.xs },

@@ -1,10 +1,10 @@
 import { canWork } from '@smart-home/domain/rules/jobs';
 import { ticks } from '@smart-home/domain/rules/tasks';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { CheckRow } from '@/components/ui/CheckRow';
 import { Column } from '@/components/ui/Layout';
 import { buzz } from '@/services/haptics';
-import { editTask } from '@/services/work';
+import { currentJob, editTask } from '@/services/work';
 import { DoneButton } from './DoneButton';
 import type { TaskProps } from './runner';
 import { TaskFrame } from './TaskFrame';
@@ -12,24 +12,43 @@ import { TaskFrame } from './TaskFrame';
 export function ChecklistTask({ job, task }: TaskProps): ReactElement {
   const open = canWork(job, task);
   const checked = ticks(task);
-  const toggle = (index: number): void => {
-    editTask(job.id, task.id, {
-      result: { checked: checked.map((tick, at) => (at === index ? !tick : tick)) },
-    });
-    buzz('tap');
-  };
   return (
     <TaskFrame job={job} task={task} footer={open ? <DoneButton task={task} /> : undefined}>
       <Column gap="sm">
         {task.config.items?.map((item, index) => (
-          <CheckRow
+          <Item
             key={index}
+            jobId={job.id}
+            taskId={task.id}
+            index={index}
             label={item}
             checked={checked[index] === true}
-            onToggle={open ? () => toggle(index) : undefined}
+            open={open}
           />
         ))}
       </Column>
     </TaskFrame>
   );
 }
+
+interface ItemProps {
+  jobId: string;
+  taskId: string;
+  index: number;
+  label: string;
+  checked: boolean;
+  open: boolean;
+}
+
+// It reads the other ticks when tapped, so a tick redraws one row however long the list is.
+const Item = memo(function Item({ jobId, taskId, index, label, checked, open }: ItemProps): ReactElement {
+  const toggle = (): void => {
+    const task = currentJob(jobId)?.tasks.find(({ id }) => id === taskId);
+    if (!task) return;
+    editTask(jobId, taskId, {
+      result: { checked: ticks(task).map((tick, at) => (at === index ? !tick : tick)) },
+    });
+    buzz('tap');
+  };
+  return <CheckRow label={label} checked={checked} onToggle={open ? toggle : undefined} />;
+});

@@ -11,12 +11,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Pane } from '@/components/ui/Screen';
-import { useUnsent } from '@/hooks/useWork';
+import { useSubmitUnsent } from '@/hooks/useWork';
 import { openSection } from '@/services/navigation';
 
 /** Where the Task Runner ends: the offer to submit, then the way to the next unit. */
 export function RunnerEnd({ job, removed }: { job: JobDetail; removed: boolean }): ReactElement {
-  const unsent = useUnsent(job.id).submit;
+  const unsent = useSubmitUnsent(job.id);
   if (job.status === 'submitted') {
     return (
       <Pane footer={<Button key="home" guarded label="Back to Today" onPress={() => openSection('/')} />}>

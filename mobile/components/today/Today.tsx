@@ -1,7 +1,7 @@
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { type ReactElement, useState } from 'react';
+import { Fragment, memo, type ReactElement, useDeferredValue, useState } from 'react';
 import { JobCard } from '@/components/jobs/JobCard';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
@@ -11,7 +11,7 @@ import { SectionTitle } from '@/components/ui/Layout';
 import { NotLoaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { useTodayJobs } from '@/hooks/useTodayJobs';
-import { useFirstSync, useToday } from '@/hooks/useWork';
+import { useFirstSync, useMyJobs, useToday } from '@/hooks/useWork';
 import { nearDate } from '@/services/format';
 import { openSection } from '@/services/navigation';
 import { syncNow } from '@/services/work';
@@ -19,12 +19,25 @@ import { SummaryStrip } from './SummaryStrip';
 
 type Item = JobDetail | 'empty' | 'attention' | 'ready';
 
+interface Props {
+  jobs: JobDetail[];
+  firstSync: ReturnType<typeof useFirstSync>;
+}
+
+/** A usual day is drawn in one pass, which starts sooner than a list that measures itself first. */
+const MOST_DRAWN_AT_ONCE = 16;
+const keyOf = (item: Item): string => (typeof item === 'string' ? item : item.id);
+
 const NO_REPLY = { message: 'The server did not answer, so your jobs are not on this phone yet.' };
 
 export function Today(): ReactElement {
+  // Today stays mounted beneath the Task Runner. Deferred, it is redrawn after a tap shows, not before.
+  return <TodayList jobs={useDeferredValue(useMyJobs())} firstSync={useDeferredValue(useFirstSync())} />;
+}
+
+const TodayList = memo(function TodayList({ jobs, firstSync }: Props): ReactElement {
   const date = useToday();
-  const firstSync = useFirstSync();
-  const { today, attention } = useTodayJobs();
+  const { today, attention } = useTodayJobs(jobs);
   const [readyOpen, setReadyOpen] = useState(false);
 
   // Units can stand empty for weeks, so those waiting for a resident fold into one row.
@@ -32,7 +45,10 @@ export function Today(): ReactElement {
   const items: Item[] = today.length > 0 ? [...today] : ['empty'];
   if (attention.length > 0)
     items.push('attention', ...attention.filter(({ status }) => status !== 'approved'));
-  if (ready.length > 0) items.push('ready', ...(readyOpen ? ready : []));
+  if (ready.length > 0) items.push('ready');
+  // Counted before unfolding, so that the tap does not swap the list and lose its place.
+  const long = items.length + ready.length > MOST_DRAWN_AT_ONCE;
+  if (readyOpen) items.push(...ready);
 
   const renderItem = ({ item }: { item: Item }): ReactElement => {
     switch (item) {
@@ -68,19 +84,30 @@ export function Today(): ReactElement {
     }
   };
 
-  return (
-    <Screen title="Today" scroll={false}>
-      {firstSync === 'done' || today.length > 0 ? (
-        <CardList
-          data={items}
-          renderItem={renderItem}
-          keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-          getItemType={(item) => (typeof item === 'string' ? item : 'job')}
-          ListHeaderComponent={<SummaryStrip today={today} attention={attention} />}
-        />
-      ) : (
+  if (firstSync !== 'done' && today.length === 0) {
+    return (
+      <Screen title="Today">
         <NotLoaded error={firstSync === 'failed' ? NO_REPLY : null} refetch={syncNow} />
-      )}
+      </Screen>
+    );
+  }
+  const summary = <SummaryStrip today={today} attention={attention} />;
+  return long ? (
+    <Screen title="Today" scroll={false}>
+      <CardList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={(item) => (typeof item === 'string' ? item : 'job')}
+        ListHeaderComponent={summary}
+      />
+    </Screen>
+  ) : (
+    <Screen title="Today">
+      {summary}
+      {items.map((item) => (
+        <Fragment key={keyOf(item)}>{renderItem({ item })}</Fragment>
+      ))}
     </Screen>
   );
-}
+});

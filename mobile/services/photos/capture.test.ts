@@ -12,9 +12,6 @@ const mockFiles = new Set<string>();
 const mockUpload = jest.fn();
 const mockResize = jest.fn();
 
-jest.mock('expo-crypto', () => ({
-  getRandomValues: (bytes) => jest.requireActual('crypto').randomFillSync(bytes),
-}));
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async () => 'token',
   setItemAsync: async () => undefined,
