@@ -1,0 +1,81 @@
+import { editTask } from '../server/src/client/actions';
+import { TASKS } from '../server/src/testing/crew';
+import { expectAccessible } from './support/axe';
+import { expect, test } from './support/fixtures';
+
+const LONG = 'The Residences at Northumberland-Featherstonehaugh Waterfront';
+
+const VIEWS = {
+  narrow: { width: 320, height: 568, textScale: 1 },
+  'large-text': { width: 390, height: 844, textScale: 1.5 },
+  desk: { width: 1280, height: 800, textScale: 1 },
+};
+
+// Filter chips scroll sideways on purpose.
+function cutOff() {
+  return [...document.querySelectorAll('[dir=auto], [role=button]')]
+    .filter((element) => element.checkVisibility() && !element.closest('[role=radiogroup]'))
+    .filter((element) => element.getBoundingClientRect().right > innerWidth + 1)
+    .map((element) => element.textContent);
+}
+
+for (const [view, { textScale, ...viewport }] of Object.entries(VIEWS)) {
+  test(`long names fit every screen: ${view}`, async ({ crew, phone }) => {
+    test.slow();
+    await crew.link();
+    const admin = await crew.addMember('admin', 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff');
+    const project = await crew.addProject(LONG);
+    const tasks = Object.values(TASKS).map((task) => ({
+      ...task,
+      title: `${task.title} behind the second bedroom’s walk-in closet`,
+    }));
+    const template = await admin.post('/templates', { name: LONG, tasks });
+    const addJob = (unitLabel, more = {}) =>
+      crew.addJob({ project, tasks, unitLabel, assignee: admin, notes: LONG, ...more });
+    const open = await addJob('Penthouse-North-Tower-2301');
+    await editTask(admin, open.tasks[3], { reviewRound: 0, status: 'blocked', blockReason: LONG });
+    await addJob('Penthouse-North-Tower-2302', { scheduledDate: crew.date(1) });
+    const [submitted, rejected, approved] = [
+      await addJob('Penthouse-North-Tower-2303'),
+      await addJob('4'),
+      await addJob('5'),
+    ];
+    for (const job of [submitted, rejected, approved]) await crew.submit(job, admin);
+    await crew.review(rejected, { [rejected.tasks[1].id]: `${LONG}. `.repeat(4) });
+    await crew.review(approved);
+
+    const task = (job, index) => `/jobs/${job.id}/tasks/${job.tasks[index].id}`;
+    const screens = {
+      today: '/',
+      job: `/jobs/${open.id}`,
+      checklist: task(open, 0),
+      pairing: task(open, 2),
+      blocked: task(open, 3),
+      rework: task(rejected, 1),
+      'move-in': task(approved, 4),
+      troubleshoot: `/jobs/${open.id}/troubleshoot/${open.tasks[2].id}`,
+      queue: '/qa',
+      review: `/qa/${submitted.id}`,
+      schedule: '/schedule',
+      projects: '/projects',
+      project: `/projects/${project.id}`,
+      'job-editor': `/projects/${project.id}/jobs/${open.id}`,
+      template: `/templates/${template.id}`,
+      team: '/team',
+      integration: '/integration',
+      profile: '/profile',
+    };
+    const page = await phone(admin, { viewport });
+    for (const [name, path] of Object.entries(screens)) {
+      await page.goto(path);
+      await page.addStyleTag({
+        content: `div[dir=auto], :is(h1, h2, h3)[dir=auto], input, textarea { zoom: ${textScale} }`,
+      });
+      await expect(page.getByRole('main').locator('[dir=auto]').first()).toBeVisible();
+      await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+      await expect(page).toHaveURL(path);
+      await expectAccessible(page, `${view}-${name}`);
+      expect.soft(await page.evaluate(cutOff), name).toEqual([]);
+    }
+  });
+}
