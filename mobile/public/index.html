@@ -22,6 +22,10 @@
       #root {
         display: flex;
       }
+      /* As on a phone, an icon keeps its size beside long text. */
+      svg {
+        flex-shrink: 0;
+      }
     </style>
   </head>
   <body>

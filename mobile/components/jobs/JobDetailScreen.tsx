@@ -34,11 +34,11 @@ const JobPane = memo(function JobPane({ job }: { job: JobDetail }): ReactElement
   return (
     <Pane footer={<NextStepButton job={job} />}>
       <Column gap="sm">
+        <AppText variant="page">{job.propertyName}</AppText>
         <Row spread>
-          <AppText variant="page">{job.propertyName}</AppText>
+          <AppText ink="muted">{taskCount(job)}</AppText>
           <JobTag job={job} />
         </Row>
-        <AppText ink="muted">{taskCount(job)}</AppText>
         <ProgressLine done={job.tasksDone} total={job.tasksTotal} />
       </Column>
       {rejected.length > 0 && <SectionTitle>Sent back by QA</SectionTitle>}

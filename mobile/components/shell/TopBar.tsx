@@ -27,7 +27,7 @@ export const TopBar = memo(function TopBar({ title, back }: { title: string; bac
         {hasMenu && (
           <IconButton glass icon={Menu} label="Open menu" onPress={() => useDrawerOpen.setState(true)} />
         )}
-        <AppText role="heading" aria-level={1} variant="header" numberOfLines={1} style={styles.title}>
+        <AppText role="heading" aria-level={1} variant="header" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
         <SyncIndicator />

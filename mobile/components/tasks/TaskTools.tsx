@@ -1,8 +1,5 @@
 import type { Task } from '@smart-home/domain/schemas/task';
 import { router } from 'expo-router';
-import OctagonPause from 'lucide-react-native/icons/octagon-pause';
-import Play from 'lucide-react-native/icons/play';
-import Wrench from 'lucide-react-native/icons/wrench';
 import { memo, type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
@@ -21,7 +18,6 @@ export const TaskTools = memo(function TaskTools({ id, jobId, blocked }: Props):
       <Button
         grow
         variant="secondary"
-        icon={Wrench}
         label="Troubleshoot"
         onPress={() => router.push(`/jobs/${jobId}/troubleshoot/${id}`)}
       />
@@ -29,18 +25,11 @@ export const TaskTools = memo(function TaskTools({ id, jobId, blocked }: Props):
         <Button
           grow
           variant="secondary"
-          icon={Play}
           label="Resume"
           onPress={() => editTask(jobId, id, { status: 'todo' })}
         />
       ) : (
-        <Button
-          grow
-          variant="secondary"
-          icon={OctagonPause}
-          label="Mark blocked"
-          onPress={() => setBlocking(true)}
-        />
+        <Button grow variant="secondary" label="Mark blocked" onPress={() => setBlocking(true)} />
       )}
       {blocking && (
         <BlockSheet jobId={jobId} taskId={id} onClose={() => setBlocking(false)} onBlocked={advance} />

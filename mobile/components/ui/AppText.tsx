@@ -25,4 +25,8 @@ export function AppText({
   );
 }
 
-const styles = StyleSheet.create({ ...type, wraps: { flexShrink: 1 }, center: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...type,
+  wraps: { flexShrink: 1, minWidth: 0 },
+  center: { textAlign: 'center' },
+});

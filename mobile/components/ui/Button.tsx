@@ -66,7 +66,7 @@ export function Button(props: ButtonProps): ReactElement {
         {busy ? (
           <ActivityIndicator aria-hidden color={ink} />
         ) : (
-          Icon && <Icon aria-hidden size={18} color={ink} style={styles.icon} />
+          Icon && <Icon aria-hidden size={18} color={ink} />
         )}
         <AppText variant={variant === 'primary' ? 'title' : 'strong'} center style={{ color: ink }}>
           {label}
@@ -92,6 +92,5 @@ const styles = StyleSheet.create({
   danger: { minHeight: 52, backgroundColor: color.dangerButton },
   secondary: { backgroundColor: color.raised, borderWidth: 1, borderColor: color.border },
   link: {},
-  icon: { flexShrink: 0 },
   off: { backgroundColor: color.raised },
 });
