@@ -78,3 +78,10 @@ test('the next task goes round the list, past blocked ones, and an empty job has
   expect(nextOpenTask(job, 'photo').id).toBe('note');
   expect(nextStep(aJob([]))).toEqual({ kind: 'wait', reason: 'This job has no tasks yet. Ask a manager.' });
 });
+
+test('with no connection, pairing is left for last', () => {
+  const job = aJob([aTask('pairing'), aTask('note')]);
+  expect(nextStep(job, true).task.id).toBe('pairing');
+  expect(nextStep(job, false).task.id).toBe('note');
+  expect(nextOpenTask(job, 'note', false).id).toBe('pairing');
+});

@@ -25,7 +25,7 @@ export function NextStepButton({ job, guarded }: { job: JobDetail; guarded?: boo
   const reviews = hasRole(useMember().role, 'manager');
 
   const button = (): ButtonProps => {
-    const step = nextStep(job);
+    const step = nextStep(job, online);
     switch (step.kind) {
       case 'start':
       case 'continue':

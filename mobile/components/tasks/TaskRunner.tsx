@@ -6,6 +6,7 @@ import { type ComponentType, type ReactElement, useCallback, useEffect, useState
 import { OpenJob } from '@/components/jobs/OpenJob';
 import { MoveInTask } from '@/components/moveIn/MoveInTask';
 import { PairingTask } from '@/components/pairing/PairingTask';
+import { useOnline } from '@/hooks/useWork';
 import { currentJob } from '@/services/work';
 import { ChecklistTask } from './ChecklistTask';
 import { NoteTask } from './NoteTask';
@@ -37,10 +38,11 @@ export function TaskRunner(): ReactElement {
     return () => clearTimeout(timer);
   }, [taskId, addressed, navigation]);
 
+  const online = useOnline();
   const advance = useCallback(() => {
     const job = currentJob(jobId);
-    setTaskId((job && nextOpenTask(job, taskId)?.id) ?? END);
-  }, [jobId, taskId]);
+    setTaskId((job && nextOpenTask(job, taskId, online)?.id) ?? END);
+  }, [jobId, taskId, online]);
 
   const body = (job: JobDetail): ReactElement => {
     const task = job.tasks.find(({ id }) => id === taskId);
