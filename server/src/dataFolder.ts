@@ -4,6 +4,7 @@ import { open } from 'node:fs/promises';
 export const DATABASE_FILE = 'database.sqlite';
 export const SECRET_FILE = 'secret';
 export const PHOTOS_FOLDER = 'photos';
+export const OUTBOX_FOLDER = 'outbox';
 
 /** Waits until a file's bytes, or a folder's list of names, would survive a power cut. */
 export async function flush(path: string, kind: 'file' | 'folder'): Promise<void> {

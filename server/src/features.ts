@@ -1,10 +1,13 @@
 import { inviteRoutes } from './auth/invites';
+import { magicLinkRoutes } from './auth/magicLinks';
+import { passwordRoutes } from './auth/newPassword';
 import { authRoutes } from './auth/routes';
 import type { Context } from './context';
 import { guideRoutes } from './guides/routes';
 import type { Api } from './http/api';
 import { integrationRoutes } from './integration/routes';
 import { jobRoutes } from './jobs/routes';
+import { deletionRoutes } from './members/deletion';
 import { memberRoutes } from './members/routes';
 import { moveInRoutes } from './moveIns/routes';
 import { pairingRoutes } from './pairings/routes';
@@ -20,7 +23,10 @@ import { templateRoutes } from './templates/routes';
 export const FEATURES: ((api: Api, context: Context) => void)[] = [
   authRoutes,
   inviteRoutes,
+  magicLinkRoutes,
+  passwordRoutes,
   memberRoutes,
+  deletionRoutes,
   propertyRoutes,
   projectRoutes,
   templateRoutes,

@@ -10,6 +10,7 @@ export interface Settings {
   publicUrl?: string;
   platformUrl?: string;
   smtpUrl?: string;
+  mailFrom?: string;
   allowSignup: boolean;
   appSecret?: string;
 }
@@ -35,6 +36,7 @@ const variables = z.object({
     .optional(),
   PLATFORM_URL: url(/^https?$/, 'https://platform.example.com').optional(),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
+  MAIL_FROM: z.email('must be an address like crew@example.com').optional(),
   ALLOW_SIGNUP: z.stringbool('must be true or false').default(false),
   APP_SECRET: z.string().min(32, 'must be at least 32 characters').optional(),
 });
@@ -54,6 +56,7 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     publicUrl: data.PUBLIC_URL,
     platformUrl: data.PLATFORM_URL,
     smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
     allowSignup: data.ALLOW_SIGNUP,
     appSecret: data.APP_SECRET,
   };

@@ -78,3 +78,29 @@ export type InviteInput = z.infer<typeof inviteInput>;
 
 export const acceptInviteInput = z.object({ token, displayName, password: newPassword });
 export type AcceptInviteInput = z.infer<typeof acceptInviteInput>;
+
+export const inviteSchema = z.object({
+  token: z.string(),
+  link: z.string(),
+  /** False when no mail server took the message, so the admin must pass the link on. */
+  emailed: z.boolean(),
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+/** What an invite is for, shown before it is spent. */
+export const invitePreviewSchema = z.object({
+  organizationName: z.string(),
+  email: z.string(),
+  role: roleSchema,
+});
+export type InvitePreview = z.infer<typeof invitePreviewSchema>;
+
+export const magicLinkInput = z.object({ email });
+export const tokenInput = z.object({ token });
+export const passwordInput = z.object({ password: newPassword });
+
+export const deletionOutcomeSchema = z.enum(['account', 'organization', 'needs_another_admin']);
+export type DeletionOutcome = z.infer<typeof deletionOutcomeSchema>;
+
+/** With `outcome`, the request is refused if it would now do something other than what was confirmed. */
+export const deletionInput = z.object({ outcome: deletionOutcomeSchema.optional() });

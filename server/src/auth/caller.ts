@@ -7,29 +7,32 @@ import type { Db } from '../db/schema';
 import type { Tx } from '../db/write';
 import { errors } from '../http/errors';
 
-/** An active member, with the organization's time zone. */
+/** A signed-in, active member, with the organization's time zone. */
 export interface Caller extends Member {
   timeZone: string;
+  sessionId: string;
 }
 
-const activeMember = prepared(['memberId'], (db, { memberId }) =>
+const activeMember = prepared(['sessionId'], (db, { sessionId }) =>
   db
-    .selectFrom('members')
+    .selectFrom('sessions')
+    .innerJoin('members', 'members.id', 'sessions.memberId')
     .innerJoin('organizations', 'organizations.id', 'members.orgId')
     .select(['members.id', 'orgId', 'userId', 'displayName', 'email', 'role', 'timeZone'])
-    .where('members.id', '=', memberId)
+    .select('sessions.id as sessionId')
+    .where('sessions.id', '=', sessionId)
     .where('active', '=', 1),
 );
 
-export async function findCaller(db: Db, memberId: string): Promise<Caller | undefined> {
-  const [row] = await activeMember(db, { memberId });
+export async function findCaller(db: Db, sessionId: string): Promise<Caller | undefined> {
+  const [row] = await activeMember(db, { sessionId });
   return row && Object.assign(row, { active: true });
 }
 
-/** The member is read on every request, so a removal takes effect at once. */
+/** The session is read on every request, so a removal or a new password takes effect at once. */
 export async function authenticate(context: Context, token: string): Promise<Caller> {
-  const memberId = await context.accessTokens.verify(token);
-  const caller = memberId && (await findCaller(context.db, memberId));
+  const sessionId = await context.accessTokens.verify(token);
+  const caller = sessionId && (await findCaller(context.db, sessionId));
   if (!caller) throw errors.notSignedIn();
   return caller;
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Session } from '@smart-home/domain/schemas/account';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
@@ -12,17 +13,18 @@ const COOKIE = 'refreshToken';
 const COOKIE_PATH = '/api/auth';
 
 export interface Grant {
-  memberId: string;
+  sessionId: string;
   refreshToken: string;
 }
 
 export async function openSession(tx: Tx, memberId: string): Promise<Grant> {
+  const id = randomUUID();
   const refreshToken = randomToken();
   await tx.db
     .insertInto('sessions')
-    .values({ tokenHash: hashToken(refreshToken), memberId, expiresAt: later(tx, IDLE_LIFETIME_MS) })
+    .values({ id, tokenHash: hashToken(refreshToken), memberId, expiresAt: later(tx, IDLE_LIFETIME_MS) })
     .execute();
-  return { memberId, refreshToken };
+  return { sessionId: id, refreshToken };
 }
 
 /**
@@ -37,10 +39,10 @@ export async function rotateSession(context: Context, tx: Tx, token: string): Pr
     .set({ tokenHash, nextTokenHash: hashToken(refreshToken), expiresAt: later(tx, IDLE_LIFETIME_MS) })
     .where((eb) => eb.or({ tokenHash, nextTokenHash: tokenHash }))
     .where('expiresAt', '>', tx.now)
-    .returning('memberId')
+    .returning('id')
     .executeTakeFirst();
   if (!session) throw errors.notSignedIn();
-  return { memberId: session.memberId, refreshToken };
+  return { sessionId: session.id, refreshToken };
 }
 
 export async function closeSession(tx: Tx, token: string): Promise<void> {
@@ -49,6 +51,13 @@ export async function closeSession(tx: Tx, token: string): Promise<void> {
     .deleteFrom('sessions')
     .where((eb) => eb.or({ tokenHash, nextTokenHash: tokenHash }))
     .execute();
+}
+
+/** Ends a member's sessions and unused sign-in links. Sockets all close, and that of a kept session returns. */
+export async function endSessions(tx: Tx, memberId: string, { except = '' } = {}): Promise<void> {
+  await tx.db.deleteFrom('sessions').where('memberId', '=', memberId).where('id', '!=', except).execute();
+  await tx.db.deleteFrom('signInLinks').where('memberId', '=', memberId).execute();
+  tx.afterCommit(({ realtime }) => realtime.disconnect(memberId));
 }
 
 // Another site cannot set this header, so it cannot make a browser spend its cookie.
@@ -66,10 +75,10 @@ export function clearSessionCookie(reply: FastifyReply): void {
 
 /** The reply to any call that signs someone in. Call it after the grant is committed. */
 export async function sessionReply(context: Context, reply: FastifyReply, grant: Grant): Promise<Session> {
-  const member = await findCaller(context.db, grant.memberId);
+  const member = await findCaller(context.db, grant.sessionId);
   if (!member) throw errors.notSignedIn();
   const session = {
-    accessToken: await context.accessTokens.issue(member),
+    accessToken: await context.accessTokens.issue(member, grant.sessionId),
     refreshToken: grant.refreshToken,
     member,
     organization: await readOrganization(context, member.orgId),

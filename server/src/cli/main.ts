@@ -21,6 +21,7 @@ Settings, as environment variables:
   PUBLIC_URL        The address that people open, for links in email
   PLATFORM_URL      The smart home platform's address
   SMTP_URL          The mail server; without it, mail is written to DATA_DIR/outbox
+  MAIL_FROM         The address that mail comes from
   ALLOW_SIGNUP      true lets anyone create an organization after the first (false)
   APP_SECRET        Signs tokens and encrypts credentials (made on first start)`;
 

@@ -13,11 +13,12 @@ const ACCOUNTS = `
     "displayName" TEXT not null, email TEXT not null, role TEXT not null, active integer not null);
   create index members_of_organization on members ("orgId");
   create table sessions (
-    "tokenHash" TEXT primary key, "nextTokenHash" TEXT unique, "memberId" ${ownedBy('members')},
-    "expiresAt" TEXT not null);
+    id TEXT primary key, "tokenHash" TEXT not null unique, "nextTokenHash" TEXT unique,
+    "memberId" ${ownedBy('members')}, "expiresAt" TEXT not null);
   create table invites (
     id TEXT primary key, "orgId" ${ownedBy('organizations')}, email TEXT not null, role TEXT not null,
-    "tokenHash" TEXT not null unique, "expiresAt" TEXT not null);
+    "tokenHash" TEXT not null unique, "invitedBy" TEXT not null, emailed integer not null default 0,
+    "expiresAt" TEXT not null);
   create table "signInLinks" (
     "tokenHash" TEXT primary key, "memberId" ${ownedBy('members')}, "expiresAt" TEXT not null);
   create table attempts (key TEXT primary key, count integer not null, "expiresAt" TEXT not null);

@@ -35,8 +35,23 @@ export interface Tables {
     role: Role;
     active: Flag;
   };
-  sessions: { tokenHash: string; nextTokenHash: string | null; memberId: string; expiresAt: string };
-  invites: { id: string; orgId: string; email: string; role: Role; tokenHash: string; expiresAt: string };
+  sessions: {
+    id: string;
+    tokenHash: string;
+    nextTokenHash: string | null;
+    memberId: string;
+    expiresAt: string;
+  };
+  invites: {
+    id: string;
+    orgId: string;
+    email: string;
+    role: Role;
+    tokenHash: string;
+    invitedBy: string;
+    emailed: Generated<Flag>;
+    expiresAt: string;
+  };
   signInLinks: { tokenHash: string; memberId: string; expiresAt: string };
   attempts: { key: string; count: number; expiresAt: string };
   deletionRequests: { id: string; userId: string; requestedAt: string; state: 'open' | 'done' };

@@ -18,6 +18,7 @@ export const errors = {
   wrongCredentials: (): ApiError => new ApiError(401, 'wrong_credentials', 'The email or password is wrong'),
   inviteSpent: (): ApiError =>
     new ApiError(401, 'link_spent', 'This invite was already used or has expired. Ask for a new one.'),
+  linkSpent: (): ApiError => new ApiError(401, 'link_spent', 'This link was already used or has expired'),
 
   notAllowed: (): ApiError => new ApiError(403, 'not_allowed', 'Not allowed'),
   signupClosed: (): ApiError => new ApiError(403, 'signup_closed', 'Not allowed'),
@@ -29,6 +30,14 @@ export const errors = {
   duplicate: (): ApiError => new ApiError(409, 'duplicate', 'This already exists. Refresh and try again.'),
   emailTaken: (message = 'This email already has an account. Sign in instead.'): ApiError =>
     new ApiError(409, 'email_taken', message, { email: message }),
+  lastAdmin: (): ApiError =>
+    new ApiError(409, 'last_admin', 'An organization needs an admin. Invite another admin first.'),
+  teamChanged: (): ApiError =>
+    new ApiError(
+      409,
+      'team_changed',
+      'The team has changed. Check what will be deleted, then confirm again.',
+    ),
   wouldLoseWork: (titles: string[]): ApiError =>
     new ApiError(
       409,

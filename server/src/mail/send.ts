@@ -1,0 +1,33 @@
+import { createTransport } from 'nodemailer';
+import type { Context } from '../context';
+import { APP_NAME, type Message } from './messages';
+import { saveToOutbox } from './outbox';
+
+/** An admin waits for the invite's mail, so a silent server must not hold the reply for long. */
+const PATIENCE_MS = 8_000;
+
+/** True when a mail server took the message. A failure is logged, never thrown. */
+export async function sendMail(context: Context, { to, subject, text }: Message): Promise<boolean> {
+  const { smtpUrl, mailFrom = `no-reply@${new URL(context.publicUrl()).hostname}` } = context.settings;
+  // As objects, addresses are never parsed into several.
+  const mail = { from: { name: APP_NAME, address: mailFrom }, to: { name: '', address: to }, subject, text };
+  try {
+    if (!smtpUrl) {
+      const { message } = await createTransport({ streamTransport: true, buffer: true }).sendMail(mail);
+      await saveToOutbox(context, to, message);
+      return false;
+    }
+    await createTransport({
+      url: smtpUrl,
+      connectionTimeout: PATIENCE_MS,
+      greetingTimeout: PATIENCE_MS,
+      socketTimeout: PATIENCE_MS,
+    }).sendMail(mail);
+    return true;
+  } catch (error) {
+    // The mail server's own words can quote the recipient.
+    const { code, responseCode } = error as { code?: string; responseCode?: number };
+    context.log.warn({ code, responseCode }, 'Sending mail failed');
+    return false;
+  }
+}
