@@ -7,6 +7,7 @@ export const ROUTES = {
     'jobs/[jobId]/tasks/[taskId]',
     'jobs/[jobId]/troubleshoot/[taskId]',
     'schedule',
+    'profile',
   ],
   manager: [
     'qa/[jobId]',
@@ -19,6 +20,8 @@ export const ROUTES = {
     'templates/index',
     'templates/new',
     'templates/[templateId]',
+    'team',
   ],
-  admin: [],
+  admin: ['integration'],
+  links: ['join', 'magic-link'],
 } satisfies Record<string, string[]>;

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LIMITS } from '@smart-home/domain/rules/limits';
 import { registerInput } from '@smart-home/domain/schemas/account';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,6 +10,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { goBack } from '@/services/navigation';
 import { startSession } from '@/stores/session';
 import { AuthCard } from './AuthCard';
+import { NewPasswordField } from './NewPasswordField';
 
 export function CreateOrganization(): ReactElement {
   const form = useForm({
@@ -47,15 +47,7 @@ export function CreateOrganization(): ReactElement {
       />
       <FormText control={control} name="displayName" label="Your name" autoComplete="name" />
       <FormText control={control} name="email" label="Email" {...EMAIL_KEYS} />
-      <FormText
-        control={control}
-        name="password"
-        label="Password"
-        hint={`At least ${LIMITS.passwordMin} characters.`}
-        secureTextEntry
-        autoComplete="new-password"
-        onSubmitEditing={submit}
-      />
+      <NewPasswordField control={control} name="password" label="Password" onSubmitEditing={submit} />
       <Problem message={problem} />
       <Button label="Create organization" busy={busy} onPress={submit} />
     </AuthCard>

@@ -11,6 +11,7 @@ import { useHealth } from '@/hooks/useHealth';
 import { useSubmit } from '@/hooks/useSubmit';
 import { startSession } from '@/stores/session';
 import { AuthCard } from './AuthCard';
+import { LinkRequest } from './LinkRequest';
 
 export function SignIn(): ReactElement {
   const health = useHealth();
@@ -49,6 +50,7 @@ export function SignIn(): ReactElement {
       />
       <Problem message={problem} />
       <Button label="Sign in" busy={busy} onPress={submit} />
+      <LinkRequest form={form} variant="link" label="Send me a link instead" />
     </AuthCard>
   );
 }

@@ -21,6 +21,7 @@ export function GuardedRoutes(): ReactElement {
           {screensOf(needed)}
         </Stack.Protected>
       ))}
+      {screensOf('links')}
     </Stack>
   );
 }

@@ -1,0 +1,1 @@
+export { MagicLink as default } from '@/components/auth/MagicLink';

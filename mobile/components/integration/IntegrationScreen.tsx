@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { integrationInput } from '@smart-home/domain/schemas/integration';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '@/components/ui/Button';
+import { FormText } from '@/components/ui/FormText';
+import { Problem } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useOnline } from '@/hooks/useWork';
+import { api } from '@/services/http';
+import { syncNow } from '@/services/work';
+import { useOrganization } from '@/stores/session';
+import { showToast } from '@/stores/toast';
+import { LinkStatus } from './LinkStatus';
+
+export function IntegrationScreen(): ReactElement {
+  const { platformLinked } = useOrganization();
+  const online = useOnline();
+  const form = useForm({ resolver: zodResolver(integrationInput), defaultValues: { apiKey: '' } });
+  const { submit, busy, problem } = useSubmit(form, async (values) => {
+    await api.put('/integration', values);
+    await syncNow();
+    form.reset();
+    showToast('The platform accepted the key');
+  });
+  return (
+    <Screen
+      title="Integration"
+      footer={
+        <Button
+          label={platformLinked ? 'Replace key' : 'Link platform'}
+          busy={busy}
+          disabledBecause={online ? undefined : 'Connect to change or test the link'}
+          onPress={submit}
+        />
+      }
+    >
+      {/* A test's result is about the key of its time. */}
+      <LinkStatus key={String(busy)} />
+      <FormText
+        control={form.control}
+        name="apiKey"
+        label={platformLinked ? 'New API key' : 'API key'}
+        hint="From your account on the platform. It is tested first, stored encrypted and never shown again."
+        secureTextEntry
+        autoComplete="off"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Problem message={problem} />
+    </Screen>
+  );
+}
