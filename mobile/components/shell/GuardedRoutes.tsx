@@ -4,8 +4,13 @@ import type { ReactElement } from 'react';
 import { ROUTES } from '@/constants/routes';
 import { color } from '@/constants/theme';
 import { useSession } from '@/stores/session';
+import { PRESENTATION, screenLayout } from './coveredScreens';
 
-const OPTIONS = { headerShown: false, contentStyle: { backgroundColor: color.canvas } };
+const OPTIONS = {
+  headerShown: false,
+  presentation: PRESENTATION,
+  contentStyle: { backgroundColor: color.canvas },
+};
 
 const screensOf = (group: keyof typeof ROUTES): ReactElement[] =>
   ROUTES[group].map((name) => <Stack.Screen key={name} name={`(${group})/${name}`} />);
@@ -14,7 +19,7 @@ const screensOf = (group: keyof typeof ROUTES): ReactElement[] =>
 export function GuardedRoutes(): ReactElement {
   const role = useSession(({ state, member }) => (state === 'signedIn' ? member?.role : undefined));
   return (
-    <Stack screenOptions={OPTIONS}>
+    <Stack screenOptions={OPTIONS} screenLayout={screenLayout}>
       <Stack.Protected guard={role === undefined}>{screensOf('auth')}</Stack.Protected>
       {ROLES.map((needed) => (
         <Stack.Protected key={needed} guard={role !== undefined && hasRole(role, needed)}>

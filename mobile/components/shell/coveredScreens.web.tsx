@@ -1,0 +1,19 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+
+/**
+ * In a browser the stack gives a covered screen `display: none`, unless the one above is transparent.
+ * A list there would measure its rows as 0 px, draw them all and lose its place. So covered screens
+ * keep their layout, and are made invisible here.
+ */
+export const PRESENTATION = 'transparentModal';
+
+export const screenLayout = ({ children }: { children: ReactElement }): ReactElement => (
+  <VisibleOnTop>{children}</VisibleOnTop>
+);
+
+function VisibleOnTop({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <div style={{ display: 'contents', visibility: useIsFocused() ? undefined : 'hidden' }}>{children}</div>
+  );
+}
