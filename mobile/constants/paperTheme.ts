@@ -14,7 +14,9 @@ export const paperTheme: MD3Theme = {
     background: color.canvas,
     surface: color.card,
     onSurface: grounds.dark.text,
-    onSurfaceVariant: grounds.dark.muted,
+    // The calendar dims this one further, and paints its headings' ground with the third elevation.
+    onSurfaceVariant: grounds.dark.text,
+    elevation: { ...MD3DarkTheme.colors.elevation, level3: color.canvas },
     outline: color.border,
     outlineVariant: color.border,
     error: grounds.dark.danger,
