@@ -54,7 +54,17 @@ test('a preview names repeats and existing units, whatever their letter case', (
     fresh: ['1a', '2', '02'],
     repeated: ['1a'],
     existing: ['3b'],
+    doubtful: [],
   });
+});
+
+test('among numbered units, a preview doubts the labels that have no number', () => {
+  expect(previewUnits(['Unit', 'Resident', '101', 'Mei Lin'], []).doubtful).toEqual([
+    'Unit',
+    'Resident',
+    'Mei Lin',
+  ]);
+  expect(previewUnits(['A', 'B'], []).doubtful).toEqual([]);
 });
 
 test('too many units, or a label that is too long, is refused with the cause', () => {

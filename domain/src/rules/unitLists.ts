@@ -71,6 +71,8 @@ export interface UnitPreview {
   fresh: string[];
   repeated: string[];
   existing: string[];
+  /** Those of `fresh` that have no number while others do: likely a heading, or a column of names. */
+  doubtful: string[];
   /** Why `fresh` cannot be added as it stands. */
   problem?: string;
 }
@@ -87,7 +89,9 @@ export function previewUnits(labels: string[], inProject: string[]): UnitPreview
   const distinct = [...seen.values()];
   const fresh = distinct.filter((label) => !taken.has(unitKey(label)));
   const existing = distinct.filter((label) => taken.has(unitKey(label)));
-  return { fresh, repeated: [...repeated], existing, problem: additionProblem(fresh) };
+  const hasNumber = (label: string): boolean => /\p{N}/u.test(label);
+  const doubtful = distinct.some(hasNumber) ? fresh.filter((label) => !hasNumber(label)) : [];
+  return { fresh, repeated: [...repeated], existing, doubtful, problem: additionProblem(fresh) };
 }
 
 function additionProblem(labels: string[]): string | undefined {

@@ -10,6 +10,7 @@ import { countOf } from '@smart-home/domain/rules/wording';
 import type { Job } from '@smart-home/domain/schemas/job';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { FormSheet } from '@/components/editing/FormSheet';
 import { SaveButton } from '@/components/editing/SaveButton';
 import { useRequestKey } from '@/components/editing/useRequestKey';
@@ -111,7 +112,7 @@ export function AddUnitsSheet({
           hint={`Paste from a spreadsheet, or separate with commas or lines. Up to ${LIMITS.bulkJobs} units.`}
           error={error}
           multiline
-          numberOfLines={4}
+          style={styles.list}
           {...AS_TYPED}
         />
       )}
@@ -119,3 +120,6 @@ export function AddUnitsSheet({
     </FormSheet>
   );
 }
+
+// On a phone the field grows with its text, and would push the preview 500 lines down.
+const styles = StyleSheet.create({ list: { maxHeight: 140 } });

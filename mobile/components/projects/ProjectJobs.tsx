@@ -81,11 +81,7 @@ export function ProjectJobs({ jobs, ticked, onSelect, header, action }: Props): 
         </>
       }
       ListEmptyComponent={
-        <EmptyState
-          icon={DoorOpen}
-          title="No jobs yet"
-          message="Add the units to work on. Each becomes a job."
-        />
+        <EmptyState icon={DoorOpen} title="No jobs yet" message="Each unit that you add becomes a job." />
       }
     />
   );

@@ -24,7 +24,7 @@ function named(labels: string[]): string {
 }
 
 export function UnitsPreview({
-  preview: { fresh, repeated, existing },
+  preview: { fresh, repeated, existing, doubtful },
   leftOut,
   onLeaveOut,
 }: Props): ReactElement {
@@ -53,8 +53,19 @@ export function UnitsPreview({
       {existing.length > 0 && (
         <Notice tone="pending" message={`Already in this project: ${named(existing)}`} />
       )}
+      {doubtful.length > 0 && (
+        <Notice tone="pending" message={`No number, so perhaps not a unit: ${named(doubtful)}`}>
+          <Row>
+            <Button
+              variant="secondary"
+              label={doubtful.length > 1 ? 'Leave these out' : 'Leave it out'}
+              onPress={() => onLeaveOut([...leftOut, ...doubtful])}
+            />
+          </Row>
+        </Notice>
+      )}
       {fresh.length > 0 && (
-        <Field label="Preview" hint="Tap a heading, or anything else that is no unit, to leave it out.">
+        <Field label="Preview" hint="Tap one to leave it out.">
           <Row wrap>
             {head.map(unit)}
             {hidden > 0 && <AppText variant="caption" ink="muted">{`… ${hidden} more …`}</AppText>}

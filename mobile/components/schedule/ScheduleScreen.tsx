@@ -69,7 +69,7 @@ export function ScheduleScreen(): ReactElement {
         />
         <Chips
           label="Status"
-          options={STATUSES}
+          options={STATUSES.filter(({ value }) => value !== 'unassigned' || member.role !== 'installer')}
           value={status}
           onChange={(chosen) => setFilter({ ...filter, status: chosen })}
         />

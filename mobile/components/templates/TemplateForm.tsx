@@ -16,7 +16,6 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { api } from '@/services/http';
 import { goBack } from '@/services/navigation';
 import { syncNow } from '@/services/work';
-import { showToast } from '@/stores/toast';
 
 export function TemplateForm({ template }: { template?: Template }): ReactElement {
   const [defaultValues] = useState(() => ({
@@ -28,15 +27,14 @@ export function TemplateForm({ template }: { template?: Template }): ReactElemen
   const scrollRef = useAnimatedRef<ScrollView>();
   const once = useRequestKey();
 
-  const finish = async (message: string): Promise<void> => {
+  const finish = async (): Promise<void> => {
     release();
     await syncNow();
-    showToast(message);
     goBack('/templates');
   };
   const saving = useSubmit(form, async (values) => {
     await (template ? api.put(`/templates/${template.id}`, values) : api.post('/templates', values, once));
-    await finish('Template saved');
+    await finish();
   });
 
   return (
@@ -54,7 +52,7 @@ export function TemplateForm({ template }: { template?: Template }): ReactElemen
           question={`Delete “${template.name}”?`}
           consequence="Jobs keep the tasks that it gave them."
           path={`/templates/${template.id}`}
-          onDeleted={() => finish('Template deleted')}
+          onDeleted={finish}
         />
       )}
       {question}
