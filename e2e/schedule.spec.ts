@@ -1,0 +1,100 @@
+import type { List } from '@smart-home/domain/schemas/fields';
+import type { Job } from '@smart-home/domain/schemas/job';
+import type { Page } from '@playwright/test';
+import { button, jobCard, openSection, text } from './support/app';
+import { expectAccessible } from './support/axe';
+import { expect, FAILED_REQUESTS, test } from './support/fixtures';
+import { radio } from './support/planning';
+import { goOffline } from './sync/steps';
+
+const tab = (page: Page, name: string) => page.getByRole('tab', { name });
+
+/** From the top of the screen down. The list recycles its rows, so their order in the page says nothing. */
+const unitsShown = (page: Page) =>
+  text(page, /^Unit /).evaluateAll((titles) =>
+    titles
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map((title) => title.textContent!.slice('Unit '.length)),
+  );
+
+test('Acceptance check 1: Today’s list', async ({ crew, phone }) => {
+  await crew.addJob({ unitLabel: '101' });
+  await crew.addJob({ unitLabel: '102', scheduledDate: crew.date(1) });
+  const page = await phone(crew.installer);
+  await expect.poll(() => unitsShown(page)).toEqual(['101']);
+
+  await openSection(page, 'Schedule');
+  await expect(tab(page, 'Upcoming')).toHaveAttribute('aria-selected', 'true');
+  await expect.poll(() => unitsShown(page)).toEqual(['102']);
+  await expect(jobCard(page, '102')).toContainText('Tomorrow');
+  await expectAccessible(page, 'schedule-upcoming');
+
+  await tab(page, 'Past').click();
+  await expect(text(page, 'No past jobs')).toBeVisible();
+  await expectAccessible(page, 'schedule-empty');
+});
+
+test('Past loads in pages of 30, latest first, with units in counting order across pages', async ({
+  crew,
+  phone,
+}) => {
+  const schedule = async (unitLabels: string[], days: number) => {
+    const { items } = await crew.manager.post<List<Job>>(`/projects/${crew.project.id}/jobs`, { unitLabels });
+    const jobIds = items.map(({ id }) => id);
+    await crew.manager.post('/jobs/assign', {
+      jobIds,
+      assigneeId: crew.installer.id,
+      scheduledDate: crew.date(days),
+    });
+  };
+  await schedule(['10', '2', '23B', '1', '23A', 'B-10', 'B-2'], -2);
+  await schedule(
+    Array.from({ length: 27 }, (_, index) => String(301 + index)),
+    -1,
+  );
+  const page = await phone(crew.manager, { viewport: { width: 390, height: 1300 } });
+  const pages: Promise<List<Job>>[] = [];
+  page.on('response', (response) => response.url().includes('view=past') && pages.push(response.json()));
+
+  await openSection(page, 'Schedule');
+  await tab(page, 'Past').click();
+  await expect(jobCard(page, '301')).toContainText('Ian Installer · Yesterday');
+  expect((await pages[0]!).items).toHaveLength(30);
+
+  await jobCard(page, '301').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect((await unitsShown(page)).slice(-8)).toEqual(['327', '1', '2', '10', '23A', '23B', 'B-2', 'B-10']);
+  }).toPass();
+  expect((await pages.at(-1)!).items).toHaveLength(4);
+});
+
+test.describe(() => {
+  test.use({ expectedErrors: FAILED_REQUESTS });
+
+  for (const connection of ['online', 'offline']) {
+    test(`Schedule filters by property and status, ${connection}`, async ({ crew, phone }) => {
+      const project = await crew.addProject('Oak Tower');
+      await crew.addJob({ unitLabel: '1', scheduledDate: crew.date(3) });
+      await crew.addJob({ unitLabel: '2', scheduledDate: crew.date(2), project });
+      const started = await crew.addJob({ unitLabel: '3', scheduledDate: crew.date(1), project });
+      await crew.installer.post(`/jobs/${started.id}/start`, { reviewRound: 0 });
+      await crew.addJob({ unitLabel: '4', scheduledDate: crew.date(-1) });
+      const page = await phone(crew.installer, { serviceWorkers: 'block' });
+      await expect(jobCard(page, '4')).toBeVisible();
+      if (connection === 'offline') await goOffline(page);
+
+      await openSection(page, 'Schedule');
+      await expect.poll(() => unitsShown(page)).toEqual(['3', '2', '1']);
+      await expectAccessible(page, `schedule-${connection}`);
+      await radio(page, 'Oak Tower').click();
+      await expect.poll(() => unitsShown(page)).toEqual(['3', '2']);
+      await radio(page, 'Scheduled').click();
+      await expect.poll(() => unitsShown(page)).toEqual(['2']);
+
+      await tab(page, 'Past').click();
+      await button(page, 'Clear filters').click();
+      await expect.poll(() => unitsShown(page)).toEqual(['4']);
+    });
+  }
+});
