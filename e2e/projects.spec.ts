@@ -216,3 +216,20 @@ test.describe(() => {
     expect(await tasksNow()).toMatchObject([{ id: job.tasks[1]!.id, status: 'done' }]);
   });
 });
+
+test('a job whose installer has left is flagged until it is handed on', async ({ crew, phone }) => {
+  const leaver = await crew.addMember('installer');
+  await crew.finishTasks(await crew.addJob({ unitLabel: '1', assignee: leaver }), leaver);
+  await crew.addJob({ unitLabel: '2' });
+  await crew.admin.delete(`/members/${leaver.id}`);
+  const page = await phone(crew.manager);
+  await openProject(page, crew.project.name);
+  await expect(jobCard(page, '1')).toContainText('Needs reassigning');
+  await expectAccessible(page, 'project-reassign');
+
+  await button(page, 'Select them').click();
+  await expect(text(page, '1 selected')).toBeVisible();
+  await assignJobs(page, 'Ian Installer', crew.date());
+  await expect(text(page, /reassign/)).toHaveCount(0);
+  await expect(jobCard(page, '1')).toContainText(/1 of 1 task done\s*Ian Installer/);
+});

@@ -125,9 +125,13 @@ test('the editor names what is missing, and asks before typed work is thrown awa
   await expectAccessible(page, 'discard');
   await button(page, 'Keep editing').click();
   await expect(field(page, 'Template name')).toHaveValue('Half done');
-  await button(page, 'Back').click();
+  // The browser's own Back. `page.goBack` would wait for a navigation that is held back.
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id });
   await button(page, 'Discard').click();
   await expect(text(page, 'No templates yet')).toBeVisible();
+  await expect(page).toHaveURL(/\/templates$/);
 });
 
 test('on a wide screen, the drawer also asks before it leaves an editor', async ({ crew, phone }) => {

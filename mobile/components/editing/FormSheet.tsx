@@ -1,7 +1,7 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { Sheet } from '@/components/ui/Sheet';
 import { DiscardSheet } from './DiscardSheet';
-import { useUnloadWarning } from './useUnloadWarning';
+import { useBrowserExits } from './useBrowserExits';
 
 /** A Sheet that asks before it closes on typed text. */
 export function FormSheet({
@@ -11,7 +11,7 @@ export function FormSheet({
   ...sheet
 }: ComponentProps<typeof Sheet>): ReactElement {
   const [asking, setAsking] = useState(false);
-  useUnloadWarning(dirty);
+  useBrowserExits(dirty, () => setAsking(true));
   return (
     <Sheet {...sheet} dirty={dirty} onClose={dirty ? () => setAsking(true) : onClose}>
       {children}

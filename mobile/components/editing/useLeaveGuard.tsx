@@ -3,7 +3,7 @@ import { type NavigationAction, usePreventRemove } from 'expo-router/react-navig
 import { type ReactNode, useRef, useState } from 'react';
 import { openSection } from '@/services/navigation';
 import { DiscardSheet } from './DiscardSheet';
-import { useUnloadWarning } from './useUnloadWarning';
+import { useBrowserExits } from './useBrowserExits';
 
 interface LeaveGuard {
   /** The question, for the editor to render. */
@@ -18,7 +18,7 @@ export function useLeaveGuard(dirty: boolean): LeaveGuard {
   const pathname = usePathname();
   const released = useRef(false);
   const [held, setHeld] = useState<NavigationAction>();
-  useUnloadWarning(dirty);
+  useBrowserExits(dirty, router.back);
   usePreventRemove(dirty, ({ data }) => {
     if (released.current) navigation.dispatch(data.action);
     else setHeld(data.action);
