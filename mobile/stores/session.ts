@@ -16,6 +16,10 @@ export const useSession: UseBoundStore<StoreApi<SessionState>> = Object.assign(
 
 // Signed-in screens render once more while they leave, so the last account outlives its session.
 let lastAccount: Account | undefined;
+// A restored session can be refused before its first screen has finished rendering.
+engine.session.subscribe((session) => {
+  if (session.state === 'signedIn') lastAccount = session;
+});
 
 function accountOf(session: SessionState): Account {
   if (session.state === 'signedIn') lastAccount = session;

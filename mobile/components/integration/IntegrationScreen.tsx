@@ -22,7 +22,8 @@ export function IntegrationScreen(): ReactElement {
     await api.put('/integration', values);
     await syncNow();
     form.reset();
-    showToast('The platform accepted the key');
+    // A first link shows in the card, which a toast would cover.
+    if (platformLinked) showToast('The key was replaced');
   });
   return (
     <Screen

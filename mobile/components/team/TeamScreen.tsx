@@ -76,7 +76,7 @@ export function TeamScreen(): ReactElement {
             ListHeaderComponent={
               <AppText ink="muted">
                 {countOf(team.total ?? members.length, 'member')}.{' '}
-                {isAdmin ? 'People you invite appear once they join.' : 'Admins invite and remove them.'}
+                {isAdmin ? 'Invitees show once they join.' : 'Admins invite and remove them.'}
               </AppText>
             }
           />

@@ -1,0 +1,126 @@
+import { createOrganization, invite, linkPlatform } from './support/accounts';
+import { button, field, heading, openSection, signIn, text } from './support/app';
+import { expectAccessible } from './support/axe';
+import { expect, FAILED_REQUESTS, test } from './support/fixtures';
+
+test.use({ expectedErrors: FAILED_REQUESTS });
+
+test.describe('on an empty server', () => {
+  test.use({ serverOptions: { settings: { allowSignup: false } } });
+
+  test('the first user creates the organization, links the platform, and can delete it all', async ({
+    phone,
+    server,
+  }) => {
+    const page = await phone();
+    await expect(text(page, /Email is not set up/)).toBeVisible();
+    await expectAccessible(page, 'sign-in-no-mail');
+    await button(page, 'Create an organization').click();
+    await button(page, 'Create organization').click();
+    await expect(page.getByRole('alert')).toHaveCount(4);
+    await expectAccessible(page, 'create-organization');
+    await button(page, 'Back to sign-in').click();
+    await createOrganization(page);
+    expect((await server.api.get('/health')).signupOpen).toBe(false);
+
+    await openSection(page, 'Integration');
+    await field(page, 'API key').fill('a-wrong-key');
+    await button(page, 'Link platform').click();
+    await expect(page.getByRole('alert')).toHaveText('The platform refused this API key');
+    await expect(field(page, 'API key')).toHaveValue('a-wrong-key');
+    await expectAccessible(page, 'integration-refused');
+    await linkPlatform(page);
+    await expect(text(page, 'Demo platform')).toBeVisible();
+    await expect(field(page, 'New API key')).toHaveValue('');
+    await button(page, 'Test connection').click();
+    await expect(text(page, 'The connection works')).toBeVisible();
+    await expectAccessible(page, 'integration-linked');
+
+    expect(await invite(page, 'ian@example.com')).toContain('/join?token=');
+    await openSection(page, 'Profile');
+    await button(page, 'Request data deletion').click();
+    await expect(text(page, /Bright Homes is deleted with your account/)).toBeVisible();
+    await expectAccessible(page, 'delete-organization');
+    await button(page, 'Delete the organization').click();
+    await expect(button(page, 'Sign in')).toBeVisible();
+    await expect.poll(async () => (await server.api.get('/health')).signupOpen).toBe(true);
+  });
+});
+
+test('a removed member leaves the team and is signed out', async ({ crew, phone }) => {
+  await crew.addMember('installer', 'Maximiliana Featherstonehaugh-Cholmondeley');
+  const installer = await phone(crew.installer);
+  const admin = await phone(crew.admin);
+  await openSection(admin, 'Team');
+  await expect(text(admin, /^4 members/)).toBeVisible();
+  await expect(button(admin, 'Remove Ada Admin')).toHaveCount(0);
+  await expectAccessible(admin, 'team');
+  await button(admin, 'Remove Ian Installer').click();
+  await expectAccessible(admin, 'remove-member');
+  await button(admin, 'Remove member').click();
+  await expect(text(admin, /^3 members/)).toBeVisible();
+  await expect(text(admin, 'Ian Installer')).toHaveCount(0);
+  await expect(button(installer, 'Sign in')).toBeVisible({ timeout: 30_000 });
+});
+
+test('a new password keeps this phone signed in and signs the other out', async ({ crew, phone }) => {
+  const other = await phone(crew.installer);
+  const page = await phone(crew.installer);
+  await openSection(page, 'Profile');
+  await expect(text(page, 'Installer')).toBeVisible();
+  await expectAccessible(page, 'profile');
+  await button(page, 'Set a new password').click();
+  await field(page, 'New password').fill('short');
+  await button(page, 'Save password').click();
+  await expect(page.getByRole('alert')).toHaveText('Use at least 8 characters');
+  await expectAccessible(page, 'new-password');
+  await field(page, 'New password').fill('a longer password');
+  await button(page, 'Save password').click();
+  await expect(text(page, 'Password saved')).toBeVisible();
+
+  await other.reload();
+  await signIn(other, crew.installer.email, 'a longer password');
+  await page.reload();
+  await button(page, 'Request data deletion').click();
+  await expect(heading(page, 'Delete your account?')).toBeVisible();
+});
+
+test('a member deletes their account, and the last admin is told to invite another first', async ({
+  crew,
+  phone,
+}) => {
+  const page = await phone(crew.installer);
+  await openSection(page, 'Profile');
+  await button(page, 'Request data deletion').click();
+  await expect(text(page, /stays with Test Installs, under “Former member”/)).toBeVisible();
+  await expectAccessible(page, 'delete-account');
+  await button(page, 'Delete my account').click();
+  await expect(text(page, 'Your account is closed, and its data is being deleted')).toBeVisible();
+  await expectAccessible(page, 'deleted');
+
+  await signIn(page, crew.admin.email);
+  await openSection(page, 'Profile');
+  await button(page, 'Request data deletion').click();
+  await expect(heading(page, 'Invite another admin first')).toBeVisible();
+  await expectAccessible(page, 'delete-last-admin');
+  await button(page, 'Go to Team').click();
+  await expect(text(page, /^2 members/)).toBeVisible();
+});
+
+test('offline, the account screens say that they need a connection, and sign-out works', async ({
+  crew,
+  phone,
+}) => {
+  const page = await phone(crew.admin, { serviceWorkers: 'block' });
+  await page.context().setOffline(true);
+  await openSection(page, 'Team');
+  await expect(text(page, 'This screen needs a connection')).toBeVisible();
+  await openSection(page, 'Integration');
+  await expect(button(page, 'Link platform')).toBeDisabled();
+  await openSection(page, 'Profile');
+  await expect(text(page, 'Connect to request deletion')).toBeVisible();
+  await expectAccessible(page, 'profile-offline');
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out anyway').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+});
