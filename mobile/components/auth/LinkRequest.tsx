@@ -33,7 +33,6 @@ export function LinkRequest({ form, ...button }: Props): ReactElement {
     : `If ${request.data} has an account, a link is on its way.`;
   return (
     <Column gap="sm">
-      <Button {...button} busy={request.isPending} onPress={request.mutate} />
       {request.data ? (
         <Notice
           role="status"
@@ -41,12 +40,13 @@ export function LinkRequest({ form, ...button }: Props): ReactElement {
           message={`${sent} It works once, within ${SIGN_IN_LINK_MINUTES} minutes.`}
         />
       ) : null}
+      <Problem message={request.error?.message} />
+      <Button {...button} busy={request.isPending} onPress={request.mutate} />
       {noMail && (
         <AppText variant="caption" ink="muted" center>
           Email is not set up on this server, so links go to its operator.
         </AppText>
       )}
-      <Problem message={request.error?.message} />
     </Column>
   );
 }

@@ -34,7 +34,13 @@ export function ConfirmSheet(props: Props): ReactElement {
   const footer = (
     <>
       <Problem message={problem} />
-      <Button label={confirmLabel} variant={danger ? 'danger' : 'primary'} busy={busy} onPress={onConfirm} />
+      <Button
+        label={confirmLabel}
+        variant={danger ? 'danger' : 'primary'}
+        busy={busy}
+        guarded={danger}
+        onPress={onConfirm}
+      />
       <Button label={cancelLabel} variant="secondary" onPress={onClose} guarded />
     </>
   );
