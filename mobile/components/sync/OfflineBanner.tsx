@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -14,7 +14,7 @@ import { useDeviceStore, useWorkStore } from '@/stores/work';
 import { STORAGE_FULL } from './wording';
 
 /** Under the header: the one thing about the connection or the storage that most needs saying. */
-export function OfflineBanner(): ReactElement | null {
+export const OfflineBanner = memo(function OfflineBanner(): ReactElement | null {
   const online = useOnline();
   const unsaved = useDeviceStore(({ saveState }) => saveState === 'failed');
   const overdue = useWorkStore(({ entries, stalled }) =>
@@ -32,7 +32,7 @@ export function OfflineBanner(): ReactElement | null {
   }
   if (online) return null;
   return <Strip icon={WifiOff} tone="pending" text="You’re offline. Task work is saved on this phone." />;
-}
+});
 
 interface StripProps {
   icon: LucideIcon;

@@ -1,7 +1,7 @@
 import { doneProblem } from '@smart-home/domain/rules/tasks';
 import type { Task } from '@smart-home/domain/schemas/task';
 import Check from 'lucide-react-native/icons/check';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Problem } from '@/components/ui/Notice';
@@ -18,28 +18,38 @@ interface Props {
 
 /** Finishes the task and opens the next. Tapped too early, it says what is missing until that is put right. */
 export function DoneButton({ task, caveat }: Props): ReactElement {
+  const { jobId, id } = task;
   const advance = useAdvance();
   const { problem, attempt } = useAttempt();
   const [asking, setAsking] = useState(false);
   const missing = doneProblem(task);
-  const finish = (): void => {
+  const ready = missing === null;
+  const asksFirst = ready && caveat !== undefined;
+  const finish = useCallback(() => {
     setAsking(false);
     attempt(() => {
-      editTask(task.jobId, task.id, { status: 'done' });
+      editTask(jobId, id, { status: 'done' });
       buzz('success');
       advance();
     });
-  };
-  return (
-    <>
-      <Problem message={problem && missing} />
-      {/* A rejected task can open ready to finish, under the thumb that just finished the last one. */}
+  }, [attempt, advance, jobId, id]);
+  // Kept between ticks and keystrokes. It is guarded because a rejected task can open ready to finish,
+  // under the thumb that just finished the last one.
+  const button = useMemo(
+    () => (
       <Button
         label="Done"
         icon={Check}
-        guarded={!missing}
-        onPress={caveat && !missing ? () => setAsking(true) : finish}
+        guarded={ready}
+        onPress={asksFirst ? () => setAsking(true) : finish}
       />
+    ),
+    [ready, asksFirst, finish],
+  );
+  return (
+    <>
+      <Problem message={problem && missing} />
+      {button}
       {asking && caveat && <ConfirmSheet {...caveat} onConfirm={finish} onClose={() => setAsking(false)} />}
     </>
   );

@@ -11,6 +11,8 @@ import { applyEntry } from './view';
 
 /** Lets a burst of ticks or keystrokes become one request. */
 const DRAFT_DELAY_MS = 300;
+/** Lets a tap be painted before its request is made. */
+const PAINT_DELAY_MS = 100;
 
 type Unstamped<Each> = Each extends unknown ? Omit<Each, 'reviewRound' | 'updatedAt'> : never;
 /** An edit before the queue has given it a stamp and a round. */
@@ -79,7 +81,7 @@ export function createQueue(context: Context, sender: Sender): Queue {
       unsent.add(entry.id);
       if (saveState === 'saved') device.setState({ saveState: 'saving' });
       ledger.change({ entries: [entry], dropEntries });
-      if (online) sender.schedule(jobId, isDraft(edit) ? DRAFT_DELAY_MS : 0);
+      if (online) sender.schedule(jobId, isDraft(edit) ? DRAFT_DELAY_MS : PAINT_DELAY_MS);
     },
   };
 }
