@@ -14,6 +14,7 @@ const UNUSED = [
     /^\.\/(Time\/|Date\/DatePicker|translations\/(?!en$|utils$))/,
   ],
   [/\/react-native-zoom-toolkit\/lib\/module\/index\.js$/, /\/(snapback|resumable|crop)\//],
+  [/\/react-native-sortables\/.*index\.\w+$/, /^\.\/(providers\/)?(flex|SortableFlex)\b/],
   [/\/react-native-reanimated\/.*\/layoutReanimation\/index\.\w+$/, /^\.\/defaultAnimations/],
 ];
 

@@ -16,7 +16,7 @@ test.use({ expectedErrors: FAILED_REQUESTS });
 
 test('Acceptance check 6: Offline photo', async ({ phone, crew }) => {
   const job = await crew.addJob({ tasks: [TASKS.photo] });
-  const page = await phone(crew.installer.session);
+  const page = await phone(crew.installer);
   await waitForServiceWorker(page);
   await openFirstTask(page, job);
   await goOffline(page);
@@ -39,7 +39,7 @@ test('three jobs worked offline, with reloads between them, reach the server onc
 }) => {
   const tasks = [TASKS.checklist, TASKS.note, TASKS.photo];
   const jobs = [await crew.addJob({ tasks }), await crew.addJob({ tasks }), await crew.addJob({ tasks })];
-  const page = await phone(crew.installer.session);
+  const page = await phone(crew.installer);
   await waitForServiceWorker(page);
   await goOffline(page);
   for (const job of jobs) {
@@ -78,7 +78,7 @@ test('with no server and an expired token the app opens on Today, and recovers b
   server,
 }) => {
   const job = await crew.addJob();
-  const page = await phone(crew.installer.session);
+  const page = await phone(crew.installer);
   await waitForServiceWorker(page);
   await server.restart(async () => {
     server.clock.advance(20 * 60_000);
@@ -95,7 +95,7 @@ test('an upload that fails after Done asks to be acknowledged, and goes through 
   crew,
 }) => {
   const job = await crew.addJob({ tasks: [TASKS.photo, TASKS.note] });
-  const page = await phone(crew.installer.session);
+  const page = await phone(crew.installer);
   await page.route('**/api/photos/*/file', (route) => route.abort('timedout'));
   await openFirstTask(page, job);
   await queuePhoto(page);

@@ -17,7 +17,7 @@ test.use({ expectedErrors: FAILED_REQUESTS });
 
 test('work on reassigned units is set aside, to be retried or discarded', async ({ phone, crew }) => {
   const [noted, pictured] = [await crew.addJob(), await crew.addJob({ tasks: [TASKS.photo] })];
-  const page = await phone(crew.installer.session);
+  const page = await phone(crew.installer);
   await waitForServiceWorker(page);
   await goOffline(page);
   await openFirstTask(page, noted);
@@ -51,7 +51,7 @@ test('work on reassigned units is set aside, to be retried or discarded', async 
 test('on a shared phone, queued photos wait for the installer who took them', async ({ phone, crew }) => {
   const job = await crew.addJob({ tasks: [TASKS.photo] });
   const colleague = await crew.addMember('installer');
-  const page = await phone(crew.installer.session);
+  const page = await phone(crew.installer);
   await waitForServiceWorker(page);
   await goOffline(page);
   await openFirstTask(page, job);
