@@ -29,7 +29,7 @@ export function useTodayCount(): number {
   );
 }
 
-export function useJob(jobId: string): JobDetail | undefined {
+function useJob(jobId: string): JobDetail | undefined {
   return useWorkStore(({ jobs }) => jobs[jobId]);
 }
 

@@ -8,7 +8,6 @@ export const integrationInput = z.object({
     .max(2000, { error: 'Use at most 2000 characters', abort: true })
     .regex(/^[!-~]+$/, 'An API key has no spaces or accented letters. Copy it again.'),
 });
-export type IntegrationInput = z.infer<typeof integrationInput>;
 
 export const connectionSchema = z.object({ ok: z.literal(true), platformDemo: z.boolean() });
 export type Connection = z.infer<typeof connectionSchema>;

@@ -62,7 +62,6 @@ export const addJobsInput = z.object({
     .min(1, 'Add at least one unit')
     .max(LIMITS.bulkJobs, `Add at most ${LIMITS.bulkJobs} units at once`),
 });
-export type AddJobsInput = z.infer<typeof addJobsInput>;
 
 export const selectedJobsInput = z.object({
   jobIds: z
@@ -72,7 +71,6 @@ export const selectedJobsInput = z.object({
 });
 
 export const assignInput = selectedJobsInput.extend({ assigneeId: id, scheduledDate: calendarDate });
-export type AssignInput = z.infer<typeof assignInput>;
 
 /** The Job Editor's save. A field that is left out stays as it is. */
 export const jobInput = z

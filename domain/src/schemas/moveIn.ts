@@ -62,4 +62,3 @@ export type ResidentForm = z.input<typeof residentInput>;
 export type Resident = z.output<typeof residentInput>;
 
 export const moveInInput = residentInput.safeExtend({ jobId: id });
-export type MoveInInput = z.output<typeof moveInInput>;

@@ -10,7 +10,6 @@ export const syncInput = z.object({
   /** The version of each job that the phone holds, by job id. */
   known: z.record(id, z.int()).default({}),
 });
-export type SyncInput = z.infer<typeof syncInput>;
 
 /** All that a phone keeps for working offline. */
 export const syncSchema = z.object({

@@ -8,7 +8,6 @@ interface Props {
   onPress?: () => void;
   /** Colours the border, to pick the card out. */
   tone?: Tone;
-  testID?: string;
 }
 
 export function Card({ tone, onPress, ...rest }: Props): ReactElement {
