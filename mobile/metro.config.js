@@ -8,12 +8,13 @@ const PAPER_ICONS = '@react-native-vector-icons/material-design-icons';
 // Metro bundles all that a package's index exports. These are the large parts that the app never uses:
 // the index, and what it imports. Take a line out before using anything that it names.
 const UNUSED = [
-  [/\/zod\//, /\/(locales\/index|from-json-schema)\.js$/],
+  [/\/zod\//, /\/(locales\/index|from-json-schema|compile|serialize|deserialize)\.js$/],
   [
     /\/react-native-paper-dates\/.*index\.\w+$/,
     /^\.\/(Time\/|Date\/DatePicker|translations\/(?!en$|utils$))/,
   ],
   [/\/react-native-zoom-toolkit\/lib\/module\/index\.js$/, /\/(snapback|resumable|crop)\//],
+  [/\/react-native-gesture-handler\/.*index\.\w+$/, /^\.\/components\/(Swipeable|DrawerLayout)$/],
   [/\/react-native-sortables\/.*index\.\w+$/, /^\.\/(providers\/)?(flex|SortableFlex)\b/],
   [/\/react-native-reanimated\/.*\/layoutReanimation\/index\.\w+$/, /^\.\/defaultAnimations/],
 ];

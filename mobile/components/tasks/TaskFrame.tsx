@@ -1,7 +1,8 @@
 import { workRefusal } from '@smart-home/domain/rules/jobs';
 import { nextOpenTask } from '@smart-home/domain/rules/nextStep';
+import type { Task } from '@smart-home/domain/schemas/task';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
@@ -42,16 +43,13 @@ export function TaskFrame({ job, task, children, footer }: Props): ReactElement 
       {!refusal && task.qaComment !== null && <QaComment comment={task.qaComment} />}
       <Pane footer={pinned}>
         <Column gap="xs">
-          <Row spread>
-            <AppText variant="caption" ink="muted">
-              Task {job.tasks.findIndex(({ id }) => id === task.id) + 1} of {job.tasks.length} ·{' '}
-              {TASK_TYPE[task.type].label}
-            </AppText>
-            <Tag {...TASK_STATUS[task.status]} />
-          </Row>
-          <AppText role="heading" aria-level={2} variant="page">
-            {task.title}
-          </AppText>
+          <Heading
+            number={job.tasks.findIndex(({ id }) => id === task.id) + 1}
+            total={job.tasks.length}
+            type={task.type}
+            status={task.status}
+            title={task.title}
+          />
           <FinishedBy task={task} />
         </Column>
         {task.blockReason !== null && (
@@ -65,3 +63,21 @@ export function TaskFrame({ job, task, children, footer }: Props): ReactElement 
     </>
   );
 }
+
+type HeadingProps = Pick<Task, 'type' | 'status' | 'title'> & { number: number; total: number };
+
+const Heading = memo(function Heading({ number, total, type, status, title }: HeadingProps): ReactElement {
+  return (
+    <>
+      <Row spread>
+        <AppText variant="caption" ink="muted">
+          {`Task ${number} of ${total} · ${TASK_TYPE[type].label}`}
+        </AppText>
+        <Tag {...TASK_STATUS[status]} />
+      </Row>
+      <AppText role="heading" aria-level={2} variant="page">
+        {title}
+      </AppText>
+    </>
+  );
+});

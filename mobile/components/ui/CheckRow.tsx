@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { color, grounds, radius, space } from '@/constants/theme';
@@ -32,7 +31,7 @@ export function CheckRow({ label, checked, onToggle, role = 'checkbox' }: Props)
 export function CheckMark({ checked, round }: { checked: boolean; round?: boolean }): ReactElement {
   return (
     <View style={[styles.box, round && styles.round, checked && styles.checkedBox]}>
-      {checked && <Check aria-hidden size={18} strokeWidth={3} color={color.white} />}
+      {checked && <View style={styles.tick} />}
     </View>
   );
 }
@@ -58,6 +57,16 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: grounds.dark.muted,
     borderRadius: 6,
+  },
+  // Two borders draw the tick sooner than an icon does.
+  tick: {
+    width: 7,
+    height: 13,
+    marginTop: -3,
+    borderRightWidth: 3,
+    borderBottomWidth: 3,
+    borderColor: color.white,
+    transform: [{ rotate: '45deg' }],
   },
   round: { borderRadius: radius.pill },
   checkedBox: { borderColor: color.button, backgroundColor: color.button },
