@@ -1,4 +1,4 @@
-import { router, useNavigation, usePathname } from 'expo-router';
+import { type Href, router, useNavigation, usePathname } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useRef, useState } from 'react';
 import { openSection } from '@/services/navigation';
@@ -33,7 +33,7 @@ export function useLeaveGuard(dirty: boolean): LeaveGuard {
     setHeld(undefined);
     release();
     if (held && navigation.isFocused()) navigation.dispatch(held);
-    else openSection(pathname);
+    else openSection(pathname as Href);
   };
   const keep = (): void => {
     setHeld(undefined);
