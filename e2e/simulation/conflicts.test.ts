@@ -10,22 +10,22 @@ test('work on a reassigned unit is set aside while the next unit syncs, and can 
   const { crew } = field;
   const next = await crew.addJob();
   const { job, taskId, phone } = await field.working(TASKS.note, TASKS.photo);
-  phone.work.editTask(job.id, taskId, done('First unit'));
-  await phone.work.addPhoto(job.id, job.tasks[1]!.id, 'camera');
-  phone.work.editTask(next.id, next.tasks[0]!.id, done('Second unit'));
+  phone.app.editTask(job.id, taskId, done('First unit'));
+  await phone.app.addPhoto(job.id, job.tasks[1]!.id, 'camera');
+  phone.app.editTask(next.id, next.tasks[0]!.id, done('Second unit'));
   await crew.manager.patch(`/jobs/${job.id}`, { assigneeId: crew.admin.id });
-  await phone.sync();
+  await phone.runSync();
   await phone.restart();
 
   expect((await field.onServer(next)).tasksDone).toBe(1);
   expect(Object.keys(phone.state.jobs)).toEqual([next.id]);
   expect(kinds(phone)).toEqual(['task: job_reassigned', 'addPhoto: job_reassigned']);
-  expect(phone.state.entries[0]!.setAside!.message).toContain('Not allowed');
-  await expect(phone.work.retry(job.id)).rejects.toThrow('Ask a manager for this job back');
+  expect(phone.state.queue[0]!.setAside!.message).toContain('Not allowed');
+  await expect(phone.app.retry(job.id)).rejects.toThrow('Ask a manager for this job back');
 
   await crew.manager.patch(`/jobs/${job.id}`, { assigneeId: crew.installer.id });
-  await phone.work.retry(job.id);
-  await phone.sync();
+  await phone.app.retry(job.id);
+  await phone.runSync();
   expect((await field.onServer(job)).tasks).toMatchObject([
     done('First unit'),
     { photos: [{ uploadState: 'uploaded' }] },
@@ -36,11 +36,11 @@ test('rework counts on a phone whose clock is an hour behind the rejection', asy
   const { job, taskId, phone } = await field.working(TASKS.note);
   await field.crew.submit(job);
   await field.crew.review(job, { [taskId]: 'Say more' });
-  await phone.sync();
+  await phone.runSync();
   field.server.clock.advance(5 * MINUTE_MS);
   phone.skewMs = -60 * MINUTE_MS;
-  phone.work.editTask(job.id, taskId, done('Reworked'));
-  await phone.sync();
+  phone.app.editTask(job.id, taskId, done('Reworked'));
+  await phone.runSync();
   expect((await field.onServer(job)).tasks[0]).toMatchObject(done('Reworked'));
 });
 
@@ -49,16 +49,16 @@ test('an edit made before seeing a rejection loses, however late its stamp, and 
   await field.crew.submit(job);
   await field.crew.review(job, { [taskId]: 'Say more' });
   field.server.clock.advance(5 * MINUTE_MS);
-  phone.work.editTask(job.id, taskId, done('Made blind'));
-  phone.work.submitJob(job.id);
-  await phone.sync();
+  phone.app.editTask(job.id, taskId, done('Made blind'));
+  phone.app.submitJob(job.id);
+  await phone.runSync();
 
   expect(kinds(phone)).toEqual(['task: stale_round', 'submit: stale_round']);
   expect(phone.state.jobs[job.id]).toEqual(await field.onServer(job));
   expect(phone.state.jobs[job.id]!.tasks[0]).toMatchObject({ status: 'rejected', qaComment: 'Say more' });
 
-  await phone.work.retry(job.id);
-  await phone.sync();
+  await phone.app.retry(job.id);
+  await phone.runSync();
   expect(await field.onServer(job)).toMatchObject({ status: 'submitted', tasks: [done('Made blind')] });
 });
 
@@ -66,42 +66,42 @@ test('the later of two phones’ edits wins, even from the phone with the slower
   const { job, taskId, phone } = await field.working(TASKS.note);
   const slow = await field.phoneOf();
   slow.skewMs = -60 * MINUTE_MS;
-  await slow.sync();
+  await slow.runSync();
   await slow.restart();
   field.server.clock.advance(MINUTE_MS);
-  phone.work.editTask(job.id, taskId, { result: { text: 'Earlier' } });
+  phone.app.editTask(job.id, taskId, { result: { text: 'Earlier' } });
   field.server.clock.advance(MINUTE_MS);
-  slow.work.editTask(job.id, taskId, { result: { text: 'Later' } });
-  await slow.sync();
-  await phone.sync();
+  slow.app.editTask(job.id, taskId, { result: { text: 'Later' } });
+  await slow.runSync();
+  await phone.runSync();
 
   expect(phone.state.jobs[job.id]!.tasks[0]!.result).toEqual({ text: 'Later' });
-  expect(phone.state.entries).toMatchObject([
+  expect(phone.state.queue).toMatchObject([
     { edit: { result: { text: 'Earlier' } }, setAside: { code: 'stale_write' } },
   ]);
-  phone.work.discard(job.id);
+  phone.app.discard(job.id);
   expect(kinds(phone)).toEqual([]);
 });
 
 test('a blocker that a successful pairing overtook, and a Submit made elsewhere, bother nobody', async () => {
   await field.crew.link();
   const { job, taskId, phone } = await field.working(TASKS.pairing);
-  phone.work.editTask(job.id, taskId, { status: 'blocked', blockReason: 'No power' });
+  phone.app.editTask(job.id, taskId, { status: 'blocked', blockReason: 'No power' });
   await field.crew.finishTasks(job);
-  await phone.work.pull();
-  phone.work.submitJob(job.id);
+  await phone.app.pull();
+  phone.app.submitJob(job.id);
   await field.crew.submit(job);
-  await phone.sync();
+  await phone.runSync();
   expect(kinds(phone)).toEqual([]);
   expect(phone.state.jobs[job.id]).toEqual(await field.onServer(job));
 });
 
 test('work on a task that a manager deleted is set aside with its text', async () => {
   const { job, taskId, phone } = await field.working(TASKS.note);
-  phone.work.editTask(job.id, taskId, { result: { text: 'Worth keeping' } });
+  phone.app.editTask(job.id, taskId, { result: { text: 'Worth keeping' } });
   await field.crew.manager.patch(`/jobs/${job.id}`, { tasks: [TASKS.checklist] });
-  await phone.sync();
-  expect(phone.state.entries).toMatchObject([
+  await phone.runSync();
+  expect(phone.state.queue).toMatchObject([
     {
       taskTitle: TASKS.note.title,
       edit: { result: { text: 'Worth keeping' } },

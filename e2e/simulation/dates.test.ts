@@ -15,9 +15,9 @@ test('a phone set to Tokyo keeps the dates of an organization in Los Angeles', a
   const crew = await createCrew(field.server, { timeZone: 'America/Los_Angeles' });
   const job = await crew.addJob({ assignee: crew.manager, scheduledDate: '2031-07-22' });
   const phone = await field.phoneOf(crew.manager);
-  const { engine } = phone;
-  const today = () => todayIn(engine.session.getState().organization!, engine.serverNow());
-  const patch = <Reply>(path: string, body: object) => engine.request<Reply>({ method: 'PATCH', path, body });
+  const { sync } = phone;
+  const today = () => todayIn(sync.session.getState().organization!, sync.serverNow());
+  const patch = <Reply>(path: string, body: object) => sync.request<Reply>({ method: 'PATCH', path, body });
 
   expect(today()).toBe('2031-07-22');
   expect(jobsInView(Object.values(phone.state.jobs), 'today', today())).toEqual([job]);

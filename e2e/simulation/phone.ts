@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { createEngine, type Engine } from '../../mobile/services/engine/engine';
-import type { Ports, Storage } from '../../mobile/services/engine/ports';
+import { createSync, type SyncService } from '../../mobile/services/sync/sync';
+import type { Ports, Storage } from '../../mobile/services/sync/ports';
 import type { MemberClient } from '../../server/src/client/apiClient';
 import type { TestServer } from '../../server/src/testing/server';
 
@@ -46,7 +46,7 @@ export class Phone {
   /** Storage removals are lost, as when the app is killed halfway through a save. */
   dying = false;
   timers = new Set<{ run: () => void; delayMs: number }>();
-  engine!: Engine;
+  sync!: SyncService;
   private life = { over: false };
 
   constructor(
@@ -57,15 +57,15 @@ export class Phone {
   }
 
   get work() {
-    return this.engine.workspace()!;
+    return this.sync.forMember()!;
   }
 
   get state() {
-    return this.engine.work.getState();
+    return this.sync.store.getState();
   }
 
   signIn({ email, password }: MemberClient) {
-    return this.engine.signIn('/auth/login', { email, password });
+    return this.sync.signIn('/auth/login', { email, password });
   }
 
   /** Kills the app and starts it again. */
@@ -74,14 +74,14 @@ export class Phone {
     this.dying = false;
     this.timers.clear();
     this.boot();
-    await this.engine.restore();
+    await this.sync.restore();
   }
 
   /** One full try at sending everything and fetching the server's changes. */
   async sync() {
-    await this.work.sendAll();
-    await this.engine.workspace()?.pull();
-    await this.engine.flush();
+    await this.app.sendAll();
+    await this.sync.forMember()?.pull();
+    await this.sync.flush();
     await setImmediate();
   }
 
@@ -118,7 +118,7 @@ export class Phone {
         const headers = new Headers({ 'x-server-time': answer.serverTime ?? '' });
         return { status: answer.status, headers, text: async () => answer.body } as Response;
       },
-      vault: {
+      tokenStore: {
         headers: {},
         read: alive(() => this.keychain.token),
         write: alive((token) => void (this.keychain.token = token)),
@@ -142,6 +142,6 @@ export class Phone {
         return () => void this.timers.delete(timer);
       },
     };
-    this.engine = createEngine(ports);
+    this.sync = createSync(ports);
   }
 }

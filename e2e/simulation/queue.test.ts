@@ -8,23 +8,23 @@ const typed = (text: string) => ({ result: { text } });
 
 test('keystrokes merge into one edit, but never into one that may have reached the server', async () => {
   const { job, taskId, phone } = await field.working(TASKS.note);
-  for (const text of ['H', 'Ha', 'Half']) phone.work.editTask(job.id, taskId, typed(text));
+  for (const text of ['H', 'Ha', 'Half']) phone.app.editTask(job.id, taskId, typed(text));
   phone.network = NO_SIGNAL;
-  await phone.sync();
-  for (const text of ['Half w', 'Half written']) phone.work.editTask(job.id, taskId, typed(text));
-  await phone.engine.flush();
+  await phone.runSync();
+  for (const text of ['Half w', 'Half written']) phone.app.editTask(job.id, taskId, typed(text));
+  await phone.sync.flush();
   await phone.restart();
 
-  expect(phone.state.entries.map(({ edit }) => edit)).toMatchObject([typed('Half'), typed('Half written')]);
+  expect(phone.state.queue.map(({ edit }) => edit)).toMatchObject([typed('Half'), typed('Half written')]);
   expect(phone.state.jobs[job.id]!.tasks[0]).toMatchObject(typed('Half written'));
 });
 
 test('a refetch never undoes a tap, and an older copy never replaces a newer one', async () => {
   const { job, taskId, phone } = await field.working(TASKS.note);
-  phone.work.editTask(job.id, taskId, typed('Mine'));
+  phone.app.editTask(job.id, taskId, typed('Mine'));
   await field.crew.manager.patch(`/jobs/${job.id}`, { notes: 'Gate code 12' });
-  await phone.work.pull();
-  phone.work.storeJob(job);
+  await phone.app.pull();
+  phone.app.storeJob(job);
   expect(phone.state.jobs[job.id]).toMatchObject({ notes: 'Gate code 12', tasks: [typed('Mine')] });
 });
 
@@ -32,8 +32,8 @@ test('a tick and its reply leave other tasks and jobs the same objects', async (
   const other = await field.crew.addJob();
   const { job, taskId, phone } = await field.working(TASKS.checklist, TASKS.note);
   const before = phone.state;
-  phone.work.editTask(job.id, taskId, { result: { checked: [true, false] } });
-  await phone.sync();
+  phone.app.editTask(job.id, taskId, { result: { checked: [true, false] } });
+  await phone.runSync();
   expect(phone.state.jobs[other.id]).toBe(before.jobs[other.id]);
   expect(phone.state.jobs[job.id]!.tasks[1]).toBe(before.jobs[job.id]!.tasks[1]);
   expect(phone.state.guides).toBe(before.guides);
@@ -44,11 +44,11 @@ test('a job that the server fails on keeps its work and holds up no other', asyn
   const { job, phone } = await field.working(TASKS.note);
   const failure = { status: 500, body: '{"code":"internal","message":"Something went wrong"}' };
   phone.network = async (packet) => (packet.path.includes(job.id) ? failure : phone.direct(packet));
-  phone.work.startJob(job.id);
-  phone.work.startJob(other.id);
-  await phone.sync();
+  phone.app.startJob(job.id);
+  phone.app.startJob(other.id);
+  await phone.runSync();
   expect(phone.state).toMatchObject({
-    entries: [{ jobId: job.id }],
+    queue: [{ jobId: job.id }],
     stalled: { [job.id]: 'Something went wrong' },
   });
   expect((await field.onServer(other)).status).toBe('in_progress');
@@ -56,16 +56,16 @@ test('a job that the server fails on keeps its work and holds up no other', asyn
 
 test('an edit counts as saved only once it is on disk, and a full disk is reported until it has room', async () => {
   const { job, taskId, phone } = await field.working(TASKS.note, TASKS.photo);
-  const saveState = () => phone.engine.device.getState().saveState;
+  const saveState = () => phone.sync.device.getState().saveState;
   phone.diskFull = true;
-  phone.work.editTask(job.id, taskId, typed('Kept in memory'));
+  phone.app.editTask(job.id, taskId, typed('Kept in memory'));
   expect(saveState()).toBe('saving');
-  await phone.engine.flush();
+  await phone.sync.flush();
   expect(saveState()).toBe('failed');
-  await expect(phone.work.addPhoto(job.id, job.tasks[1]!.id, 'camera')).rejects.toThrow('out of storage');
+  await expect(phone.app.addPhoto(job.id, job.tasks[1]!.id, 'camera')).rejects.toThrow('out of storage');
 
   phone.diskFull = false;
-  await phone.engine.flush();
+  await phone.sync.flush();
   expect(saveState()).toBe('saved');
   await phone.restart();
   expect(phone.state.jobs[job.id]!.tasks[0]).toMatchObject(typed('Kept in memory'));
@@ -75,14 +75,14 @@ test('two tabs of one member keep each other’s edits', async () => {
   const { job, taskId, phone } = await field.working(TASKS.note, TASKS.checklist);
   const tab = await field.phoneOf();
   tab.stored = phone.stored;
-  phone.work.editTask(job.id, taskId, typed('First tab'));
-  tab.work.editTask(job.id, job.tasks[1]!.id, { result: { checked: [true, false] } });
-  await Promise.all([phone.engine.flush(), tab.engine.flush()]);
-  for (const [key, text] of phone.stored) tab.engine.notice(key, text);
+  phone.app.editTask(job.id, taskId, typed('First tab'));
+  tab.app.editTask(job.id, job.tasks[1]!.id, { result: { checked: [true, false] } });
+  await Promise.all([phone.sync.flush(), tab.sync.flush()]);
+  for (const [key, text] of phone.stored) tab.sync.notice(key, text);
   await phone.restart();
   expect(tab.state.jobs).toEqual(phone.state.jobs);
 
-  await Promise.all([phone.sync(), tab.sync()]);
+  await Promise.all([phone.runSync(), tab.runSync()]);
   expect([...kinds(phone), ...kinds(tab)]).toEqual([]);
   expect((await field.onServer(job)).tasks).toMatchObject([
     typed('First tab'),
@@ -100,7 +100,7 @@ test('the phone starts from disk with no call, past damaged records and those of
   await phone.restart();
 
   expect(packets).toEqual([]);
-  expect(phone.state).toMatchObject({ entries: [], firstSync: 'done', templates: [{ name: 'Standard' }] });
+  expect(phone.state).toMatchObject({ queue: [], firstSync: 'done', templates: [{ name: 'Standard' }] });
   expect(phone.state.jobs).toEqual({ [job.id]: job });
   expect(phone.state.guides).not.toEqual([]);
 });
@@ -108,13 +108,13 @@ test('the phone starts from disk with no call, past damaged records and those of
 test('a finished job of an earlier day is pruned, unless it is open on screen', async () => {
   const job = await field.crew.addJob({ scheduledDate: field.crew.date(-1) });
   const phone = await field.phoneOf();
-  const close = phone.work.watch(job.id);
+  const close = phone.app.watch(job.id);
   await field.crew.submit(job);
   await field.crew.review(job);
-  await phone.sync();
+  await phone.runSync();
   expect(phone.state.jobs[job.id]!.status).toBe('completed');
   close();
-  await phone.sync();
+  await phone.runSync();
   expect(phone.state.jobs).toEqual({});
   expect([...phone.stored.keys()].join()).not.toContain(job.id);
 });

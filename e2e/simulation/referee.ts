@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import type { Edit } from '@smart-home/domain/schemas/edit';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
-import type { Entry } from '../../mobile/services/engine/state';
+import type { QueuedEdit } from '../../mobile/services/sync/state';
 import type { Answer, Packet, Phone } from './phone';
 
 interface Saved {
   phone: Phone;
-  entry: Entry;
+  queued: QueuedEdit;
   /** The first version that may vouch for it: the server's at that moment, or any that the phone had yet to see. */
   since: number;
   /** The QA round on the installer's screen at that moment. */
@@ -68,18 +68,18 @@ export class Referee {
 
   /** Notes the entries that a phone has queued since the last look. */
   seeQueue(phone: Phone) {
-    for (const entry of phone.state.entries) {
-      if (this.saved.some((known) => known.entry.id === entry.id)) continue;
-      const { reviewRound: roundSeen, version } = phone.state.jobs[entry.jobId]!;
-      const since = Math.min(version + 1, this.latest(entry.jobId).version);
-      this.saved.push({ phone, entry, roundSeen, since });
+    for (const queued of phone.state.queue) {
+      if (this.saved.some((known) => known.queued.id === queued.id)) continue;
+      const { reviewRound: roundSeen, version } = phone.state.jobs[queued.jobId]!;
+      const since = Math.min(version + 1, this.latest(queued.jobId).version);
+      this.saved.push({ phone, queued, roundSeen, since });
     }
   }
 
   seeDiscard(phone: Phone, jobId: string) {
-    const discarded = phone.state.entries.filter((entry) => entry.jobId === jobId && entry.setAside);
+    const discarded = phone.state.queue.filter((queued) => queued.jobId === jobId && queued.setAside);
     for (const saved of this.saved) {
-      saved.discarded ||= saved.phone === phone && holds(discarded, saved.entry);
+      saved.discarded ||= saved.phone === phone && holds(discarded, saved.queued);
     }
   }
 
@@ -102,8 +102,8 @@ export class Referee {
     this.see(job);
 
     assert.ok(!isRepeat, `${method} ${path} was applied twice`);
-    const saved = this.saved.find(({ entry }) => entry.id === key);
-    const edit = saved?.entry.edit;
+    const saved = this.saved.find(({ queued }) => queued.id === key);
+    const edit = saved?.queued.edit;
     if (!saved || !edit || edit.kind === 'troubleshoot' || edit.kind === 'start') return;
     assert.equal(saved.roundSeen, before.reviewRound, `${method} ${path} overrode a QA decision`);
     if (edit.kind !== 'task') return;
@@ -112,19 +112,19 @@ export class Referee {
 
   /** What became of each saved edit, once every queue has drained. */
   fates(): Fate[] {
-    return this.saved.map(({ phone, entry, since, discarded }, index) => {
-      const { edit, jobId } = entry;
+    return this.saved.map(({ phone, queued, since, discarded }, index) => {
+      const { edit, jobId } = queued;
       if (this.history.get(jobId)!.some((job) => job.version >= since && shows(job, edit))) return 'applied';
       const later = this.saved.slice(index + 1).filter((other) => other.phone === phone);
-      if (later.some((other) => supersedes(other.entry.edit, edit))) return 'superseded';
+      if (later.some((other) => supersedes(other.queued.edit, edit))) return 'superseded';
       if (discarded) return 'setAside';
-      assert.ok(holds(phone.state.entries, entry), `Lost: ${JSON.stringify(edit)}`);
+      assert.ok(holds(phone.state.queue, queued), `Lost: ${JSON.stringify(edit)}`);
       assert.ok(edit.kind !== 'addPhoto' || phone.files.has(edit.id), 'A set-aside photo lost its file');
       return 'setAside';
     });
   }
 }
 
-function holds(entries: Entry[], { jobId, edit }: Entry): boolean {
-  return entries.some((other) => other.jobId === jobId && meaning(other.edit) === meaning(edit));
+function holds(queue: QueuedEdit[], { jobId, edit }: QueuedEdit): boolean {
+  return queue.some((other) => other.jobId === jobId && meaning(other.edit) === meaning(edit));
 }

@@ -19,7 +19,7 @@ export interface World {
   phones: [Phone, Phone, Phone];
 }
 
-const memberOf = (phone: Phone) => phone.engine.session.getState().member!.id;
+const memberOf = (phone: Phone) => phone.sync.session.getState().member!.id;
 
 /** Plays one seed's day, and throws if anything was lost, doubled or wrongly overwritten. */
 export async function simulate({ server, crew, phones: all }: World, seed: number): Promise<Fate[]> {
@@ -41,7 +41,7 @@ export async function simulate({ server, crew, phones: all }: World, seed: numbe
   for (const phone of phones) {
     phone.skewMs = 0;
     await phone.restart();
-    await phone.sync();
+    await phone.runSync();
     phone.network = wire.network;
   }
 
@@ -56,7 +56,7 @@ export async function simulate({ server, crew, phones: all }: World, seed: numbe
 
   function discard(phone: Phone, jobId: string) {
     referee.seeDiscard(phone, jobId);
-    phone.work.discard(jobId);
+    phone.app.discard(jobId);
     referee.seeQueue(phone);
   }
 
@@ -85,7 +85,7 @@ export async function simulate({ server, crew, phones: all }: World, seed: numbe
     const phone = random.pick(phones);
     const jobId = random.pick(jobIds);
     const flying = Math.min(wire.flights.length, 1);
-    const refused = phone.state.entries.some((entry) => entry.jobId === jobId && entry.setAside) ? 1 : 0;
+    const refused = phone.state.queue.some((queued) => queued.jobId === jobId && queued.setAside) ? 1 : 0;
     const job = referee.latest(jobId);
     await random.weighted<() => unknown>([
       [22, () => tap(phone, jobId, `Step ${step}`)],
@@ -94,7 +94,7 @@ export async function simulate({ server, crew, phones: all }: World, seed: numbe
       [1 * flying, () => wire.fail(random.pick(wire.flights))],
       [wire.strays.length && 4, () => wire.toServer(random.pick(wire.strays))],
       [10, () => phone.fireTimers(() => true)],
-      [4, () => void phone.engine.sync()],
+      [4, () => void phone.sync.run()],
       [1, () => phone.restart()],
       [0.5 * flying, () => killWhileSaving(phone)],
       [1, () => (phone.skewMs = random.pick([-60, -1, 0, 1, 60, 1440]) * MINUTE_MS)],
@@ -102,7 +102,7 @@ export async function simulate({ server, crew, phones: all }: World, seed: numbe
         job.status === 'submitted' ? 15 : 1.5,
         () => managerAct(crew, job, assignees, random, (seen) => referee.see(seen)),
       ],
-      [8 * refused, () => void phone.work.retry(jobId).catch(() => undefined)],
+      [8 * refused, () => void phone.app.retry(jobId).catch(() => undefined)],
       [1 * refused, () => discard(phone, jobId)],
     ])();
     await settle();
@@ -114,12 +114,12 @@ export async function simulate({ server, crew, phones: all }: World, seed: numbe
   }
   async function drain() {
     await carryAll();
-    for (const phone of phones) void phone.work.sendAll();
+    for (const phone of phones) void phone.app.sendAll();
     await carryAll();
-    for (const phone of phones) void phone.work.pull();
+    for (const phone of phones) void phone.app.pull();
     await carryAll();
     assert.deepEqual(
-      phones.flatMap(({ state }) => state.entries.filter(({ setAside }) => !setAside)),
+      phones.flatMap(({ state }) => state.queue.filter(({ setAside }) => !setAside)),
       [],
     );
   }
@@ -127,7 +127,7 @@ export async function simulate({ server, crew, phones: all }: World, seed: numbe
   const fates = referee.fates();
 
   for (const phone of phones) for (const jobId of jobIds) discard(phone, jobId);
-  if (phones.some(({ state }) => state.entries.length > 0)) await drain();
+  if (phones.some(({ state }) => state.queue.length > 0)) await drain();
   const jobs = await Promise.all(jobIds.map((id) => crew.manager.get<JobDetail>(`/jobs/${id}`)));
   for (const phone of phones) {
     for (const jobId of jobIds) discard(phone, jobId);

@@ -8,27 +8,27 @@ const HOUR_MS = 3_600_000;
 
 test('a token refresh that times out, then gets 503, keeps the session and the edits', async () => {
   const { job, taskId, phone } = await field.working(TASKS.note);
-  phone.work.startJob(job.id);
-  phone.work.editTask(job.id, taskId, { status: 'done', result: { text: 'Fitted' } });
-  phone.work.submitJob(job.id);
+  phone.app.startJob(job.id);
+  phone.app.editTask(job.id, taskId, { status: 'done', result: { text: 'Fitted' } });
+  phone.app.submitJob(job.id);
   field.server.clock.advance(HOUR_MS);
 
   const hanging = record(
     phone,
     ({ signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
   );
-  const sending = phone.work.sendAll();
+  const sending = phone.app.sendAll();
   await vi.waitFor(() => expect(hanging.map(({ path }) => path)).toEqual(['/auth/refresh']));
   phone.fireTimers((delayMs) => delayMs === 15_000);
   await sending;
   phone.network = async () => ({ status: 503, body: '{"code":"unavailable","message":"Try again soon"}' });
-  await phone.sync();
+  await phone.runSync();
 
-  expect(phone.engine.session.getState().state).toBe('signedIn');
-  expect(phone.engine.device.getState().online).toBe(false);
+  expect(phone.sync.session.getState().state).toBe('signedIn');
+  expect(phone.sync.device.getState().online).toBe(false);
   expect(kinds(phone)).toEqual(['start', 'task', 'submit']);
   phone.network = phone.direct;
-  await phone.sync();
+  await phone.runSync();
   expect((await field.onServer(job)).status).toBe('submitted');
 });
 
@@ -36,9 +36,9 @@ test('a refresh whose reply is lost leaves the old token working', async () => {
   const phone = await field.phoneOf();
   await phone.restart();
   phone.network = (packet) => phone.direct(packet).then(() => NO_SIGNAL(packet));
-  await phone.sync();
+  await phone.runSync();
   phone.network = phone.direct;
-  await expect(phone.engine.request({ method: 'GET', path: '/jobs' })).resolves.toMatchObject({ total: 0 });
+  await expect(phone.sync.request({ method: 'GET', path: '/jobs' })).resolves.toMatchObject({ total: 0 });
 });
 
 test('five calls refused at once cause one refresh', async () => {
@@ -47,71 +47,71 @@ test('five calls refused at once cause one refresh', async () => {
   field.server.clock.advance(HOUR_MS);
   phone.skewMs = -HOUR_MS;
   const packets = record(phone);
-  await Promise.all(Array.from({ length: 5 }, () => phone.engine.request({ method: 'GET', path: '/jobs' })));
+  await Promise.all(Array.from({ length: 5 }, () => phone.sync.request({ method: 'GET', path: '/jobs' })));
   expect(packets.filter(({ path }) => path === '/auth/refresh')).toHaveLength(1);
   expect(packets).toHaveLength(11);
 });
 
 test('a refused refresh token signs the member out, and their work is sent when they are back', async () => {
   const { job, taskId, phone } = await field.working(TASKS.note);
-  phone.work.editTask(job.id, taskId, { result: { text: 'Half written' } });
-  await phone.engine.flush();
+  phone.app.editTask(job.id, taskId, { result: { text: 'Half written' } });
+  await phone.sync.flush();
   await field.server.api.post('/auth/logout', { refreshToken: phone.keychain.token });
   await phone.restart();
-  await phone.sync();
-  expect(phone.engine.session.getState().state).toBe('signedOut');
+  await phone.runSync();
+  expect(phone.sync.session.getState().state).toBe('signedOut');
 
   await phone.signIn(field.crew.installer);
-  await phone.sync();
+  await phone.runSync();
   expect((await field.onServer(job)).tasks[0]!.result).toEqual({ text: 'Half written' });
 });
 
 test('on a shared phone the next member sees and sends none of the queued photos', async () => {
   const { job, taskId, phone } = await field.working(TASKS.photo);
-  await phone.work.addPhoto(job.id, taskId, 'camera');
-  await phone.engine.signOut();
+  await phone.app.addPhoto(job.id, taskId, 'camera');
+  await phone.sync.signOut();
 
   const packets = record(phone);
   await phone.signIn(field.crew.manager);
-  await phone.sync();
-  expect(phone.state).toMatchObject({ entries: [], jobs: {} });
+  await phone.runSync();
+  expect(phone.state).toMatchObject({ queue: [], jobs: {} });
   expect(packets.filter(({ path }) => path.startsWith('/photos'))).toEqual([]);
 
-  await phone.engine.signOut();
+  await phone.sync.signOut();
   await phone.signIn(field.crew.installer);
-  await phone.sync();
+  await phone.runSync();
   expect((await field.onServer(job)).tasks[0]!.photos).toMatchObject([{ uploadState: 'uploaded' }]);
 });
 
 test('an upload under way at sign-out does not go on under the next member’s token', async () => {
   const { job, taskId, phone } = await field.working(TASKS.photo);
-  await phone.work.addPhoto(job.id, taskId, 'camera');
+  await phone.app.addPhoto(job.id, taskId, 'camera');
   const packets = record(phone, async (packet) => {
     const answer = await phone.direct(packet);
-    if (packet.path === '/photos') await phone.engine.signOut().then(() => phone.signIn(field.crew.manager));
+    if (packet.path === '/photos') await phone.sync.signOut().then(() => phone.signIn(field.crew.manager));
     return answer;
   });
-  await phone.work.sendAll();
+  await phone.app.sendAll();
 
   expect(packets.map(({ path }) => path)).toEqual(['/photos', '/auth/logout', '/auth/login']);
-  expect(phone.state).toMatchObject({ entries: [], jobs: {}, stalled: {} });
+  expect(phone.state).toMatchObject({ queue: [], jobs: {}, stalled: {} });
   expect(phone.files.size).toBe(1);
 });
 
 test('signing out leaves no job on the phone that has no unsent work', async () => {
   const { phone } = await field.working(TASKS.note);
-  await phone.engine.signOut();
+  await phone.sync.signOut();
   expect([...phone.stored.keys()].filter((key) => key.includes('member'))).toEqual([]);
   expect(phone.keychain.token).toBeNull();
 });
 
 test('a Wi-Fi sign-in page is no answer', async () => {
   const { job, phone } = await field.working(TASKS.note);
-  phone.work.startJob(job.id);
+  phone.app.startJob(job.id);
   for (const status of [200, 401, 403]) {
     phone.network = async () => ({ status, body: '<html>Accept our terms</html>' });
-    await phone.sync();
+    await phone.runSync();
     expect(kinds(phone)).toEqual(['start']);
-    expect(phone.engine.device.getState().online).toBe(false);
+    expect(phone.sync.device.getState().online).toBe(false);
   }
 });

@@ -14,7 +14,7 @@ export function useField() {
     async phoneOf(member: MemberClient = field.crew.installer) {
       const phone = new Phone(field.server, await testJpeg());
       await phone.signIn(member);
-      await phone.sync();
+      await phone.runSync();
       return phone;
     },
 
@@ -43,4 +43,4 @@ export function record(phone: Phone, network: Network = phone.direct): Packet[] 
 }
 
 export const kinds = (phone: Phone) =>
-  phone.state.entries.map(({ edit, setAside }) => (setAside ? `${edit.kind}: ${setAside.code}` : edit.kind));
+  phone.state.queue.map(({ edit, setAside }) => (setAside ? `${edit.kind}: ${setAside.code}` : edit.kind));

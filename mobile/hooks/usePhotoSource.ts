@@ -2,9 +2,9 @@ import type { Photo } from '@smart-home/domain/schemas/task';
 import type { ImageSource } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { API_URL } from '@/services/config';
-import { engine } from '@/services/device';
+import { sync } from '@/services/device';
 import { localPhotoUri } from '@/services/photos/files';
-import { useOnline } from './useWork';
+import { useOnline } from './useSync';
 
 type Size = 'thumbnail' | 'full';
 
@@ -16,7 +16,7 @@ async function localSource(photoId: string): Promise<ImageSource | undefined> {
 async function serverSource(photoId: string, size: Size): Promise<ImageSource> {
   const uri = `${API_URL}/api/photos/${photoId}/${size === 'full' ? 'file' : 'thumbnail'}`;
   // With no signal there may be no token, but the image cache can still answer.
-  const token = await engine.accessToken().catch(() => '');
+  const token = await sync.accessToken().catch(() => '');
   return { uri, cacheKey: uri, headers: { Authorization: `Bearer ${token}` } };
 }
 

@@ -1,7 +1,7 @@
 import { jobsInView } from '@smart-home/domain/rules/views';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import { useMemo } from 'react';
-import { useToday } from './useWork';
+import { useToday } from './useSync';
 
 export interface TodayJobs {
   today: JobDetail[];

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { engine } from './device';
+import { sync } from './device';
 
 /** Installing downloads the whole app, so it waits until the first screen is up. */
 const INSTALL_DELAY_MS = 1_500;
@@ -13,9 +13,9 @@ export function followBrowser(): void {
   if (!__DEV__) setTimeout(keepAppOffline, INSTALL_DELAY_MS);
   // In Chromium netinfo listens only for changes of connection quality.
   for (const name of ['online', 'offline']) window.addEventListener(name, () => void NetInfo.refresh());
-  window.addEventListener('storage', ({ key, newValue }) => key && engine.notice(key, newValue));
+  window.addEventListener('storage', ({ key, newValue }) => key && sync.notice(key, newValue));
   window.addEventListener('beforeunload', (event) => {
-    const unsaved = engine.device.getState().saveState === 'failed';
-    if (unsaved && engine.work.getState().entries.length > 0) event.preventDefault();
+    const unsaved = sync.device.getState().saveState === 'failed';
+    if (unsaved && sync.store.getState().queue.length > 0) event.preventDefault();
   });
 }

@@ -1,16 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { API_URL } from './config';
-import { createEngine, type Engine } from './engine/engine';
+import { createSync, type SyncService } from './sync/sync';
 import { newId } from './ids';
 import { photoFiles } from './photos/files';
-import { vault } from './vault';
+import { tokenStore } from './tokenStore';
 
 /** The engine, bound to this device. */
-export const engine: Engine = createEngine({
+export const sync: SyncService = createSync({
   baseUrl: API_URL,
   fetch: (url, init) => fetch(url, init),
   storage: AsyncStorage,
-  vault,
+  tokenStore,
   photoFiles,
   newId,
   now: () => Date.now(),

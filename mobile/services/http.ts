@@ -1,7 +1,7 @@
-import { engine } from './device';
-import type { Call } from './engine/transport';
+import { sync } from './device';
+import type { Call } from './sync/transport';
 
-export { RequestError } from './engine/requestError';
+export { RequestError } from './sync/requestError';
 
 type Query = Record<string, string | number | boolean | null | undefined>;
 type Options = Pick<Call, 'idempotencyKey' | 'timeoutMs'>;
@@ -17,12 +17,12 @@ function withQuery(path: string, query: Query = {}): string {
 const write =
   (method: Call['method']): Write =>
   (path, body, options) =>
-    engine.request({ method, path, body, ...options });
+    sync.request({ method, path, body, ...options });
 
 /** Calls that need a connection. Paths leave out `/api`; a failure is a RequestError. */
 export const api = {
   get: <Reply>(path: string, query?: Query): Promise<Reply> =>
-    engine.request({ method: 'GET', path: withQuery(path, query) }),
+    sync.request({ method: 'GET', path: withQuery(path, query) }),
   post: write('POST'),
   put: write('PUT'),
   patch: write('PATCH'),

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { followBrowser } from './browser';
 import { API_URL } from './config';
-import { engine } from './device';
+import { sync } from './device';
 import { createRealtime } from './realtime';
 import { markListsStale } from './staleLists';
 
@@ -12,16 +12,16 @@ const BEATS_WITHOUT_SOCKET = 3;
 const BEATS_WITH_SOCKET = 24;
 const AFTER_FIRST_PAINT_MS = 1_000;
 
-const isOnline = (): boolean => engine.device.getState().online;
+const isOnline = (): boolean => sync.device.getState().online;
 
 function catchUp(): void {
-  void engine.sync();
+  void sync.run();
   markListsStale();
 }
 
 /** Any reply from the server puts the app back online. */
 function probe(): void {
-  if (!isOnline()) engine.request({ method: 'GET', path: '/health' }).catch(() => undefined);
+  if (!isOnline()) sync.request({ method: 'GET', path: '/health' }).catch(() => undefined);
 }
 
 function watchConnection(): void {
@@ -33,7 +33,7 @@ function watchConnection(): void {
     useNativeReachability: false,
   });
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    if (isConnected === false || isInternetReachable === false) engine.device.setState({ online: false });
+    if (isConnected === false || isInternetReachable === false) sync.device.setState({ online: false });
     else probe();
   });
 }
@@ -49,13 +49,13 @@ function followServer(): () => void {
     void realtime.connect();
     if (++beats < (realtime.isConnected() ? BEATS_WITH_SOCKET : BEATS_WITHOUT_SOCKET)) return;
     beats = 0;
-    void engine.flush();
-    void engine.workspace()?.pull();
+    void sync.flush();
+    void sync.forMember()?.pull();
     markListsStale();
   }, BEAT_MS);
   const focus = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
-  const stopWatching = engine.device.subscribe(({ online }, before) => online && !before.online && catchUp());
-  void engine.sync();
+  const stopWatching = sync.device.subscribe(({ online }, before) => online && !before.online && catchUp());
+  void sync.run();
 
   return () => {
     clearTimeout(start);
@@ -73,7 +73,7 @@ export function goLive(): void {
   if (started) return;
   started = true;
   let stop: (() => void) | undefined;
-  engine.session.subscribe(({ member }, before) => {
+  sync.session.subscribe(({ member }, before) => {
     if (member?.id === before.member?.id) return;
     stop?.();
     stop = member ? followServer() : undefined;

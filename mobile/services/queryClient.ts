@@ -1,6 +1,6 @@
 import { type Query, QueryClient } from '@tanstack/react-query';
-import { engine } from './device';
-import { RequestError } from './engine/requestError';
+import { sync } from './device';
+import { RequestError } from './sync/requestError';
 import { staleLists } from './staleLists';
 
 const LIVE_KEYS = ['jobs', 'projects', 'qa'];
@@ -30,6 +30,6 @@ async function refreshLists(): Promise<void> {
 
 staleLists.subscribe(() => void refreshLists());
 
-engine.session.subscribe(({ member }, before) => {
+sync.session.subscribe(({ member }, before) => {
   if (before.member && member?.id !== before.member.id) queryClient.clear();
 });

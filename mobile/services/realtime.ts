@@ -1,9 +1,9 @@
 import type { ServerEvents } from '@smart-home/domain/schemas/sync';
 import type { Socket } from 'socket.io-client';
 import { API_URL } from './config';
-import { engine } from './device';
+import { sync } from './device';
 import { markListsStale } from './staleLists';
-import { currentJob, refreshJob } from './work';
+import { currentJob, refreshJob } from './edits';
 
 /** Long enough for the reply to this phone's own write to arrive, which makes the fetch needless. */
 const JOB_DELAY_MS = 250;
@@ -38,7 +38,7 @@ export function createRealtime(onConnect: () => void): Realtime {
   function onJobChanged({ jobId, version = Infinity }: { jobId: string; version?: number }): void {
     soon('lists', LISTS_DELAY_MS, markListsStale);
     // A job that the phone does not hold may be a new assignment.
-    if (!currentJob(jobId)) return soon('assignments', LISTS_DELAY_MS, () => engine.workspace()?.pull());
+    if (!currentJob(jobId)) return soon('assignments', LISTS_DELAY_MS, () => sync.forMember()?.pull());
     soon(jobId, JOB_DELAY_MS, () => (currentJob(jobId)?.version ?? 0) < version && refreshJob(jobId));
   }
 
@@ -50,7 +50,7 @@ export function createRealtime(onConnect: () => void): Realtime {
       // HTTP polling would need sticky sessions; where WebSocket is blocked, the app polls by itself.
       transports: ['websocket'],
       auth: (done) =>
-        void engine.accessToken().then(
+        void sync.accessToken().then(
           (token) => done({ token }),
           () => socket?.disconnect(),
         ),

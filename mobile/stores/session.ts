@@ -1,23 +1,23 @@
 import type { Member, Organization } from '@smart-home/domain/schemas/account';
 import { useStore, type StoreApi, type UseBoundStore } from 'zustand';
-import { engine } from '@/services/device';
-import type { Account, SessionState } from '@/services/engine/state';
+import { sync } from '@/services/device';
+import type { Account, SessionState } from '@/services/sync/state';
 import { goLive } from '@/services/live';
 import { recoverPhotos } from '@/services/photos/recover';
 
 function useSessionState<Slice>(select: (session: SessionState) => Slice = (all) => all as Slice): Slice {
-  return useStore(engine.session, select);
+  return useStore(sync.session, select);
 }
 
 export const useSession: UseBoundStore<StoreApi<SessionState>> = Object.assign(
   useSessionState,
-  engine.session,
+  sync.session,
 );
 
 // Signed-in screens render once more while they leave, so the last account outlives its session.
 let lastAccount: Account | undefined;
 // A restored session can be refused before its first screen has finished rendering.
-engine.session.subscribe((session) => {
+sync.session.subscribe((session) => {
   if (session.state === 'signedIn') lastAccount = session;
 });
 
@@ -38,7 +38,7 @@ export function useOrganization(): Organization {
 /** Opens the last member's work from disk, with no network, and starts syncing. */
 export async function restoreSession(): Promise<void> {
   goLive();
-  await engine.restore();
+  await sync.restore();
   // If the task has closed meanwhile, the photo has nowhere to go.
   recoverPhotos().catch(() => undefined);
 }
@@ -46,7 +46,7 @@ export async function restoreSession(): Promise<void> {
 /** Makes an auth call that replies with a session, and signs its member in. */
 export function startSession(path: string, body: unknown): Promise<void> {
   goLive();
-  return engine.signIn(path, body);
+  return sync.signIn(path, body);
 }
 
-export const signOut: () => Promise<void> = engine.signOut;
+export const signOut: () => Promise<void> = sync.signOut;

@@ -1,5 +1,5 @@
 import { installer } from '@smart-home/domain/testing/builders';
-import { engine } from '@/services/device';
+import { sync } from '@/services/device';
 
 const claims = btoa(JSON.stringify({ sub: installer.memberId, role: 'installer', exp: 4_000_000_000 }));
 export const FIXED_ACCOUNT = {
@@ -18,5 +18,5 @@ export function signInWithFixedToken(reply: object = {}): Promise<void> {
     const text = async () => JSON.stringify(String(url).startsWith('/api/auth/') ? session : reply);
     return { status: 200, headers: new Map(), text };
   }) as never;
-  return engine.signIn('/auth/login', {});
+  return sync.signIn('/auth/login', {});
 }

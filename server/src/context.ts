@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { AccessTokens } from './auth/accessTokens';
+import type { AccessTokens } from './features/auth/accessTokens';
 import type { Background } from './background';
 import type { Db } from './db/schema';
 import type { Realtime } from './realtime';

@@ -1,23 +1,23 @@
-import { inviteRoutes } from './auth/invites';
-import { magicLinkRoutes } from './auth/magicLinks';
-import { passwordRoutes } from './auth/newPassword';
-import { authRoutes } from './auth/routes';
+import { inviteRoutes } from './features/auth/invites';
+import { magicLinkRoutes } from './features/auth/magicLinks';
+import { passwordRoutes } from './features/auth/newPassword';
+import { authRoutes } from './features/auth/routes';
 import type { Context } from './context';
-import { guideRoutes } from './guides/routes';
+import { guideRoutes } from './features/guides/routes';
 import type { Api } from './http/api';
-import { integrationRoutes } from './integration/routes';
-import { jobRoutes } from './jobs/routes';
-import { deletionRoutes } from './members/deletion';
-import { memberRoutes } from './members/routes';
-import { moveInRoutes } from './moveIns/routes';
-import { pairingRoutes } from './pairings/routes';
-import { photoRoutes } from './photos/routes';
-import { propertyRoutes } from './projects/properties';
-import { projectRoutes } from './projects/routes';
-import { qaRoutes } from './qa/routes';
-import { syncRoutes } from './sync/routes';
-import { taskRoutes } from './tasks/routes';
-import { templateRoutes } from './templates/routes';
+import { integrationRoutes } from './features/integration/routes';
+import { jobRoutes } from './features/jobs/routes';
+import { deletionRoutes } from './features/members/deletion';
+import { memberRoutes } from './features/members/routes';
+import { moveInRoutes } from './features/moveIns/routes';
+import { pairingRoutes } from './features/pairings/routes';
+import { photoRoutes } from './features/photos/routes';
+import { propertyRoutes } from './features/projects/properties';
+import { projectRoutes } from './features/projects/routes';
+import { qaRoutes } from './features/qa/routes';
+import { syncRoutes } from './features/sync/routes';
+import { taskRoutes } from './features/tasks/routes';
+import { templateRoutes } from './features/templates/routes';
 
 /** Each adds its routes under /api, and any periodic work. */
 export const FEATURES: ((api: Api, context: Context) => void)[] = [

@@ -1,6 +1,6 @@
 import { mkdir } from 'node:fs/promises';
-import { createAccessTokens } from './auth/accessTokens';
-import { authenticate } from './auth/caller';
+import { createAccessTokens } from './features/auth/accessTokens';
+import { authenticate } from './features/auth/caller';
 import { createBackground } from './background';
 import type { Context } from './context';
 import { openDatabase } from './db/open';

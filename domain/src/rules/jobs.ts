@@ -1,6 +1,7 @@
 import type { Job, JobDetail, JobStatus } from '../schemas/job';
 import type { Task } from '../schemas/task';
 import { Refusal } from './refusal';
+import { isMoveIn } from './taskTypes';
 import { countOf } from './wording';
 
 export const JOB_STATUSES = [
@@ -36,7 +37,7 @@ const NOT_WORKABLE: Partial<Record<JobStatus, string>> = {
 
 /** Why this task cannot be changed now, or null when it can. */
 export function workRefusal(job: HasStatus, task: Task): Refusal | null {
-  const awaitsMoveIn = job.status === 'approved' && task.type === 'move_in';
+  const awaitsMoveIn = job.status === 'approved' && isMoveIn(task);
   const closed = awaitsMoveIn ? undefined : NOT_WORKABLE[job.status];
   if (closed) return new Refusal('wrong_state', closed);
   return task.status === 'done' ? new Refusal('task_read_only', 'This task is done and read-only') : null;
@@ -51,8 +52,12 @@ export function assertCanWork(job: HasStatus, task: Task): void {
   if (refusal) throw refusal;
 }
 
+export function taskIn(job: JobDetail, taskId: string | undefined): Task | undefined {
+  return job.tasks.find(({ id }) => id === taskId);
+}
+
 export function findTask(job: JobDetail, taskId: string): Task {
-  const task = job.tasks.find(({ id }) => id === taskId);
+  const task = taskIn(job, taskId);
   if (!task) throw new Refusal('not_found', 'This task was removed from the job');
   return task;
 }
@@ -78,7 +83,7 @@ export function startJob(job: JobDetail): JobDetail {
 
 /** The tasks that QA judges: all but move-in. */
 export function installTasks(job: Pick<JobDetail, 'tasks'>): Task[] {
-  return job.tasks.filter(({ type }) => type !== 'move_in');
+  return job.tasks.filter((task) => !isMoveIn(task));
 }
 
 export function openTasks(job: Pick<JobDetail, 'tasks'>): Task[] {
@@ -101,17 +106,9 @@ export function submitRefusal(job: JobDetail): Refusal | null {
   );
 }
 
-export function submitJob(job: JobDetail, now: string): JobDetail {
-  const refusal = submitRefusal(job);
-  if (refusal) throw refusal;
-  return { ...job, status: 'submitted', submittedAt: now };
-}
-
-/** A job that has started keeps its status and its work, whoever it goes to. */
-export function statusAfterAssigning(
-  job: HasStatus,
-  to: Pick<Job, 'assigneeId' | 'scheduledDate'>,
-): JobStatus {
-  if (hasStarted(job)) return job.status;
-  return to.assigneeId !== null && to.scheduledDate !== null ? 'scheduled' : 'unassigned';
+/** QA wins over the installer: work done before seeing the latest decision is refused. */
+export function assertRound(job: Pick<Job, 'reviewRound'>, seen: number): void {
+  if (seen !== job.reviewRound) {
+    throw new Refusal('stale_round', 'A manager reviewed this job after this change was made');
+  }
 }

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { applyEdit } from '../edits/edit';
 import { aJob, aTask, CREATED, installer, manager } from '../testing/builders';
-import { applyEdit } from './edits';
-import { assertCanWork, installTasks, statusAfterAssigning, withTask } from './jobs';
+import { assigned } from './assigning';
+import { assertCanWork, installTasks, withTask } from './jobs';
 import { completeMoveIn } from './moveIn';
 import { nextStep } from './nextStep';
 import { completePairing } from './pairing';
@@ -58,10 +59,7 @@ function act(job, { name, task: index, stale }, step) {
   const reviewRound = job.reviewRound - Number(stale === 'round');
   const edit = (kind, rest = {}) => applyEdit(job, { kind, taskId: task.id, reviewRound, ...rest }, actor);
   const patch = (changes) => edit('task', { updatedAt: stale === 'stamp' ? CREATED : now, ...changes });
-  const assign = (assigneeId) => ({
-    ...job,
-    status: statusAfterAssigning(job, { assigneeId, scheduledDate: '2027-03-14' }),
-  });
+  const assign = (assigneeId) => assigned(job, { assigneeId, scheduledDate: '2027-03-14' });
   const review = (verdicts) => reviewJob(job, { reviewRound, verdicts }, { ...manager, now });
   const pair = () => {
     assertCanWork(job, task);

@@ -2,11 +2,12 @@ import type { JobDetail } from '../schemas/job';
 import { openTasks, withTasks } from './jobs';
 import { Refusal } from './refusal';
 import { type Actor, markDone } from './tasks';
+import { isMoveIn } from './taskTypes';
 
 /** What still locks the move-in, one line each. Empty when it is unlocked. */
 export function moveInLocks(job: JobDetail): string[] {
   if (job.status === 'completed') return ['This job is completed'];
-  if (job.tasks.every(({ type }) => type !== 'move_in')) return ['This job has no move-in task'];
+  if (!job.tasks.some(isMoveIn)) return ['This job has no move-in task'];
   const tasks = openTasks(job).map(({ title }) => `Finish “${title}”`);
   if (job.status === 'approved') return tasks;
   return [
@@ -24,6 +25,6 @@ export function assertMoveInUnlocked(job: JobDetail): void {
 /** The platform's success completes every move-in task, and the job. */
 export function completeMoveIn(job: JobDetail, actor: Actor): JobDetail {
   assertMoveInUnlocked(job);
-  const tasks = job.tasks.map((task) => (task.type === 'move_in' ? markDone(task, actor) : task));
+  const tasks = job.tasks.map((task) => (isMoveIn(task) ? markDone(task, actor) : task));
   return { ...withTasks(job, tasks), status: 'completed', completedAt: actor.now };
 }

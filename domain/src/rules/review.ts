@@ -4,6 +4,7 @@ import type { Task } from '../schemas/task';
 import { findTask, installTasks, withTasks } from './jobs';
 import { Refusal } from './refusal';
 import { type Actor, reopen } from './tasks';
+import { isMoveIn } from './taskTypes';
 
 /**
  * One QA decision. Tasks with no verdict count as approved; one rejected task rejects the job.
@@ -26,7 +27,7 @@ export function reviewJob(job: JobDetail, input: ReviewInput, actor: Actor): Job
     const given = verdicts.find(({ taskId }) => taskId === task.id);
     return given ? judge(task, given, actor.now) : task;
   });
-  const completes = outcome === 'approved' && tasks.every(({ type }) => type !== 'move_in');
+  const completes = outcome === 'approved' && !tasks.some(isMoveIn);
   return {
     ...withTasks(job, tasks),
     status: completes ? 'completed' : outcome,

@@ -5,7 +5,10 @@ import { blockerNote, guidesFor } from './troubleshoot';
 
 test('a task’s own device comes first, then the general guide', () => {
   const guides = ['hub', null, 'lock'].map((deviceCategory) => ({ deviceCategory }));
-  const order = (config) => guidesFor({ config }, guides).map(({ deviceCategory }) => deviceCategory);
+  const order = (config) =>
+    guidesFor({ type: config.deviceCategory ? 'pairing' : 'note', config }, guides).map(
+      ({ deviceCategory }) => deviceCategory,
+    );
   expect(order({ deviceCategory: 'lock' })).toEqual(['lock', null, 'hub']);
   expect(order({})).toEqual([null, 'hub', 'lock']);
 });

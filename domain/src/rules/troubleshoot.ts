@@ -1,12 +1,12 @@
-import type { Task } from '../schemas/task';
+import type { TypeAndConfig } from '../schemas/taskDefinition';
 import type { Guide } from '../schemas/troubleshoot';
 import { LIMITS } from './limits';
 
 /** The guides for a task: its device's first, then the general ones, then those for other devices. */
-export function guidesFor(task: Pick<Task, 'config'>, guides: Guide[]): Guide[] {
+export function guidesFor(task: TypeAndConfig, guides: Guide[]): Guide[] {
   const rank = ({ deviceCategory }: Guide): number => {
     if (deviceCategory === null) return 1;
-    return deviceCategory === task.config.deviceCategory ? 0 : 2;
+    return task.type === 'pairing' && deviceCategory === task.config.deviceCategory ? 0 : 2;
   };
   return [...guides].sort((a, b) => rank(a) - rank(b));
 }

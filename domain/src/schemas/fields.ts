@@ -1,6 +1,9 @@
 import * as z from 'zod';
 import { DEFAULT_PAGE_SIZE, LIMITS } from '../rules/limits';
 
+// For the schemas of edits, which are handed this module.
+export { z };
+
 export const id = z.uuid('Not a valid id').toLowerCase();
 
 export const calendarDate = z.iso.date('Choose a date');
@@ -37,6 +40,12 @@ export const email = z
   .regex(z.regexes.html5Email, { error: 'Enter an email address like name@example.com', abort: true })
   .regex(/@.+\./, 'Enter an email address like name@example.com');
 
+export const blockReason = text(LIMITS.comment).trim().min(1, 'Say why the task is blocked');
+
+export const guideSteps = z
+  .array(line('Write the step', 300))
+  .max(LIMITS.guideSteps, `Use at most ${LIMITS.guideSteps} steps`);
+
 export const pageQuery = z.object({
   page: z.coerce.number().int().min(1).max(1_000_000).default(1),
   size: z.coerce.number().int().min(1).max(LIMITS.pageSize).default(DEFAULT_PAGE_SIZE),
@@ -53,11 +62,3 @@ export function listOf<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; total: z.ZodInt }> {
   return z.object({ items: z.array(item), total: z.int() });
 }
-
-export const errorSchema = z.object({
-  code: z.string(),
-  message: z.string(),
-  /** For invalid input: the message for each field, keyed by its dotted path. */
-  fields: z.record(z.string(), z.string()).optional(),
-});
-export type ErrorBody = z.infer<typeof errorSchema>;

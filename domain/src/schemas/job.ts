@@ -46,6 +46,9 @@ export const jobDetailSchema = jobSchema.extend({
 });
 export type JobDetail = z.infer<typeof jobDetailSchema>;
 
+/** What an edit's reply holds beside its own record. */
+export const withJob = z.object({ job: jobDetailSchema });
+
 export const jobsQuery = pageQuery.extend({
   view: z.enum(JOB_VIEWS).optional(),
   projectId: id.optional(),

@@ -1,7 +1,11 @@
 import * as z from 'zod';
+import { id, pageQuery } from './fields';
 import { jobSchema } from './job';
 import { reviewSchema } from './review';
 import { taskSchema } from './task';
+
+export const qaQuery = pageQuery.extend({ propertyId: id.optional() });
+export type QaQuery = z.infer<typeof qaQuery>;
 
 export const blockedTaskSchema = z.object({
   taskId: z.string(),

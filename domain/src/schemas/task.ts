@@ -1,26 +1,14 @@
 import * as z from 'zod';
 import { pairingSchema } from './pairing';
-import { taskConfigSchema, taskTypeSchema } from './taskDefinition';
+import { photoSchema } from './photo';
+import { ofEachType, type TaskType } from './taskDefinition';
 import { troubleshootLogSchema } from './troubleshoot';
 
-export const photoSchema = z.object({
-  id: z.string(),
-  taskId: z.string(),
-  storageKey: z.string(),
-  /** Only on the phone that holds the file and has yet to send it. */
-  localUri: z.string().optional(),
-  takenAt: z.string(),
-  uploadState: z.enum(['pending', 'uploaded', 'failed']),
-});
-export type Photo = z.infer<typeof photoSchema>;
-
-export const taskSchema = z.object({
+export const taskSchema = ofEachType({
   id: z.string(),
   jobId: z.string(),
   position: z.int(),
   title: z.string(),
-  type: taskTypeSchema,
-  config: taskConfigSchema,
   status: z.enum(['todo', 'done', 'blocked', 'rejected']),
   result: z.object({ checked: z.array(z.boolean()).optional(), text: z.string().optional() }).nullable(),
   blockReason: z.string().nullable(),
@@ -38,5 +26,6 @@ export const taskSchema = z.object({
   troubleshootLogs: z.array(troubleshootLogSchema),
 });
 export type Task = z.infer<typeof taskSchema>;
+export type TaskOf<Type extends TaskType> = Extract<Task, { type: Type }>;
 export type TaskStatus = Task['status'];
 export type TaskResult = NonNullable<Task['result']>;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { line } from './fields';
-import { taskConfigSchema, taskListInput, taskTypeSchema } from './taskDefinition';
+import { ofEachType, taskListInput } from './taskDefinition';
 
 export const templateSchema = z.object({
   id: z.string(),
@@ -9,13 +9,11 @@ export const templateSchema = z.object({
   createdBy: z.string(),
   updatedAt: z.string(),
   tasks: z.array(
-    z.object({
+    ofEachType({
       id: z.string(),
       templateId: z.string(),
       position: z.int(),
       title: z.string(),
-      type: taskTypeSchema,
-      config: taskConfigSchema,
     }),
   ),
 });

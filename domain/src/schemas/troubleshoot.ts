@@ -1,12 +1,6 @@
 import * as z from 'zod';
-import { LIMITS } from '../rules/limits';
-import { id, line, text } from './fields';
+import { guideSteps, line } from './fields';
 import { deviceCategory } from './taskDefinition';
-
-const steps = z
-  .array(line('Write the step', 300))
-  .max(LIMITS.guideSteps, `Use at most ${LIMITS.guideSteps} steps`);
-const outcome = z.enum(['resolved', 'unresolved']);
 
 export const guideSchema = z.object({
   id: z.string(),
@@ -20,7 +14,7 @@ export type Guide = z.infer<typeof guideSchema>;
 export const guideInput = z.object({
   deviceCategory: deviceCategory.nullable().default(null),
   title: line('Give the guide a title'),
-  steps: steps.min(1, 'Add at least one step'),
+  steps: guideSteps.min(1, 'Add at least one step'),
 });
 export type GuideInput = z.infer<typeof guideInput>;
 
@@ -30,18 +24,8 @@ export const troubleshootLogSchema = z.object({
   guideId: z.string(),
   /** The steps' own words, so the log still reads right after the guide is edited. */
   stepsTried: z.array(z.string()),
-  outcome,
+  outcome: z.enum(['resolved', 'unresolved']),
   note: z.string(),
   createdAt: z.string(),
 });
 export type TroubleshootLog = z.infer<typeof troubleshootLogSchema>;
-
-export const troubleshootLogInput = z.object({
-  id,
-  taskId: id,
-  guideId: line('Name the guide'),
-  stepsTried: steps,
-  outcome,
-  note: text(LIMITS.comment).default(''),
-});
-export type TroubleshootLogInput = z.infer<typeof troubleshootLogInput>;

@@ -1,8 +1,8 @@
 import { withTasks } from '../rules/jobs';
 import type { Actor } from '../rules/tasks';
 import type { JobDetail } from '../schemas/job';
-import type { Task } from '../schemas/task';
-import type { TaskConfig, TaskType } from '../schemas/taskDefinition';
+import type { Task, TaskOf } from '../schemas/task';
+import type { TaskType } from '../schemas/taskDefinition';
 
 export const CREATED = '2027-03-14T08:00:00.000Z';
 
@@ -13,7 +13,7 @@ export const installer: Actor = {
 };
 export const manager: Actor = { ...installer, memberId: 'manager', memberName: 'Max Adler' };
 
-const CONFIG: Record<TaskType, TaskConfig> = {
+const CONFIG: { [Type in TaskType]: TaskOf<Type>['config'] } = {
   checklist: { items: ['Door closes', 'Bolt throws'] },
   photo: { minPhotos: 1, maxPhotos: 2 },
   pairing: { deviceCategory: 'lock' },
@@ -42,7 +42,7 @@ export function aTask(type: TaskType, changes: Partial<Task> = {}): Task {
     pairings: [],
     troubleshootLogs: [],
     ...changes,
-  };
+  } as Task;
 }
 
 export function aJob(tasks: Task[], changes: Partial<JobDetail> = {}): JobDetail {

@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { Facts } from '@/components/ui/Facts';
-import { useToday } from '@/hooks/useWork';
+import { useToday } from '@/hooks/useSync';
 import { fullDate, nearDate } from '@/services/format';
 import { useMember } from '@/stores/session';
 

@@ -11,10 +11,10 @@ import type { ReactElement } from 'react';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Notice';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useOnline, useSubmitUnsent } from '@/hooks/useWork';
+import { useOnline, useSubmitUnsent } from '@/hooks/useSync';
 import { buzz } from '@/services/haptics';
 import { openTask } from '@/services/navigation';
-import { startJob, submitJob } from '@/services/work';
+import { startJob, submitJob } from '@/services/edits';
 import { useMember } from '@/stores/session';
 
 /** The one pinned button: always the job's next step, or what stands in its way. */

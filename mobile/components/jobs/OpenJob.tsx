@@ -4,7 +4,7 @@ import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Loaded } from '@/components/ui/Loaded';
 import { Frame } from '@/components/ui/Screen';
-import { useOpenJob } from '@/hooks/useWork';
+import { useOpenJob } from '@/hooks/useSync';
 
 interface Props {
   jobId: string;

@@ -17,7 +17,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice, Problem } from '@/components/ui/Notice';
 import { useSubmit } from '@/hooks/useSubmit';
-import { useToday } from '@/hooks/useWork';
+import { useToday } from '@/hooks/useSync';
 import { residentDrafts } from '@/stores/memoryOnly';
 import { ResidentFacts } from './ResidentFacts';
 import { ResidentFields } from './ResidentFields';

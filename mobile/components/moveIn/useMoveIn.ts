@@ -1,11 +1,11 @@
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { MoveIn, Resident } from '@smart-home/domain/schemas/moveIn';
 import { useQuery } from '@tanstack/react-query';
-import { useOnline } from '@/hooks/useWork';
+import { useOnline } from '@/hooks/useSync';
 import { buzz } from '@/services/haptics';
 import { api } from '@/services/http';
 import { queryClient } from '@/services/queryClient';
-import { refreshJob } from '@/services/work';
+import { refreshJob } from '@/services/edits';
 import { residentDrafts } from '@/stores/memoryOnly';
 
 /** The server may make two slow calls to the platform before it replies. */

@@ -8,9 +8,9 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressLine } from '@/components/ui/ProgressLine';
 import { tones } from '@/constants/theme';
-import { useOnline } from '@/hooks/useWork';
+import { useOnline } from '@/hooks/useSync';
 import { api } from '@/services/http';
-import { refreshJob, serverNow } from '@/services/work';
+import { refreshJob, serverNow } from '@/services/edits';
 import { pairingHint } from './hints';
 
 /** A pending pairing. It polls while it shows; the server's event usually brings the result sooner. */

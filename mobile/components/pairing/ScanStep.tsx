@@ -7,7 +7,7 @@ import { TaskFrame } from '@/components/tasks/TaskFrame';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useOnline } from '@/hooks/useWork';
+import { useOnline } from '@/hooks/useSync';
 import { capitalized } from '@/services/format';
 import { CodeEntry } from './CodeEntry';
 import { Scanner } from './Scanner';

@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { messageOf } from '@/services/format';
 import { buzz } from '@/services/haptics';
 import { api, RequestError } from '@/services/http';
-import { refreshJob } from '@/services/work';
+import { refreshJob } from '@/services/edits';
 import { type Scan, sentScans } from '@/stores/memoryOnly';
 
 /** The server may make three slow calls to the platform before it replies. */

@@ -1,5 +1,5 @@
 import { NOT_LINKED } from '@smart-home/domain/rules/pairing';
-import { useOnline } from '@/hooks/useWork';
+import { useOnline } from '@/hooks/useSync';
 import { useOrganization } from '@/stores/session';
 
 /** Why nothing can be sent to the platform now, if anything stands in the way. */

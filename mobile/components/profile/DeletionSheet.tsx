@@ -8,7 +8,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { NotLoaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { useUnsentCount } from '@/hooks/useWork';
+import { useUnsentCount } from '@/hooks/useSync';
 import { api } from '@/services/http';
 import { openSection } from '@/services/navigation';
 import { signOut, useOrganization } from '@/stores/session';

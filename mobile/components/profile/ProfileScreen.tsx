@@ -13,7 +13,7 @@ import { Facts } from '@/components/ui/Facts';
 import { SectionTitle } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { ROLE_NAME } from '@/constants/statuses';
-import { useOnline } from '@/hooks/useWork';
+import { useOnline } from '@/hooks/useSync';
 import { useMember, useOrganization } from '@/stores/session';
 import { DeletionSheet } from './DeletionSheet';
 import { PasswordSheet } from './PasswordSheet';

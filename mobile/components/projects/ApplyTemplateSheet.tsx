@@ -19,9 +19,9 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSubmit } from '@/hooks/useSubmit';
-import { useTemplates } from '@/hooks/useWork';
+import { useTemplates } from '@/hooks/useSync';
 import { api } from '@/services/http';
-import { syncNow } from '@/services/work';
+import { syncNow } from '@/services/edits';
 import type { BulkSheetProps } from './OutcomeLine';
 
 const choiceInput = z.object({ templateId: z.string().min(1, 'Choose a template') });

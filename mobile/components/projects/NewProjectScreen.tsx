@@ -17,7 +17,7 @@ import { Frame, Pane } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { useProperties } from '@/hooks/useProperties';
 import { useSubmit } from '@/hooks/useSubmit';
-import { useToday } from '@/hooks/useWork';
+import { useToday } from '@/hooks/useSync';
 import { api } from '@/services/http';
 import { queryClient } from '@/services/queryClient';
 import { refreshPlans, rememberProject } from './queries';

@@ -11,7 +11,7 @@ import { Row } from '@/components/ui/Layout';
 import { Touch } from '@/components/ui/Touch';
 import { JOB_STATUS } from '@/constants/statuses';
 import { size, space, type Tone } from '@/constants/theme';
-import { useToday } from '@/hooks/useWork';
+import { useToday } from '@/hooks/useSync';
 import { ProjectJobRow } from './ProjectJobRow';
 
 interface Props {

@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Frame, Pane } from '@/components/ui/Screen';
-import { useOnline } from '@/hooks/useWork';
+import { useOnline } from '@/hooks/useSync';
 import { AddUnitsSheet } from './AddUnitsSheet';
 import { ApplyTemplateSheet } from './ApplyTemplateSheet';
 import { AssignSheet } from './AssignSheet';

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressLine } from '@/components/ui/ProgressLine';
 import { Tag } from '@/components/ui/Tag';
-import { useToday } from '@/hooks/useWork';
+import { useToday } from '@/hooks/useSync';
 import { fullDate } from '@/services/format';
 
 /** The inside of a project's card. */

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { usePagedList } from '@/hooks/usePagedList';
-import { useOnline } from '@/hooks/useWork';
+import { useOnline } from '@/hooks/useSync';
 import { ProjectSummary } from './ProjectSummary';
 import { rememberProject } from './queries';
 

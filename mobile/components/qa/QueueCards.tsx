@@ -9,7 +9,7 @@ import { Column, Hairline, Row } from '@/components/ui/Layout';
 import { Tag } from '@/components/ui/Tag';
 import { JOB_STATUS, type StatusLook, TASK_STATUS } from '@/constants/statuses';
 import { openJob } from '@/services/navigation';
-import { serverNow } from '@/services/work';
+import { serverNow } from '@/services/edits';
 
 const MINUTE_MS = 60_000;
 

@@ -16,7 +16,7 @@ import { Segments } from '@/components/ui/Segments';
 import { JOB_STATUS } from '@/constants/statuses';
 import { space } from '@/constants/theme';
 import type { PagedList } from '@/hooks/usePagedList';
-import { useOnline, useToday } from '@/hooks/useWork';
+import { useOnline, useToday } from '@/hooks/useSync';
 import { nearDate } from '@/services/format';
 import { useMember } from '@/stores/session';
 import { type ScheduleFilter, useSchedule, useScheduleProperties } from './useSchedule';

@@ -3,7 +3,7 @@ import type { Job, JobStatus } from '@smart-home/domain/schemas/job';
 import { useMemo } from 'react';
 import { type PagedList, usePagedList } from '@/hooks/usePagedList';
 import { useProperties } from '@/hooks/useProperties';
-import { useMyJobs, useOnline, useToday } from '@/hooks/useWork';
+import { useMyJobs, useOnline, useToday } from '@/hooks/useSync';
 
 export interface ScheduleFilter {
   view: 'upcoming' | 'past';

@@ -15,7 +15,7 @@ import { Touch } from '@/components/ui/Touch';
 import { ROLE_NAME } from '@/constants/statuses';
 import { color, grounds, type Ink, radius, size, space } from '@/constants/theme';
 import { useQaCount } from '@/hooks/useQaCount';
-import { useTodayCount } from '@/hooks/useWork';
+import { useTodayCount } from '@/hooks/useSync';
 import { openSection } from '@/services/navigation';
 import { useMember, useOrganization } from '@/stores/session';
 import { SECTIONS } from './sections';

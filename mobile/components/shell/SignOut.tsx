@@ -1,7 +1,7 @@
 import { countOf } from '@smart-home/domain/rules/wording';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useOnline, useUnsentCount } from '@/hooks/useWork';
+import { useOnline, useUnsentCount } from '@/hooks/useSync';
 import { useDrawerOpen } from '@/stores/drawer';
 import { signOut } from '@/stores/session';
 

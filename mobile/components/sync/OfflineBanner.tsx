@@ -8,17 +8,17 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { space, tint, type Tone, tones } from '@/constants/theme';
-import { useOnline } from '@/hooks/useWork';
-import { workspace } from '@/services/work';
-import { useDeviceStore, useWorkStore } from '@/stores/work';
+import { useOnline } from '@/hooks/useSync';
+import { memberSync } from '@/services/edits';
+import { useDeviceStore, useSyncStore } from '@/stores/sync';
 import { STORAGE_FULL } from './wording';
 
 /** Under the header: the one thing about the connection or the storage that most needs saying. */
 export const OfflineBanner = memo(function OfflineBanner(): ReactElement | null {
   const online = useOnline();
   const unsaved = useDeviceStore(({ saveState }) => saveState === 'failed');
-  const overdue = useWorkStore(({ entries, stalled }) =>
-    entries.find(({ expectsUploads, setAside, jobId }) => expectsUploads && !setAside && jobId in stalled),
+  const overdue = useSyncStore(({ queue, stalled }) =>
+    queue.find(({ expectsUploads, setAside, jobId }) => expectsUploads && !setAside && jobId in stalled),
   );
 
   if (unsaved) return <Strip icon={HardDrive} tone="failed" text={STORAGE_FULL} />;
@@ -26,7 +26,7 @@ export const OfflineBanner = memo(function OfflineBanner(): ReactElement | null 
     const text = `${online ? '' : 'You’re offline. '}The photos for “${overdue.taskTitle}” have not uploaded yet. They are saved on this phone and will be sent.`;
     return (
       <Strip icon={CloudUpload} tone="pending" text={text}>
-        <Button variant="secondary" label="Got it" onPress={() => workspace().acknowledgeUploads()} />
+        <Button variant="secondary" label="Got it" onPress={() => memberSync().acknowledgeUploads()} />
       </Strip>
     );
   }

@@ -10,21 +10,21 @@ import { Problem } from '@/components/ui/Notice';
 import { Tag } from '@/components/ui/Tag';
 import { color, radius, space } from '@/constants/theme';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
-import { useOnline } from '@/hooks/useWork';
-import type { Entry } from '@/services/engine/state';
+import { useOnline } from '@/hooks/useSync';
+import type { QueuedEdit } from '@/services/sync/state';
 import { messageOf } from '@/services/format';
-import { workspace } from '@/services/work';
-import { useWorkStore } from '@/stores/work';
+import { memberSync } from '@/services/edits';
+import { useSyncStore } from '@/stores/sync';
 import { distinct, type WorkLine, workLines } from './wording';
 
 interface Props {
-  job: Pick<Entry, 'jobId' | 'unitLabel'>;
-  entries: Entry[];
+  job: Pick<QueuedEdit, 'jobId' | 'unitLabel'>;
+  queue: QueuedEdit[];
 }
 
-export function WaitingCard({ job, entries }: Props): ReactElement {
+export function WaitingCard({ job, queue }: Props): ReactElement {
   const online = useOnline();
-  const stalled = useWorkStore((work) => work.stalled[job.jobId]);
+  const stalled = useSyncStore((work) => work.stalled[job.jobId]);
   const why = !online
     ? 'Waiting for a connection'
     : stalled
@@ -34,25 +34,25 @@ export function WaitingCard({ job, entries }: Props): ReactElement {
     <Card>
       <Row spread>
         <AppText variant="title">{unitName(job.unitLabel)}</AppText>
-        <Tag tone="pending" label={`${entries.length} waiting`} />
+        <Tag tone="pending" label={`${queue.length} waiting`} />
       </Row>
       <AppText ink="muted">{why}</AppText>
       <Hairline />
-      {workLines(entries).map((line) => (
+      {workLines(queue).map((line) => (
         <Summary key={line.key} line={line} />
       ))}
     </Card>
   );
 }
 
-export function SetAsideCard({ job, entries, onDiscard }: Props & { onDiscard: () => void }): ReactElement {
+export function SetAsideCard({ job, queue, onDiscard }: Props & { onDiscard: () => void }): ReactElement {
   const [retrying, setRetrying] = useState(false);
   const [problem, setProblem] = useState<string>();
   const unit = unitName(job.unitLabel);
   const retry = (): void => {
     setRetrying(true);
     setProblem(undefined);
-    workspace()
+    memberSync()
       .retry(job.jobId)
       .catch((error: unknown) => setProblem(messageOf(error)))
       .finally(() => setRetrying(false));
@@ -64,11 +64,11 @@ export function SetAsideCard({ job, entries, onDiscard }: Props & { onDiscard: (
         <AppText variant="title">{unit}</AppText>
         <Tag tone="failed" label="Set aside" />
       </Row>
-      {distinct(entries.map(({ setAside }) => setAside?.message)).map((reason) => (
+      {distinct(queue.map(({ setAside }) => setAside?.message)).map((reason) => (
         <AppText key={reason}>{reason}</AppText>
       ))}
       <Hairline />
-      {workLines(entries).map((line) => (
+      {workLines(queue).map((line) => (
         <Column key={line.key} gap="sm">
           <Summary line={line} />
           {line.texts.map((text) => (

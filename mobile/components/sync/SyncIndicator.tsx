@@ -7,8 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { useGround } from '@/components/ui/Ground';
 import { Touch } from '@/components/ui/Touch';
 import { color, radius, size, space } from '@/constants/theme';
-import { useOnline, useUnsentCount } from '@/hooks/useWork';
-import { useDeviceStore, useWorkStore } from '@/stores/work';
+import { useOnline, useUnsentCount } from '@/hooks/useSync';
+import { useDeviceStore, useSyncStore } from '@/stores/sync';
 import { SyncSheet } from './SyncSheet';
 
 interface Props {
@@ -23,8 +23,8 @@ export function SyncIndicator(): ReactElement {
   // Deferred, so that a tick is painted before the headers are.
   const count = useDeferredValue(useUnsentCount());
   const online = useOnline();
-  const stalled = useWorkStore((work) => Object.keys(work.stalled).length > 0);
-  const refused = useWorkStore(({ entries }) => entries.some(({ setAside }) => setAside));
+  const stalled = useSyncStore((work) => Object.keys(work.stalled).length > 0);
+  const refused = useSyncStore(({ queue }) => queue.some(({ setAside }) => setAside));
   const unsaved = useDeviceStore(({ saveState }) => saveState === 'failed');
   return <SyncButton count={count} delayed={!online || stalled} needsLook={refused || unsaved} />;
 }

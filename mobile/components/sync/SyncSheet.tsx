@@ -6,25 +6,25 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Problem } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { useSaveState } from '@/hooks/useWork';
-import { type Entry, isWaiting } from '@/services/engine/state';
-import { syncNow, workspace } from '@/services/work';
-import { useWorkStore } from '@/stores/work';
+import { useSaveState } from '@/hooks/useSync';
+import { type QueuedEdit, isWaiting } from '@/services/sync/state';
+import { syncNow, memberSync } from '@/services/edits';
+import { useSyncStore } from '@/stores/sync';
 import { SetAsideCard, WaitingCard } from './QueueCards';
 import { distinct, STORAGE_FULL } from './wording';
 
-function byJob(entries: Entry[]): { first: Entry; all: Entry[] }[] {
-  return distinct(entries.map(({ jobId }) => jobId)).flatMap((jobId) => {
-    const all = entries.filter((entry) => entry.jobId === jobId);
+function byJob(queue: QueuedEdit[]): { first: QueuedEdit; all: QueuedEdit[] }[] {
+  return distinct(queue.map(({ jobId }) => jobId)).flatMap((jobId) => {
+    const all = queue.filter((queued) => queued.jobId === jobId);
     return all[0] ? { first: all[0], all } : [];
   });
 }
 
 /** What is only on this phone, and why. */
 export function SyncSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const entries = useWorkStore((work) => work.entries);
+  const queue = useSyncStore((work) => work.queue);
   const unsaved = useSaveState() === 'failed';
-  const [discarding, setDiscarding] = useState<Entry>();
+  const [discarding, setDiscarding] = useState<QueuedEdit>();
   const [syncing, setSyncing] = useState(false);
 
   if (discarding) {
@@ -37,7 +37,7 @@ export function SyncSheet({ onClose }: { onClose: () => void }): ReactElement {
         cancelLabel="Keep it"
         onClose={() => setDiscarding(undefined)}
         onConfirm={() => {
-          workspace().discard(discarding.jobId);
+          memberSync().discard(discarding.jobId);
           setDiscarding(undefined);
         }}
       />
@@ -52,13 +52,13 @@ export function SyncSheet({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <Sheet title="Sync" onClose={onClose} footer={footer}>
       <Problem message={unsaved ? STORAGE_FULL : undefined} />
-      {byJob(entries.filter(({ setAside }) => setAside)).map(({ first, all }) => (
-        <SetAsideCard key={first.jobId} job={first} entries={all} onDiscard={() => setDiscarding(first)} />
+      {byJob(queue.filter(({ setAside }) => setAside)).map(({ first, all }) => (
+        <SetAsideCard key={first.jobId} job={first} queue={all} onDiscard={() => setDiscarding(first)} />
       ))}
-      {byJob(entries.filter(isWaiting)).map(({ first, all }) => (
-        <WaitingCard key={first.jobId} job={first} entries={all} />
+      {byJob(queue.filter(isWaiting)).map(({ first, all }) => (
+        <WaitingCard key={first.jobId} job={first} queue={all} />
       ))}
-      {entries.length === 0 && (
+      {queue.length === 0 && (
         <EmptyState icon={CloudCheck} tone="done" title="Synced" message="The server has all your work." />
       )}
     </Sheet>

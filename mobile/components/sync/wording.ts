@@ -1,6 +1,6 @@
 import { countOf } from '@smart-home/domain/rules/wording';
 import type { Edit } from '@smart-home/domain/schemas/edit';
-import { type Entry, taskIdOf } from '@/services/engine/state';
+import { type QueuedEdit, taskIdOf } from '@/services/sync/state';
 
 export const STORAGE_FULL =
   'This phone is out of storage, so changes are not being saved on it. Free some space, and keep the app open.';
@@ -46,10 +46,10 @@ export function distinct(items: (string | null | undefined)[]): string[] {
   return [...new Set(items)].flatMap((item) => item || []);
 }
 
-export function workLines(entries: Entry[]): WorkLine[] {
-  const keyOf = ({ edit }: Entry): string => taskIdOf(edit) ?? 'job';
-  return distinct(entries.map(keyOf)).map((key) => {
-    const own = entries.filter((entry) => keyOf(entry) === key);
+export function workLines(queue: QueuedEdit[]): WorkLine[] {
+  const keyOf = ({ edit }: QueuedEdit): string => taskIdOf(edit) ?? 'job';
+  return distinct(queue.map(keyOf)).map((key) => {
+    const own = queue.filter((queued) => keyOf(queued) === key);
     const edits = own.map(({ edit }) => edit);
     const photoIds = edits.flatMap((edit) => (edit.kind === 'addPhoto' ? edit.id : []));
     const texts = distinct(edits.flatMap(textsOf));

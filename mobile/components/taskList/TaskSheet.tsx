@@ -12,7 +12,7 @@ import { FormText } from '@/components/ui/FormText';
 import { Column, Row } from '@/components/ui/Layout';
 import { TASK_TYPE } from '@/constants/taskTypes';
 import { useSubmit } from '@/hooks/useSubmit';
-import { useGuides } from '@/hooks/useWork';
+import { useGuides } from '@/hooks/useSync';
 import { capitalized } from '@/services/format';
 import { fieldsOf, taskFieldsInput } from './drafts';
 

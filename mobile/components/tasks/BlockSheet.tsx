@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useAttempt } from '@/hooks/useAttempt';
-import { editTask } from '@/services/work';
+import { editTask } from '@/services/edits';
 
 interface Props {
   jobId: string;

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { CheckRow } from '@/components/ui/CheckRow';
 import { Column } from '@/components/ui/Layout';
 import { buzz } from '@/services/haptics';
-import { currentJob, editTask } from '@/services/work';
+import { currentJob, editTask } from '@/services/edits';
 import { DoneButton } from './DoneButton';
 import type { TaskProps } from './runner';
 import { TaskFrame } from './TaskFrame';

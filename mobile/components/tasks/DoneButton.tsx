@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Problem } from '@/components/ui/Notice';
 import { useAttempt } from '@/hooks/useAttempt';
 import { buzz } from '@/services/haptics';
-import { editTask } from '@/services/work';
+import { editTask } from '@/services/edits';
 import { useAdvance } from './runner';
 
 interface Props {

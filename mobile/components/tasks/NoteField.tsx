@@ -2,8 +2,8 @@ import { LIMITS } from '@smart-home/domain/rules/limits';
 import type { Task } from '@smart-home/domain/schemas/task';
 import type { ReactElement } from 'react';
 import { TextField } from '@/components/ui/TextField';
-import { useSaveState } from '@/hooks/useWork';
-import { editTask } from '@/services/work';
+import { useSaveState } from '@/hooks/useSync';
+import { editTask } from '@/services/edits';
 
 const SAVE_STATE = { saving: 'Saving…', saved: 'Saved', failed: 'Not saved on this phone' };
 

@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Pane } from '@/components/ui/Screen';
-import { useSubmitUnsent } from '@/hooks/useWork';
+import { useSubmitUnsent } from '@/hooks/useSync';
 import { openSection } from '@/services/navigation';
 
 /** Where the Task Runner ends: the offer to submit, then the way to the next unit. */

@@ -6,8 +6,8 @@ import { type ComponentType, type ReactElement, useCallback, useEffect, useState
 import { OpenJob } from '@/components/jobs/OpenJob';
 import { MoveInTask } from '@/components/moveIn/MoveInTask';
 import { PairingTask } from '@/components/pairing/PairingTask';
-import { useOnline } from '@/hooks/useWork';
-import { currentJob } from '@/services/work';
+import { useOnline } from '@/hooks/useSync';
+import { currentJob } from '@/services/edits';
 import { ChecklistTask } from './ChecklistTask';
 import { NoteTask } from './NoteTask';
 import { PhotoTask } from './PhotoTask';

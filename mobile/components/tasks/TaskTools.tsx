@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { editTask } from '@/services/work';
+import { editTask } from '@/services/edits';
 import { BlockSheet } from './BlockSheet';
 import { useAdvance } from './runner';
 

@@ -14,7 +14,7 @@ import { Tag } from '@/components/ui/Tag';
 import { ROLE_NAME } from '@/constants/statuses';
 import type { Tone } from '@/constants/theme';
 import { usePagedList } from '@/hooks/usePagedList';
-import { useOnline } from '@/hooks/useWork';
+import { useOnline } from '@/hooks/useSync';
 import { useMember } from '@/stores/session';
 import { InviteSheet } from './InviteSheet';
 import { MemberLine } from './MemberLine';

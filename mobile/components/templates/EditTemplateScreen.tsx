@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Loaded } from '@/components/ui/Loaded';
 import { Frame } from '@/components/ui/Screen';
-import { useTemplates } from '@/hooks/useWork';
+import { useTemplates } from '@/hooks/useSync';
 import { api } from '@/services/http';
 import { TemplateForm } from './TemplateForm';
 

@@ -15,7 +15,7 @@ import { Pane } from '@/components/ui/Screen';
 import { useSubmit } from '@/hooks/useSubmit';
 import { api } from '@/services/http';
 import { goBack } from '@/services/navigation';
-import { syncNow } from '@/services/work';
+import { syncNow } from '@/services/edits';
 
 export function TemplateForm({ template }: { template?: Template }): ReactElement {
   const [defaultValues] = useState(() => ({

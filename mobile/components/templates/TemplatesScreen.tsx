@@ -13,8 +13,8 @@ import { Column, Row } from '@/components/ui/Layout';
 import { NotLoaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
-import { useFirstSync, useOnline, useTemplates } from '@/hooks/useWork';
-import { syncNow } from '@/services/work';
+import { useFirstSync, useOnline, useTemplates } from '@/hooks/useSync';
+import { syncNow } from '@/services/edits';
 
 const NO_REPLY = { message: 'The server did not answer, so the templates are not on this phone yet.' };
 

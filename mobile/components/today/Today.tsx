@@ -11,10 +11,10 @@ import { SectionTitle } from '@/components/ui/Layout';
 import { NotLoaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { useTodayJobs } from '@/hooks/useTodayJobs';
-import { useFirstSync, useMyJobs, useToday } from '@/hooks/useWork';
+import { useFirstSync, useMyJobs, useToday } from '@/hooks/useSync';
 import { nearDate } from '@/services/format';
 import { openSection } from '@/services/navigation';
-import { syncNow } from '@/services/work';
+import { syncNow } from '@/services/edits';
 import { SummaryStrip } from './SummaryStrip';
 
 type Item = JobDetail | 'empty' | 'attention' | 'ready';

@@ -2,8 +2,8 @@ import { guidesFor } from '@smart-home/domain/rules/troubleshoot';
 import type { Task } from '@smart-home/domain/schemas/task';
 import type { Guide, TroubleshootLog } from '@smart-home/domain/schemas/troubleshoot';
 import { useState } from 'react';
-import { useGuides } from '@/hooks/useWork';
-import { logTroubleshooting } from '@/services/work';
+import { useGuides } from '@/hooks/useSync';
+import { logTroubleshooting } from '@/services/edits';
 
 /** Stands in when the organization has deleted every guide, so that an outcome can still be recorded. */
 const NO_GUIDE: Guide = { id: 'none', deviceCategory: null, title: 'No guides yet', steps: [] };

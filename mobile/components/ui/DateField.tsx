@@ -4,7 +4,7 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
-import { useToday } from '@/hooks/useWork';
+import { useToday } from '@/hooks/useSync';
 import { fullDate } from '@/services/format';
 import { Button } from './Button';
 import type { FieldProps } from './Field';

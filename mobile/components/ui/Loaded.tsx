@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
-import { useOnline } from '@/hooks/useWork';
+import { useOnline } from '@/hooks/useSync';
 import { Button } from './Button';
 import { EmptyState, Loading } from './EmptyState';
 

@@ -3,8 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { signInWithFixedToken } from '@/testing/fixedSession';
-import { engine } from '../device';
-import { currentJob, editTask, storeJob, workspace } from '../work';
+import { sync } from '../device';
+import { currentJob, editTask, storeJob, memberSync } from '../edits';
 import { addPhotos } from './capture';
 import { recoverPhotos } from './recover';
 
@@ -41,9 +41,9 @@ jest.mock('expo-image-manipulator', () => ({
   },
 }));
 jest.mock('expo-file-system', () => {
-  class Entry {
+  class QueuedEdit {
     uri: string;
-    constructor(...parts: (string | Entry)[]) {
+    constructor(...parts: (string | QueuedEdit)[]) {
       this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
     }
     get exists() {
@@ -51,10 +51,10 @@ jest.mock('expo-file-system', () => {
     }
     create() {}
     delete = () => mockFiles.delete(this.uri);
-    move = async (to: Entry) => void (this.delete() && mockFiles.add(to.uri));
+    move = async (to: QueuedEdit) => void (this.delete() && mockFiles.add(to.uri));
     upload = (url: string, options: object) => mockUpload(this.uri, url, options);
   }
-  return { Paths: { document: 'documents' }, Directory: Entry, File: Entry };
+  return { Paths: { document: 'documents' }, Directory: QueuedEdit, File: QueuedEdit };
 });
 
 const picker = jest.mocked(ImagePicker);
@@ -71,7 +71,7 @@ beforeEach(async () => {
   storeJob(job);
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true } as never);
 });
-afterEach(() => engine.signOut().then(engine.flush));
+afterEach(() => sync.signOut().then(sync.flush));
 
 test('a denied camera is reported, and the library still works without asking', async () => {
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false } as never);
@@ -117,13 +117,13 @@ test('a photo waits in the documents folder, not the cache, until the server has
   await addPhotos('job', 'photo', 'camera');
   const kept = `documents/unsent-photos/${photos()[0]!.id}.jpg`;
   mockUpload.mockResolvedValueOnce({ status: 500, body: '{"code":"internal","message":"Failed"}' });
-  await workspace().sendAll();
+  await memberSync().sendAll();
   expect([...mockFiles]).toEqual([kept]);
 
   mockUpload.mockResolvedValueOnce({ status: 200, body: JSON.stringify({ job }) });
-  await workspace().sendAll();
+  await memberSync().sendAll();
   await jest.advanceTimersByTimeAsync(0);
-  const headers = { 'Content-Type': 'image/jpeg', Authorization: `Bearer ${await engine.accessToken()}` };
+  const headers = { 'Content-Type': 'image/jpeg', Authorization: `Bearer ${await sync.accessToken()}` };
   const options = expect.objectContaining({ httpMethod: 'PUT', headers });
   expect(mockUpload).toHaveBeenLastCalledWith(kept, '/api/photos/new/file', options);
   expect([...mockFiles]).toEqual([]);
@@ -136,7 +136,7 @@ test('killed with the camera open, the app keeps the note, and on Android gives 
   await jest.advanceTimersByTimeAsync(0);
 
   picker.getPendingResultAsync.mockResolvedValue(picked('800x600'));
-  await engine.restore();
+  await sync.restore();
   await recoverPhotos();
   expect(currentJob('job')!.tasks[1]!.result).toEqual({ text: 'Half writ' });
   expect(photos()).toHaveLength(Platform.OS === 'android' ? 1 : 0);

@@ -4,8 +4,8 @@ import { photoRange } from '@smart-home/domain/rules/tasks';
 import { countOf } from '@smart-home/domain/rules/wording';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { engine } from '../device';
-import { currentJob, workspace } from '../work';
+import { sync } from '../device';
+import { currentJob, memberSync } from '../edits';
 import { resizePhoto } from './resize';
 
 /** Where the open picker's photos belong, in case Android kills the app meanwhile. */
@@ -17,7 +17,7 @@ interface Target {
   taskId: string;
 }
 
-const memberId = (): string | undefined => engine.session.getState().member?.id;
+const memberId = (): string | undefined => sync.session.getState().member?.id;
 
 function roomLeft({ jobId, taskId }: Target): number {
   const job = currentJob(jobId);
@@ -30,7 +30,7 @@ function roomLeft({ jobId, taskId }: Target): number {
 }
 
 async function keepAll({ jobId, taskId }: Target, assets: ImagePicker.ImagePickerAsset[]): Promise<void> {
-  const { addPhoto } = workspace();
+  const { addPhoto } = memberSync();
   let unreadable = 0;
   // One at a time: a decoded photo takes tens of megabytes.
   for (const asset of assets) {
@@ -53,7 +53,7 @@ export async function addPhotos(
   // The system's library picker needs no permission.
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
   if (Platform.OS === 'android') {
-    await Promise.allSettled([engine.flush(), AsyncStorage.setItem(TARGET_KEY, JSON.stringify(target))]);
+    await Promise.allSettled([sync.flush(), AsyncStorage.setItem(TARGET_KEY, JSON.stringify(target))]);
   }
   const picking =
     source === 'camera'

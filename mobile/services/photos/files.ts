@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { PhotoFiles } from '../engine/ports';
+import type { PhotoFiles } from '../sync/ports';
 
 // The system may empty the cache folder at any time, but never the documents folder.
 const folder = (): Directory => new Directory(Paths.document, 'unsent-photos');

@@ -1,5 +1,5 @@
 import { createStore, del, get, set } from 'idb-keyval';
-import type { PhotoFiles } from '../engine/ports';
+import type { PhotoFiles } from '../sync/ports';
 
 const store = createStore('unsent-photos', 'files');
 const objectUrls = new Map<string, string>();

@@ -3,7 +3,7 @@ import { copyFile, mkdir, readdir, readFile, rename, writeFile } from 'node:fs/p
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { DATABASE_FILE, flush, PHOTOS_FOLDER, SECRET_FILE } from '../dataFolder';
-import { photoFolder, photoPath, RENDITIONS } from '../photos/files';
+import { photoFolder, photoPath, RENDITIONS } from '../features/photos/files';
 import { type Settings, SetupError } from '../settings';
 
 export interface Copied {

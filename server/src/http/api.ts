@@ -9,7 +9,7 @@ import type {
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
-import type { Caller } from '../auth/caller';
+import type { Caller } from '../features/auth/caller';
 
 /** The least role that a route takes. */
 export type Access = Role | 'public';

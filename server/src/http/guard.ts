@@ -1,5 +1,5 @@
 import { hasRole } from '@smart-home/domain/rules/roles';
-import { authenticate } from '../auth/caller';
+import { authenticate } from '../features/auth/caller';
 import type { Context } from '../context';
 import type { Api } from './api';
 import { errors } from './errors';

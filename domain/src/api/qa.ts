@@ -1,0 +1,33 @@
+import { listOf } from '../schemas/fields';
+import { jobDetailSchema, jobSchema } from '../schemas/job';
+import { blockedTaskSchema, judgedReviewSchema, qaQuery } from '../schemas/qa';
+import { reviewInput } from '../schemas/review';
+import type { Routes } from './route';
+
+const access = 'manager';
+
+export const qaRoutes = {
+  'GET /qa/queue': {
+    summary: 'List submitted jobs, longest waiting first',
+    access,
+    query: qaQuery,
+    reply: listOf(jobSchema),
+  },
+  'GET /qa/blocked': {
+    summary: 'List blocked tasks, longest waiting first',
+    access,
+    query: qaQuery,
+    reply: listOf(blockedTaskSchema),
+  },
+  'POST /jobs/:id/review': {
+    summary: 'Approve or reject each task of a submitted job',
+    access,
+    body: reviewInput,
+    reply: jobDetailSchema,
+  },
+  'GET /jobs/:id/reviews': {
+    summary: 'List a job’s decisions, each with the tasks as they were judged',
+    access: 'installer',
+    reply: listOf(judgedReviewSchema),
+  },
+} satisfies Routes;

@@ -1,0 +1,64 @@
+import { assertCanWork, assertRound, findTask, startJob, withTask } from '../rules/jobs';
+import { Refusal } from '../rules/refusal';
+import { countOf } from '../rules/wording';
+import type { JobDetail } from '../schemas/job';
+import type { Photo } from '../schemas/photo';
+import type { Task } from '../schemas/task';
+import { type EditKind, type Fields, type InputOf, withRound } from './kind';
+import { isDone } from './task';
+
+const input = ({ z, id, round, stamp }: Fields) =>
+  z.object({ reviewRound: round, id, taskId: id, takenAt: stamp });
+export type AddPhotoEdit = { kind: 'addPhoto'; localUri?: string } & InputOf<typeof input>;
+
+export const addPhoto: EditKind<AddPhotoEdit, typeof input> = {
+  input,
+  stamp: withRound,
+  apply(job, edit) {
+    const task = findTask(job, edit.taskId);
+    const known = task.photos.find(({ id }) => id === edit.id);
+    if (known?.uploadState === 'uploaded') return job;
+    assertRound(job, edit.reviewRound);
+    if (known) assertCanWork(job, task);
+    else roomForPhotos(job, task);
+
+    const photo: Photo = {
+      id: edit.id,
+      taskId: task.id,
+      storageKey: edit.id,
+      takenAt: edit.takenAt,
+      uploadState: 'pending',
+      ...(edit.localUri === undefined ? {} : { localUri: edit.localUri }),
+    };
+    const photos = known
+      ? task.photos.map((other) => (other === known ? photo : other))
+      : [...task.photos, photo];
+    return withTask(startJob(job), { ...task, photos });
+  },
+  async send({ kind, localUri, ...body }, { call, upload }) {
+    const { job } = await call('POST /photos', { body });
+    return isUploaded(job, body.id) ? job : upload(body.id);
+  },
+  isAlreadySo: (job, { id }) => isUploaded(job, id),
+  isNeededBy: ({ taskId }, later) => later.kind === 'submit' || (isDone(later) && later.taskId === taskId),
+  // The sync sheet counts and shows the photos themselves.
+  describe: () => ({ words: [] }),
+};
+
+/** How many more photos the task takes. Throws a Refusal when it takes none. */
+export function roomForPhotos(job: JobDetail, task: Task): number {
+  assertCanWork(job, task);
+  if (task.type !== 'photo') throw new Refusal('invalid_input', 'This task takes no photos');
+  const { maxPhotos } = task.config;
+  if (task.photos.length < maxPhotos) return maxPhotos - task.photos.length;
+  throw new Refusal(
+    'too_many_photos',
+    `This task takes at most ${countOf(maxPhotos, 'photo')}. Remove one first.`,
+  );
+}
+
+function isUploaded(job: JobDetail, photoId: string): boolean {
+  return job.tasks.some(({ photos }) =>
+    photos.some(({ id, uploadState }) => id === photoId && uploadState === 'uploaded'),
+  );
+}

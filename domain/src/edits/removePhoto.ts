@@ -1,0 +1,23 @@
+import { assertCanWork, assertRound, findTask, taskIn, withTask } from '../rules/jobs';
+import { type EditKind, type Fields, withRound } from './kind';
+
+/** A query, since DELETE has no body. With no round, the current one is meant. */
+const input = ({ z, round }: Fields) => z.object({ reviewRound: z.coerce.number().pipe(round).optional() });
+type RemovePhotoEdit = { kind: 'removePhoto'; id: string; taskId: string; reviewRound: number };
+
+export const removePhoto: EditKind<RemovePhotoEdit, typeof input> = {
+  input,
+  stamp: withRound,
+  apply(job, edit) {
+    const task = findTask(job, edit.taskId);
+    const photos = task.photos.filter(({ id }) => id !== edit.id);
+    if (photos.length === task.photos.length) return job;
+    assertRound(job, edit.reviewRound);
+    assertCanWork(job, task);
+    return withTask(job, { ...task, photos });
+  },
+  send: async ({ id, reviewRound }, { call }) =>
+    (await call('DELETE /photos/:id', { id, query: { reviewRound } })).job,
+  isAlreadySo: (job, edit) => !taskIn(job, edit.taskId)?.photos.some(({ id }) => id === edit.id),
+  describe: () => ({ words: ['Photo removed'] }),
+};

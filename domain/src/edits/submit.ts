@@ -1,0 +1,27 @@
+import { assertRound, hasStarted, isWorkable, submitRefusal, withTasks } from '../rules/jobs';
+import { hasFile } from '../rules/tasks';
+import type { Task } from '../schemas/task';
+import { type EditKind, type Fields, type InputOf, withRound } from './kind';
+
+const input = ({ z, round }: Fields) => z.object({ reviewRound: round });
+type SubmitEdit = { kind: 'submit' } & InputOf<typeof input>;
+
+export const submit: EditKind<SubmitEdit, typeof input> = {
+  input,
+  stamp: withRound,
+  apply(job, edit, actor) {
+    assertRound(job, edit.reviewRound);
+    const refusal = submitRefusal(job);
+    if (refusal) throw refusal;
+    const tasks = job.tasks.map(withoutMissingPhotos);
+    return { ...withTasks(job, tasks), status: 'submitted', submittedAt: actor.now };
+  },
+  send: ({ kind, ...body }, { call, jobId }) => call('POST /jobs/:id/submit', { id: jobId, body }),
+  isAlreadySo: (job) => hasStarted(job) && !isWorkable(job),
+  describe: () => ({ words: ['Submit for QA'] }),
+};
+
+// The reviewer must never be shown a photo whose file did not arrive.
+function withoutMissingPhotos(task: Task): Task {
+  return task.photos.every(hasFile) ? task : { ...task, photos: task.photos.filter(hasFile) };
+}

@@ -1,0 +1,107 @@
+import isEqual from 'fast-deep-equal';
+import { assertCanWork, assertRound, findTask, isWorkable, startJob, taskIn, withTask } from '../rules/jobs';
+import { LIMITS } from '../rules/limits';
+import { Refusal } from '../rules/refusal';
+import { type Actor, markDone, openStatus, pairedDevice } from '../rules/tasks';
+import { doneProblem, rulesOf } from '../rules/taskTypes';
+import type { JobDetail } from '../schemas/job';
+import type { Task } from '../schemas/task';
+import type { Edit } from './edit';
+import type { EditKind, Fields, InputOf } from './kind';
+
+const input = ({ z, round, stamp, text, blockReason }: Fields) =>
+  z.object({
+    reviewRound: round,
+    updatedAt: stamp,
+    /** `todo` resumes a blocked task. Only QA sets `rejected`. */
+    status: z.enum(['todo', 'done', 'blocked']).optional(),
+    result: z
+      .object({ checked: z.array(z.boolean()).max(LIMITS.checklistItems), text: text(LIMITS.note) })
+      .partial()
+      .optional(),
+    blockReason: blockReason.nullish(),
+  });
+export type TaskEditInput = InputOf<typeof input>;
+export type TaskEdit = { kind: 'task'; taskId: string } & TaskEditInput;
+
+const STATUS_WORDS = { done: 'Done', blocked: 'Blocked', todo: 'Resumed' };
+
+/** A change to a task's ticks, text or status. */
+export const task: EditKind<TaskEdit, typeof input> = {
+  input,
+  stamp: (intent, job, now) => ({
+    ...intent,
+    reviewRound: job.reviewRound,
+    updatedAt: nextStamp(findTask(job, intent.taskId), now),
+  }),
+  apply,
+  send: async ({ kind, taskId, ...body }, { call }) =>
+    (await call('PATCH /tasks/:id', { id: taskId, body })).job,
+  isAlreadySo(job, edit) {
+    const current = taskIn(job, edit.taskId);
+    if (!current) return false;
+    // The platform's success supersedes any edit of its task.
+    return holds(current, edit) || (current.status === 'done' && pairedDevice(current) !== undefined);
+  },
+  isNeededBy: (edit, later) => isDone(edit) && later.kind === 'submit',
+  describe: ({ result, status, blockReason }) => ({
+    words: [result && (result.checked ? 'Ticks' : 'Note'), status && STATUS_WORDS[status]].flatMap(
+      (word) => word ?? [],
+    ),
+    texts: [result?.text, blockReason].flatMap((text) => text || []),
+  }),
+};
+
+export function isDone(edit: Edit): edit is TaskEdit & { status: 'done' } {
+  return edit.kind === 'task' && edit.status === 'done';
+}
+
+/** Ticks or typing, which come in bursts. */
+export function isDraft(edit: Edit): edit is TaskEdit & { status: undefined } {
+  return edit.kind === 'task' && edit.status === undefined && edit.blockReason === undefined;
+}
+
+/** The stamp for a new edit: the corrected clock, and always later than the version it changes. */
+export function nextStamp({ updatedAt }: Pick<Task, 'updatedAt'>, now: number): string {
+  return new Date(Math.max(now, Date.parse(updatedAt) + 1)).toISOString();
+}
+
+function apply(job: JobDetail, edit: TaskEdit, actor: Actor): JobDetail {
+  const before = findTask(job, edit.taskId);
+  assertRound(job, edit.reviewRound);
+  if (edit.updatedAt < before.updatedAt) {
+    throw new Refusal('stale_write', 'Someone changed this task after this change was made');
+  }
+  const result = edit.result ? rulesOf(before).resultFrom(edit.result, before) : before.result;
+  const sameResult = isEqual(result, before.result);
+  if (before.status === 'done' && edit.status === 'done' && sameResult && isWorkable(job)) return job;
+  assertCanWork(job, before);
+
+  const status = edit.status === 'todo' ? openStatus(before) : (edit.status ?? before.status);
+  const blockReason = status === 'blocked' ? (edit.blockReason ?? before.blockReason) : null;
+  if (status === 'blocked' && !blockReason) throw new Refusal('invalid_input', 'Say why the task is blocked');
+
+  // A stamp from the future counts as now, so a wrong clock cannot lock others out.
+  const stamp = edit.updatedAt < actor.now ? edit.updatedAt : actor.now;
+  const moved = (!sameResult || status !== before.status) && stamp > before.updatedAt;
+  const changed: Task = {
+    ...before,
+    result,
+    status,
+    blockReason,
+    updatedAt: moved ? stamp : before.updatedAt,
+  };
+  if (status !== 'done') return withTask(startJob(job), changed);
+
+  const problem = doneProblem(changed);
+  if (problem) throw new Refusal('task_incomplete', problem);
+  return withTask(startJob(job), markDone(changed, actor, changed.updatedAt));
+}
+
+function holds(current: Task, { status, result, blockReason }: TaskEdit): boolean {
+  return (
+    (!status || current.status === (status === 'todo' ? openStatus(current) : status)) &&
+    (!result || isEqual(current.result, result)) &&
+    (!blockReason || current.blockReason === blockReason)
+  );
+}

@@ -1,0 +1,36 @@
+import { findTask, isWorkable, startJob, taskIn, withTask } from '../rules/jobs';
+import { LIMITS } from '../rules/limits';
+import type { JobDetail } from '../schemas/job';
+import type { EditKind, Fields, InputOf } from './kind';
+
+const input = ({ z, id, line, text, guideSteps }: Fields) =>
+  z.object({
+    id,
+    taskId: id,
+    guideId: line('Name the guide'),
+    stepsTried: guideSteps,
+    outcome: z.enum(['resolved', 'unresolved']),
+    note: text(LIMITS.comment).default(''),
+  });
+export type TroubleshootLogInput = InputOf<typeof input>;
+type TroubleshootEdit = { kind: 'troubleshoot' } & TroubleshootLogInput;
+
+/** A log records what was tried and changes no outcome, so it is welcome in any state and round. */
+export const troubleshoot: EditKind<TroubleshootEdit, typeof input> = {
+  input,
+  stamp: (intent) => intent,
+  apply(job, edit, actor) {
+    if (isLogged(job, edit)) return job;
+    const { kind, ...log } = edit;
+    const task = findTask(job, edit.taskId);
+    const troubleshootLogs = [...task.troubleshootLogs, { ...log, createdAt: actor.now }];
+    return withTask(isWorkable(job) ? startJob(job) : job, { ...task, troubleshootLogs });
+  },
+  send: async ({ kind, ...body }, { call }) => (await call('POST /troubleshoot-logs', { body })).job,
+  isAlreadySo: isLogged,
+  describe: ({ note }) => ({ words: ['Troubleshooting log'], texts: note ? [note] : [] }),
+};
+
+function isLogged(job: JobDetail, edit: TroubleshootEdit): boolean {
+  return taskIn(job, edit.taskId)?.troubleshootLogs.some(({ id }) => id === edit.id) ?? false;
+}

@@ -1,0 +1,22 @@
+import type { Job } from '../schemas/job';
+import { hasStarted } from './jobs';
+import { Refusal } from './refusal';
+import { unitName } from './wording';
+
+export type Assignment = Pick<Job, 'assigneeId' | 'scheduledDate'>;
+
+/**
+ * A job that has started keeps its status and its work, whoever it goes to. A completed one is a record of
+ * who did the work and when, so it stays as it is.
+ */
+export function assigned<Item extends Job>(job: Item, to: Assignment): Item {
+  if (job.assigneeId === to.assigneeId && job.scheduledDate === to.scheduledDate) return job;
+  if (job.status === 'completed') {
+    throw new Refusal(
+      'wrong_state',
+      `${unitName(job.unitLabel)} is completed, so its installer and date cannot change`,
+    );
+  }
+  const planned = to.assigneeId !== null && to.scheduledDate !== null ? 'scheduled' : 'unassigned';
+  return { ...job, ...to, status: hasStarted(job) ? job.status : planned };
+}

@@ -1,0 +1,121 @@
+import { todayIn } from '@smart-home/domain/rules/dates';
+import { isInView } from '@smart-home/domain/rules/views';
+import type { JobDetail } from '@smart-home/domain/schemas/job';
+import type { Template } from '@smart-home/domain/schemas/template';
+import type { Guide } from '@smart-home/domain/schemas/troubleshoot';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { sync } from '@/services/device';
+import type { SaveState } from '@/services/sync/disk';
+import { noReply, RequestError } from '@/services/sync/requestError';
+import { isWaiting, type SyncState } from '@/services/sync/state';
+import { currentJob } from '@/services/edits';
+import { useMember, useOrganization } from '@/stores/session';
+import { useDeviceStore, useSyncStore } from '@/stores/sync';
+
+const DATE_CHECK_MS = 5_000;
+
+export function useMyJobs(): JobDetail[] {
+  const { id } = useMember();
+  return useSyncStore(useShallow(({ jobs }) => Object.values(jobs).filter((job) => job.assigneeId === id)));
+}
+
+export function useTodayCount(): number {
+  const { id } = useMember();
+  const today = useToday();
+  return useSyncStore(
+    ({ jobs }) =>
+      Object.values(jobs).filter((job) => job.assigneeId === id && isInView(job, 'today', today)).length,
+  );
+}
+
+function useJob(jobId: string): JobDetail | undefined {
+  return useSyncStore(({ jobs }) => jobs[jobId]);
+}
+
+interface OpenJob {
+  job: JobDetail | undefined;
+  /** Why there is no job to show. */
+  error: RequestError | null;
+  retry: () => void;
+}
+
+/** Loads any job into the store, and keeps it there and fresh while the screen is mounted. */
+export function useOpenJob(jobId: string): OpenJob {
+  const job = useJob(jobId);
+  const memberId = useMember().id;
+  const online = useOnline();
+  const [failure, setFailure] = useState<{ jobId: string; error: RequestError } | null>(null);
+  const missing = job === undefined;
+
+  const load = useCallback(() => {
+    sync
+      .memberSync()
+      ?.refresh(jobId)
+      .then(
+        () => setFailure(null),
+        (error: unknown) => setFailure({ jobId, error: error instanceof RequestError ? error : noReply() }),
+      );
+  }, [jobId]);
+  const retry = useCallback(() => {
+    setFailure(null);
+    load();
+  }, [load]);
+
+  useEffect(() => sync.forMember()?.watch(jobId), [jobId]);
+  // Syncs keep the member's own jobs fresh; a copy of someone else's may have been lying there.
+  useEffect(() => {
+    const held = currentJob(jobId);
+    if (held && held.assigneeId !== memberId) load();
+  }, [load, jobId, memberId]);
+  // A job that vanishes is asked for too, to learn why.
+  useEffect(() => {
+    if (missing) load();
+  }, [load, missing, online]);
+
+  return { job, error: missing && failure?.jobId === jobId ? failure.error : null, retry };
+}
+
+/** Whether a job's Submit still waits to be sent. */
+export function useSubmitUnsent(jobId: string): boolean {
+  return useSyncStore(({ queue }) =>
+    queue.some((queued) => queued.jobId === jobId && queued.edit.kind === 'submit' && isWaiting(queued)),
+  );
+}
+
+/** Everything that is only on this phone, waiting or set aside. */
+export function useUnsentCount(): number {
+  return useSyncStore(({ queue }) => queue.length);
+}
+
+export function useFirstSync(): SyncState['firstSync'] {
+  return useSyncStore(({ firstSync }) => firstSync);
+}
+
+export function useGuides(): Guide[] {
+  return useSyncStore(({ guides }) => guides);
+}
+
+export function useTemplates(): Template[] {
+  return useSyncStore(({ templates }) => templates);
+}
+
+export function useOnline(): boolean {
+  return useDeviceStore(({ online }) => online);
+}
+
+export function useSaveState(): SaveState {
+  return useDeviceStore(({ saveState }) => saveState);
+}
+
+/** The organization's date. It reads the clock, because a sleeping phone would miss a timer set for midnight. */
+export function useToday(): string {
+  const organization = useOrganization();
+  const read = useMemo(() => () => todayIn(organization, sync.serverNow()), [organization]);
+  const [today, setToday] = useState(read);
+  useEffect(() => {
+    const timer = setInterval(() => setToday(read()), DATE_CHECK_MS);
+    return () => clearInterval(timer);
+  }, [read]);
+  return today;
+}

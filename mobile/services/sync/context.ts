@@ -1,0 +1,21 @@
+import type { Member } from '@smart-home/domain/schemas/account';
+import type { StoreApi } from 'zustand/vanilla';
+import type { Records } from './records';
+import type { Request } from './login';
+import type { Ports } from './ports';
+import type { DeviceState, SyncState } from './state';
+
+/** What the parts of one member's memberSync share. */
+export interface Context {
+  member: Member;
+  ports: Ports;
+  request: Request;
+  serverNow: () => number;
+  records: Records;
+  store: StoreApi<SyncState>;
+  device: StoreApi<DeviceState>;
+  /** Ids of the entries made since the app started and never sent. Only these may be merged away. */
+  unsent: Set<string>;
+  /** False after sign-out, when the store belongs to someone else. */
+  isOpen: () => boolean;
+}

@@ -1,0 +1,55 @@
+import { findTask } from '@smart-home/domain/rules/jobs';
+import type { TaskEditInput } from '@smart-home/domain/schemas/edit';
+import type { TroubleshootLogInput } from '@smart-home/domain/schemas/troubleshoot';
+import type { Context } from './context';
+import type { Queue } from './queue';
+
+export type TaskChange = Pick<TaskEditInput, 'status' | 'result' | 'blockReason'>;
+
+/** What an installer does to a job. Each shows at once, or throws the rule's Refusal. */
+export interface Edits {
+  startJob: (jobId: string) => void;
+  submitJob: (jobId: string) => void;
+  editTask: (jobId: string, taskId: string, change: TaskChange) => void;
+  /** Takes over the JPEG at `uri`. */
+  addPhoto: (jobId: string, taskId: string, uri: string) => Promise<void>;
+  removePhoto: (jobId: string, taskId: string, photoId: string) => void;
+  logTroubleshooting: (jobId: string, log: Omit<TroubleshootLogInput, 'id'>) => void;
+}
+
+export function createEdits({ ports, records, serverNow }: Context, queue: Queue): Edits {
+  return {
+    startJob: (jobId) => queue.add(jobId, { kind: 'start' }),
+    submitJob: (jobId) => queue.add(jobId, { kind: 'submit' }),
+    editTask(jobId, taskId, { status, result, blockReason }) {
+      // Done vouches for the ticks or text on this screen, not for what another phone wrote meanwhile.
+      const shown = status === 'done' ? findTask(queue.view(jobId), taskId).result : null;
+      const change = { status, result: result ?? shown ?? undefined, blockReason: blockReason?.trim() };
+      queue.add(jobId, { kind: 'task', taskId, ...change });
+    },
+    async addPhoto(jobId, taskId, uri) {
+      const id = ports.newId();
+      await ports.photoFiles.keep(id, uri).catch((cause: unknown) => {
+        throw new Error('The photo could not be saved: this phone is out of storage. Free some space.', {
+          cause,
+        });
+      });
+      try {
+        // Only a name: iOS moves the documents folder when the app is updated.
+        const localUri = `${id}.jpg`;
+        const takenAt = new Date(serverNow()).toISOString();
+        queue.add(jobId, { kind: 'addPhoto', id, taskId, takenAt, localUri });
+      } catch (error) {
+        await ports.photoFiles.remove(id);
+        throw error;
+      }
+    },
+    removePhoto(jobId, taskId, id) {
+      const uploads = records
+        .queueOf(jobId)
+        .filter(({ edit }) => edit.kind === 'addPhoto' && edit.id === id);
+      queue.add(jobId, { kind: 'removePhoto', id, taskId }, uploads);
+    },
+    logTroubleshooting: (jobId, log) => queue.add(jobId, { ...log, kind: 'troubleshoot', id: ports.newId() }),
+  };
+}

@@ -1,0 +1,87 @@
+import { nextStamp } from '@smart-home/domain/rules/edits';
+import { findTask } from '@smart-home/domain/rules/jobs';
+import { Refusal } from '@smart-home/domain/rules/refusal';
+import type { Edit } from '@smart-home/domain/schemas/edit';
+import type { JobDetail } from '@smart-home/domain/schemas/job';
+import type { Context } from './context';
+import type { Sender } from './sender';
+import { isEqual } from './share';
+import { type QueuedEdit, isDone, isDraft, isWaiting, taskIdOf } from './state';
+import { applyQueued } from './replay';
+
+/** Lets a burst of ticks or keystrokes become one request. */
+const DRAFT_DELAY_MS = 300;
+/** Lets a tap be painted before its request is made. */
+const PAINT_DELAY_MS = 100;
+
+type Unstamped<Each> = Each extends unknown ? Omit<Each, 'reviewRound' | 'updatedAt'> : never;
+/** An edit before the queue has given it a stamp and a round. */
+export type Intent = Unstamped<Edit>;
+
+export interface Queue {
+  view: (jobId: string) => JobDetail;
+  /** Checks an edit against the view and queues it, in place of the given entries. Throws a Refusal. */
+  add: (jobId: string, intent: Intent, replaced?: QueuedEdit[]) => void;
+}
+
+export function createQueue(context: Context, sender: Sender): Queue {
+  const { records, store, device, unsent } = context;
+
+  function view(jobId: string): JobDetail {
+    const job = context.isOpen() ? store.getState().jobs[jobId] : undefined;
+    if (!job) throw new Refusal('not_found', 'This job is no longer on this phone');
+    return job;
+  }
+
+  function stamped(job: JobDetail, intent: Intent, now: number): Edit {
+    if (intent.kind === 'troubleshoot') return intent;
+    const { reviewRound } = job;
+    if (intent.kind !== 'task') return { ...intent, reviewRound };
+    return { ...intent, reviewRound, updatedAt: nextStamp(findTask(job, intent.taskId), now) };
+  }
+
+  function toQueued(job: JobDetail, intent: Intent): QueuedEdit {
+    const now = context.serverNow();
+    const edit = stamped(job, intent, now);
+    return {
+      id: context.ports.newId(),
+      order: Math.max(now, (store.getState().queue.at(-1)?.order ?? 0) + 1),
+      jobId: job.id,
+      edit,
+      madeAt: edit.kind === 'task' ? edit.updatedAt : new Date(now).toISOString(),
+      unitLabel: job.unitLabel,
+      taskTitle: job.tasks.find(({ id }) => id === taskIdOf(edit))?.title,
+    };
+  }
+
+  /** The draft that a new one was typed on top of, if the server cannot have seen it. */
+  function overwrittenDraft(job: JobDetail, last: QueuedEdit | undefined): QueuedEdit[] {
+    if (last?.edit.kind !== 'task' || !isDraft(last.edit) || !unsent.has(last.id)) return [];
+    return isEqual(findTask(job, last.edit.taskId).result, last.edit.result) ? [last] : [];
+  }
+
+  return {
+    view,
+    add(jobId, intent, replaced = []) {
+      const job = view(jobId);
+      const queued = toQueued(job, intent);
+      const { edit } = queued;
+      if (isEqual(job, applyQueued(job, queued, context.member))) {
+        return records.change({ dropEdits: replaced });
+      }
+      const { online, saveState } = device.getState();
+      const earlier = records
+        .queueOf(jobId)
+        .filter((other) => isWaiting(other) && taskIdOf(other.edit) === taskIdOf(edit));
+      if (online && isDone(edit) && earlier.some((other) => other.edit.kind === 'addPhoto')) {
+        queued.expectsUploads = true;
+      }
+      const dropEdits = [...replaced, ...(isDraft(edit) ? overwrittenDraft(job, earlier.at(-1)) : [])];
+      for (const { id } of dropEdits) unsent.delete(id);
+      unsent.add(queued.id);
+      if (saveState === 'saved') device.setState({ saveState: 'saving' });
+      records.change({ queue: [queued], dropEdits });
+      if (online) sender.schedule(jobId, isDraft(edit) ? DRAFT_DELAY_MS : PAINT_DELAY_MS);
+    },
+  };
+}

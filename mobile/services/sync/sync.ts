@@ -1,0 +1,165 @@
+import type { Session } from '@smart-home/domain/schemas/account';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createClock } from './clock';
+import { createDisk, decode } from './disk';
+import { folderOf } from './records';
+import { createLogin, type Login, readClaims, type Request } from './login';
+import type { Ports } from './ports';
+import { signedOut } from './requestError';
+import { share } from './share';
+import { type Account, type DeviceState, EMPTY_STATE, type SessionState, type SyncState } from './state';
+import { createTransport } from './transport';
+import { createMemberSync, type MemberSync } from './memberSync';
+
+const DEVICE = 'device/';
+const ACCOUNT = 'account';
+const SIGNED_OUT = { state: 'signedOut', member: null, organization: null } as const;
+
+export interface SyncService {
+  session: StoreApi<SessionState>;
+  work: StoreApi<SyncState>;
+  device: StoreApi<DeviceState>;
+  /** As the signed-in member, if there is one. */
+  request: Request;
+  accessToken: () => Promise<string>;
+  serverNow: () => number;
+  memberSync: () => MemberSync | undefined;
+  /** Opens the last member's work from disk, with no network. */
+  restore: () => Promise<void>;
+  signIn: (path: string, body: unknown) => Promise<void>;
+  signOut: () => Promise<void>;
+  /** Starts sending the queue, and resolves when the server's changes are in. Never rejects. */
+  sync: () => Promise<void>;
+  flush: () => Promise<void>;
+  /** Follows a write that another browser tab made to the shared storage. */
+  notice: (key: string, text: string | null) => void;
+}
+
+export function createSync(ports: Ports): SyncService {
+  const session = createStore<SessionState>(() => ({ ...SIGNED_OUT, state: 'loading' }));
+  const work = createStore<SyncState>(() => EMPTY_STATE);
+  const device = createStore<DeviceState>(() => ({ online: true, saveState: 'saved' }));
+  const disk = createDisk(ports.storage, (saveState) => device.setState({ saveState }));
+  const clock = createClock(ports.now, disk, DEVICE);
+  const send = createTransport(ports, { onReach, onServerTime: clock.correct });
+  let active: { login: Login; memberSync: MemberSync } | undefined;
+  /** The last member's calls that can still set or clear the browser's cookie. */
+  let leaving: Promise<unknown> = Promise.resolve();
+
+  function onReach(online: boolean): void {
+    if (online === device.getState().online) return;
+    device.setState({ online });
+    if (online) void active?.memberSync.sendAll();
+  }
+
+  function updateAccount({ member, organization }: Account): void {
+    const next = share<SessionState>(session.getState(), { state: 'signedIn', member, organization });
+    if (next === session.getState()) return;
+    disk.write(DEVICE + ACCOUNT, { member, organization });
+    session.setState(next);
+  }
+
+  function accountOf({ member, organization, accessToken }: Session): Account {
+    return { member: { ...member, role: readClaims(accessToken).role }, organization };
+  }
+
+  async function open(account: Account, accessToken?: string): Promise<void> {
+    const { member } = account;
+    const records = await disk.read(folderOf(member));
+    close();
+    const login = createLogin({
+      memberId: member.id,
+      accessToken,
+      send,
+      tokenStore: ports.tokenStore,
+      serverNow: clock.now,
+      onRenewed: (renewed) => updateAccount(accountOf(renewed)),
+      onRefused: () => void forget(),
+    });
+    const memberSync = createMemberSync({
+      member,
+      ports,
+      disk,
+      device,
+      store: work,
+      request: login.request,
+      serverNow: clock.now,
+      onAccount: updateAccount,
+    });
+    active = { login, memberSync };
+    memberSync.absorb(records);
+    session.setState({ state: 'signedIn', ...account });
+  }
+
+  function close(): void {
+    if (!active) return;
+    active.memberSync.close();
+    leaving = active.login.end();
+    active = undefined;
+    session.setState(SIGNED_OUT);
+    work.setState(EMPTY_STATE);
+  }
+
+  async function forget(): Promise<void> {
+    active?.memberSync.forgetCache();
+    close();
+    disk.write(DEVICE + ACCOUNT, undefined);
+    await Promise.allSettled([disk.flush(), ports.tokenStore.clear()]);
+  }
+
+  async function sync(): Promise<void> {
+    void disk.flush();
+    void active?.memberSync.sendAll();
+    await active?.memberSync.pull();
+  }
+
+  return {
+    session,
+    work,
+    device,
+    sync,
+    flush: disk.flush,
+    serverNow: clock.now,
+    memberSync: () => active?.memberSync,
+    request: (call) => (active ? active.login.request(call) : send(call)),
+    accessToken: () => active?.login.accessToken() ?? Promise.reject(signedOut()),
+    async restore() {
+      try {
+        const records = await disk.read(DEVICE);
+        clock.restore(records);
+        const account = records.get(ACCOUNT) as Account | undefined;
+        if (account) await open(account);
+      } finally {
+        if (!active) session.setState(SIGNED_OUT);
+      }
+    },
+    async signIn(path, body) {
+      await leaving;
+      const reply = await send<Session>({ method: 'POST', path, body });
+      if (active) await forget();
+      await ports.tokenStore.write(reply.refreshToken);
+      const account = accountOf(reply);
+      disk.write(DEVICE + ACCOUNT, account);
+      await open(account, reply.accessToken);
+    },
+    async signOut() {
+      const refreshToken = await ports.tokenStore.read().catch(() => null);
+      await forget();
+      const body = refreshToken ? { refreshToken } : {};
+      // Signing out works with no signal, so telling the server is best effort.
+      leaving = leaving.then(() => send({ method: 'POST', path: '/auth/logout', body })).catch(() => null);
+    },
+    notice(storedKey, text) {
+      const [key, value] = decode(storedKey, text) ?? [];
+      const { member } = session.getState();
+      if (key === DEVICE + ACCOUNT) {
+        const account = value as Account | undefined;
+        if (account?.member.id === member?.id) return;
+        close();
+        if (account) void open(account);
+      } else if (member && key?.startsWith(folderOf(member))) {
+        active?.memberSync.absorb(new Map([[key.slice(folderOf(member).length), value]]));
+      }
+    },
+  };
+}

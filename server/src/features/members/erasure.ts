@@ -1,0 +1,32 @@
+import { rm } from 'node:fs/promises';
+import type { Context } from '../../context';
+import { write } from '../../db/write';
+import { emptyOutboxOf } from '../../mail/outbox';
+import { photoFolder } from '../photos/files';
+import { eraseAccount } from './leaving';
+import { readTeam } from './queries';
+
+/** Every step can be repeated, and files go before the rows that lead to them, so a crash leaves nothing behind. */
+export async function carryOutDeletions(context: Context): Promise<void> {
+  const requests = await context.db
+    .selectFrom('deletionRequests')
+    .leftJoin('users', 'users.id', 'deletionRequests.userId')
+    .leftJoin('members', 'members.userId', 'deletionRequests.userId')
+    .select(['deletionRequests.id', 'deletionRequests.userId', 'users.email', 'members.orgId'])
+    .where('state', '=', 'open')
+    .orderBy('requestedAt')
+    .execute();
+
+  for (const { id, userId, email, orgId } of requests) {
+    // No one can join an organization with no members, as invites end with the admin who made them.
+    const abandoned = orgId !== null && (await readTeam(context.db, orgId)).length === 0;
+    if (abandoned) await rm(photoFolder(context.settings.dataDir, orgId), { recursive: true, force: true });
+    if (email) await emptyOutboxOf(context, email);
+    await write(context, async (tx) => {
+      if (abandoned) await tx.db.deleteFrom('organizations').where('id', '=', orgId).execute();
+      if (email) await tx.db.deleteFrom('invites').where('email', '=', email).execute();
+      await eraseAccount(tx, userId);
+      await tx.db.updateTable('deletionRequests').set({ state: 'done' }).where('id', '=', id).execute();
+    });
+  }
+}

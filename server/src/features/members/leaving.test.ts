@@ -1,0 +1,177 @@
+import { existsSync } from 'node:fs';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { inviteMember } from '../../client/actions';
+import { write } from '../../db/write';
+import { photoFolder } from '../photos/files';
+import { createCrew, PASSWORD, TASKS } from '../../testing/crew';
+import { dumpDatabase } from '../../testing/dump';
+import { listen } from '../../testing/events';
+import { startTestServer } from '../../testing/server';
+import { endMembership } from './leaving';
+
+let server, crew;
+beforeEach(async () => {
+  server = await startTestServer();
+  crew = await createCrew(server);
+});
+afterEach(() => server.stop());
+
+const outcomeFor = async (member) => (await member.get('/me/deletion-outcome')).outcome;
+const rowsWith = async (...words) =>
+  (await dumpDatabase(server)).filter((row) => words.some((word) => row.includes(word)));
+
+async function completeJob(worker) {
+  await crew.link();
+  const job = await crew.addJob({
+    assignee: worker,
+    tasks: [TASKS.note, TASKS.photo, TASKS.pairing, TASKS.moveIn],
+  });
+  await crew.submit(job, worker);
+  await worker.post(`/jobs/${job.id}/review`, { reviewRound: 0, verdicts: [] });
+  const resident = {
+    firstName: 'Rosa',
+    lastName: 'Resident',
+    email: 'rosa@example.com',
+    moveInDate: crew.date(1),
+  };
+  await worker.post('/move-ins', { jobId: job.id, ...resident }, { 'idempotency-key': 'move-in' });
+  return job;
+}
+
+test('a removed member’s token, refresh token, password and socket stop at once', async () => {
+  const { installer, admin } = crew;
+  const { socket } = await listen(server.url, installer.session.accessToken);
+  await admin.delete(`/members/${installer.id}`);
+
+  expect((await installer.send('GET', '/jobs')).status).toBe(401);
+  const login = await server.api.send('POST', '/auth/login', { email: installer.email, password: PASSWORD });
+  expect(login.status).toBe(401);
+  await expect.poll(() => socket.connected).toBe(false);
+  await expect(listen(server.url, installer.session.accessToken)).rejects.toThrow('not_signed_in');
+  expect(await rowsWith('Ian Installer', installer.email)).toEqual([]);
+
+  await admin.delete(`/members/${installer.id}`);
+  const back = await inviteMember(admin, { email: installer.email, role: 'installer', displayName: 'Ian' });
+  expect(back.id).not.toBe(installer.id);
+});
+
+test('removal unassigns future jobs, flags other unfinished ones and keeps the history', async () => {
+  const jobs = [];
+  for (const days of [1, 5, 0, -2, 3, -1]) jobs.push(await crew.addJob({ scheduledDate: crew.date(days) }));
+  await crew.installer.post(`/jobs/${jobs[4].id}/start`, { reviewRound: 0 });
+  await crew.review(await crew.submit(jobs[5]));
+  const listener = await listen(server.url, crew.manager.session.accessToken);
+
+  await crew.admin.delete(`/members/${crew.installer.id}`);
+
+  const { items, total } = await crew.manager.get('/jobs');
+  expect(items.map((job) => [job.status, job.scheduledDate, job.assigneeName, job.needsReassigning])).toEqual(
+    [
+      ['unassigned', crew.date(1), null, false],
+      ['unassigned', crew.date(5), null, false],
+      ['scheduled', crew.date(0), 'Former member', true],
+      ['scheduled', crew.date(-2), 'Former member', true],
+      ['in_progress', crew.date(3), 'Former member', true],
+      ['completed', crew.date(-1), 'Former member', false],
+    ],
+  );
+  expect([total, (await crew.manager.get('/jobs?status=unassigned&size=1')).total]).toEqual([6, 2]);
+  await expect
+    .poll(() => listener.events.map(({ jobId }) => jobId))
+    .toEqual(expect.arrayContaining(jobs.slice(0, 5).map(({ id }) => id)));
+  listener.close();
+});
+
+test('the last admin stays, even when two remove each other at once', async () => {
+  expect((await crew.admin.send('DELETE', `/members/${crew.admin.id}`)).body.code).toBe('last_admin');
+  const second = await crew.addMember('admin');
+  await Promise.all([
+    crew.admin.send('DELETE', `/members/${second.id}`),
+    second.send('DELETE', `/members/${crew.admin.id}`),
+  ]);
+  const { items } = await crew.manager.get('/members');
+  expect(items.filter(({ role }) => role === 'admin')).toHaveLength(1);
+});
+
+test('a removed admin’s open invites end with them', async () => {
+  const second = await crew.addMember('admin');
+  const { token } = await second.post('/invites', { email: 'spare@example.com', role: 'admin' });
+  await crew.admin.delete(`/members/${second.id}`);
+  expect((await server.api.send('POST', '/auth/invite/preview', { token })).body.code).toBe('link_spent');
+});
+
+test('after a deletion the name and email are in no table and no saved mail, and the work stays', async () => {
+  const leaver = await crew.addMember('admin', 'Zelda Quarrington');
+  const job = await completeJob(leaver);
+  await leaver.post('/templates', { name: 'Standard', tasks: [TASKS.note] });
+  await (await createCrew(server)).admin.post('/invites', { email: leaver.email, role: 'installer' });
+  await server.api.post('/auth/magic-link', { email: leaver.email });
+  await server.api.send('POST', '/auth/login', { email: leaver.email, password: 'a wrong password' });
+  await server.context.background.runAll();
+  expect(await rowsWith('Quarrington', leaver.email)).toHaveLength(3);
+
+  expect(await outcomeFor(leaver)).toBe('account');
+  const request = await leaver.post('/me/deletion-requests');
+  expect((await leaver.send('GET', '/jobs')).status).toBe(401);
+  await server.context.background.runAll();
+
+  expect(await rowsWith('Zelda', 'Quarrington', leaver.email)).toEqual([]);
+  expect(await rowsWith(request.id)).toEqual([expect.stringContaining('"state":"done"')]);
+  const outbox = join(server.settings.dataDir, 'outbox');
+  const mails = await Promise.all(
+    (await readdir(outbox)).map((name) => readFile(join(outbox, name), 'utf8')),
+  );
+  expect(mails.join()).toContain(crew.installer.email);
+  expect(mails.join()).not.toContain(leaver.email);
+  const [review] = (await crew.manager.get(`/jobs/${job.id}/reviews`)).items;
+  expect([review.reviewerName, ...review.evidence.map((task) => task.completedByName)]).toEqual(
+    Array(4).fill('Former member'),
+  );
+});
+
+test('a request that a crash left open is carried out at the next start', async () => {
+  const { member } = crew.installer.session;
+  await write(server.context, async (tx) => {
+    await endMembership(tx, member, crew.date());
+    const request = { id: 'left-open', userId: member.userId, requestedAt: tx.now, state: 'open' };
+    await tx.db.insertInto('deletionRequests').values(request).execute();
+  });
+  await server.restart();
+  await expect.poll(() => rowsWith(member.email, member.displayName)).toEqual([]);
+});
+
+test('the last admin must first make another, and a confirmation that no longer holds deletes nothing', async () => {
+  const { admin, manager, installer } = crew;
+  expect(await outcomeFor(admin)).toBe('needs_another_admin');
+  expect((await admin.send('POST', '/me/deletion-requests')).body.code).toBe('last_admin');
+  for (const { id } of [manager, installer]) await admin.delete(`/members/${id}`);
+  expect((await admin.send('POST', '/me/deletion-requests', { outcome: 'account' })).body.code).toBe(
+    'team_changed',
+  );
+  expect(await outcomeFor(admin)).toBe('organization');
+});
+
+test('the only member takes the organization, its photos and its residents with them, and nothing else', async () => {
+  const { admin, manager, installer } = crew;
+  await completeJob(manager);
+  await admin.post('/invites', { email: 'late@example.com', role: 'installer' });
+  for (const { id } of [manager, installer]) await admin.delete(`/members/${id}`);
+  const photos = photoFolder(server.settings.dataDir, admin.session.organization.id);
+  expect(await readdir(photos)).toHaveLength(2);
+  await server.context.background.runAll();
+  const own = await dumpDatabase(server);
+  const neighbours = await createCrew(server);
+  await neighbours.submit(await neighbours.addJob({ tasks: [TASKS.photo] }));
+  const theirs = (await dumpDatabase(server)).filter((row) => !own.includes(row));
+
+  await admin.post('/me/deletion-requests', { outcome: 'organization' });
+  await server.context.background.runAll();
+
+  expect((await dumpDatabase(server)).filter((row) => !row.startsWith('deletionRequests'))).toEqual(theirs);
+  expect(existsSync(photos)).toBe(false);
+  expect(
+    await readdir(photoFolder(server.settings.dataDir, neighbours.admin.session.organization.id)),
+  ).toHaveLength(2);
+});

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { LIMITS } from '@smart-home/domain/rules/limits';
+import { flush, PHOTOS_FOLDER } from '../../dataFolder';
+import { errors } from '../../http/errors';
+import { megabytes } from '../../http/limits';
+import { prepareJpeg } from './jpeg';
+
+export const RENDITIONS = ['file', 'thumbnail'] as const;
+export type Rendition = (typeof RENDITIONS)[number];
+
+/** Holds all of an organization's photos. */
+export function photoFolder(dataDir: string, orgId: string): string {
+  return join(dataDir, PHOTOS_FOLDER, orgId);
+}
+
+export function photoPath(folder: string, file: string, rendition: Rendition): string {
+  return join(folder, rendition === 'file' ? `${file}.jpg` : `${file}.thumbnail.jpg`);
+}
+
+export function assertWithinLimit(bytes: number): void {
+  if (bytes > LIMITS.photoBytes)
+    throw errors.tooLarge(`A photo can be at most ${megabytes(LIMITS.photoBytes)}`);
+}
+
+/**
+ * Puts an upload and its thumbnail safely on disk under a name of their own, and gives that name. Nothing
+ * is served until the database holds the name, so no one ever sees a half-written or overwritten photo.
+ */
+export async function storeUpload(folder: string, upload: Readable): Promise<string> {
+  const file = randomUUID();
+  const full = photoPath(folder, file, 'file');
+  const small = photoPath(folder, file, 'thumbnail');
+  if (await mkdir(folder, { recursive: true })) {
+    await Promise.all([flush(dirname(folder), 'folder'), flush(dirname(dirname(folder)), 'folder')]);
+  }
+  try {
+    await pipeline(withinLimit(upload), createWriteStream(full));
+    const { thumbnail, reduced } = await prepareJpeg(full);
+    if (reduced) await writeFile(full, reduced);
+    await writeFile(small, thumbnail);
+    await Promise.all([flush(full, 'file'), flush(small, 'file'), flush(folder, 'folder')]);
+    return file;
+  } catch (error) {
+    // The unread rest would stall the connection's next request.
+    upload.resume();
+    await discardFiles(folder, file);
+    throw upload.readableAborted ? errors.invalid('The upload was cut short') : error;
+  }
+}
+
+async function* withinLimit(upload: Readable): AsyncGenerator<Buffer> {
+  let bytes = 0;
+  // Destroying the request would close the connection before the refusal is sent.
+  for await (const chunk of upload.iterator({ destroyOnReturn: false })) {
+    bytes += chunk.length;
+    assertWithinLimit(bytes);
+    yield chunk;
+  }
+}
+
+export async function discardFiles(folder: string, file: string): Promise<void> {
+  await Promise.all(RENDITIONS.map((rendition) => rm(photoPath(folder, file, rendition), { force: true })));
+}

@@ -1,0 +1,68 @@
+import type { Readable } from 'node:stream';
+import { assertRound } from '@smart-home/domain/rules/edits';
+import { findTask, isWorkable, withTask } from '@smart-home/domain/rules/jobs';
+import { Refusal } from '@smart-home/domain/rules/refusal';
+import type { Member } from '@smart-home/domain/schemas/account';
+import type { JobDetail } from '@smart-home/domain/schemas/job';
+import type { Photo } from '@smart-home/domain/schemas/task';
+import type { Context } from '../../context';
+import { type Tx, write } from '../../db/write';
+import { ApiError, errors } from '../../http/errors';
+import { assertMaySee, lockJobFor } from '../jobs/access';
+import { saveJob } from '../jobs/save';
+import { discardFiles, photoFolder, storeUpload } from './files';
+import { findPhoto } from './queries';
+
+type Uploaded = Photo & { job: JobDetail };
+
+/** Stores the file of an announced photo. The first file to arrive stays, and a repeat succeeds. */
+export async function receivePhoto(
+  context: Context,
+  caller: Member,
+  id: string,
+  upload: Readable,
+): Promise<Uploaded> {
+  const announced = await findPhoto(context.db, id);
+  assertMaySee(caller, announced, 'photo');
+  const folder = photoFolder(context.settings.dataDir, caller.orgId);
+  const file = await storeUpload(folder, upload);
+  try {
+    const { job, unused } = await write(context, async (tx) =>
+      attach(tx, await lockJobFor(tx, caller, announced.jobId), id, file),
+    );
+    if (unused) context.background.spawn('Discarding a photo', () => discardFiles(folder, unused));
+    return {
+      id,
+      taskId: announced.taskId,
+      storageKey: id,
+      takenAt: announced.takenAt,
+      uploadState: 'uploaded',
+      job,
+    };
+  } catch (error) {
+    // After any other failure the commit may yet have gone through.
+    if (error instanceof ApiError || error instanceof Refusal) await discardFiles(folder, file);
+    throw error;
+  }
+}
+
+async function attach(
+  tx: Tx,
+  job: JobDetail,
+  id: string,
+  file: string,
+): Promise<{ job: JobDetail; unused: string | null }> {
+  const photo = await findPhoto(tx.db, id);
+  if (!photo) throw errors.notFound('photo');
+  if (photo.uploadState === 'uploaded') return { job, unused: file };
+  assertRound(job, photo.reviewRound);
+  if (!isWorkable(job)) throw errors.wrongState('This job was submitted before the photo arrived');
+  if (photo.removedAt) throw errors.notFound('photo');
+
+  await tx.db.updateTable('photos').set({ file }).where('id', '=', id).execute();
+  const task = findTask(job, photo.taskId);
+  const photos = task.photos.map((other): Photo =>
+    other.id === id ? { ...other, uploadState: 'uploaded' } : other,
+  );
+  return { job: await saveJob(tx, job, withTask(job, { ...task, photos })), unused: photo.file };
+}

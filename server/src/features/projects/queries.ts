@@ -1,0 +1,76 @@
+import { isOverdue, percentComplete, projectStatus } from '@smart-home/domain/rules/projects';
+import type { List, PageQuery } from '@smart-home/domain/schemas/fields';
+import type { Project } from '@smart-home/domain/schemas/project';
+import { countRows, listed, offsetOf } from '../../db/rows';
+import type { Db, Tables } from '../../db/schema';
+import type { Tx } from '../../db/write';
+import { errors } from '../../http/errors';
+
+type ProjectRow = Tables['projects'];
+
+const projectsOf = (db: Db, orgId: string) =>
+  db
+    .selectFrom('projects')
+    .innerJoin('properties', 'properties.id', 'projects.propertyId')
+    .selectAll('projects')
+    .select('properties.name as propertyName')
+    .where('projects.orgId', '=', orgId);
+
+function toProject(row: ProjectRow & { propertyName: string }, today: string): Project {
+  return { ...row, percentComplete: percentComplete(row), overdue: isOverdue(row, today) };
+}
+
+/** Active projects first, by deadline. */
+export async function listProjects(
+  db: Db,
+  orgId: string,
+  page: PageQuery,
+  today: string,
+): Promise<List<Project>> {
+  const rows = await projectsOf(db, orgId)
+    .orderBy('status')
+    .orderBy('deadline')
+    .orderBy('projects.id')
+    .limit(page.size)
+    .offset(offsetOf(page))
+    .execute();
+  const items = rows.map((row) => toProject(row, today));
+  return listed(items, page, () => countRows(db.selectFrom('projects').where('orgId', '=', orgId)));
+}
+
+export async function readProject(db: Db, orgId: string, id: string, today: string): Promise<Project> {
+  const row = await projectsOf(db, orgId).where('projects.id', '=', id).executeTakeFirst();
+  if (!row) throw errors.notFound('project');
+  return toProject(row, today);
+}
+
+/** Holds the project until the write ends. */
+export async function lockProject(tx: Tx, orgId: string, id: string): Promise<ProjectRow> {
+  const project = await tx.db
+    .updateTable('projects')
+    .set((eb) => ({ jobsTotal: eb.ref('jobsTotal') }))
+    .where((eb) => eb.and({ id, orgId }))
+    .returningAll()
+    .executeTakeFirst();
+  if (!project) throw errors.notFound('project');
+  return project;
+}
+
+/** Keeps a project's counts true, and with them its status. */
+export async function adjustProject(
+  tx: Tx,
+  orgId: string,
+  id: string,
+  by: Pick<Project, 'jobsTotal' | 'jobsCompleted'>,
+): Promise<void> {
+  const project = await lockProject(tx, orgId, id);
+  const counts = {
+    jobsTotal: project.jobsTotal + by.jobsTotal,
+    jobsCompleted: project.jobsCompleted + by.jobsCompleted,
+  };
+  await tx.db
+    .updateTable('projects')
+    .set({ ...counts, status: projectStatus(project.status, counts) })
+    .where('id', '=', id)
+    .execute();
+}
