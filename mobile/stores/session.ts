@@ -44,9 +44,9 @@ export async function restoreSession(): Promise<void> {
 }
 
 /** Makes an auth call that replies with a session, and signs its member in. */
-export function startSession(path: string, body: unknown): Promise<void> {
+export const startSession: typeof sync.signIn = (name, input) => {
   goLive();
-  return sync.signIn(path, body);
-}
+  return sync.signIn(name, input);
+};
 
 export const signOut: () => Promise<void> = sync.signOut;

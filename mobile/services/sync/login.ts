@@ -2,16 +2,14 @@ import type { Role, Session } from '@smart-home/domain/schemas/account';
 import { jwtDecode } from 'jwt-decode';
 import type { TokenStore } from './ports';
 import { hasStatus, signedOut } from './requestError';
-import type { Call, Send } from './transport';
+import type { Api, Transport } from './transport';
 
 /** A token this close to expiry is renewed first, so that a slow upload does not outlive it. */
 const EXPIRY_MARGIN_MS = 60_000;
 
-export type Request = <Reply>(call: Call) => Promise<Reply>;
-
 /** One member's tokens. A call stays with the login that it started under, and fails once that has ended. */
 export interface Login {
-  request: Request;
+  api: Api;
   accessToken: () => Promise<string>;
   /** Resolves when no renewal is under way any more. */
   end: () => Promise<unknown>;
@@ -21,7 +19,7 @@ interface Options {
   memberId: string;
   /** Absent after a restart: the access token is never stored. */
   accessToken?: string;
-  send: Send;
+  transport: Transport;
   tokenStore: TokenStore;
   serverNow: () => number;
   onRenewed: (session: Session) => void;
@@ -33,7 +31,7 @@ export function readClaims(accessToken: string): { role: Role; exp: number } {
 }
 
 export function createLogin(options: Options): Login {
-  const { memberId, send, tokenStore, serverNow, onRenewed, onRefused } = options;
+  const { memberId, transport, tokenStore, serverNow, onRenewed, onRefused } = options;
   let current = options.accessToken;
   let renewing: Promise<string> | undefined;
   let ended = false;
@@ -48,7 +46,7 @@ export function createLogin(options: Options): Login {
     if (refreshToken === null) return null;
     const body = refreshToken ? { refreshToken } : {};
     try {
-      return await send<Session>({ method: 'POST', path: '/auth/refresh', body });
+      return await transport()('POST /auth/refresh', { body });
     } catch (error) {
       if (hasStatus(error, 401)) return null;
       throw error;
@@ -78,10 +76,10 @@ export function createLogin(options: Options): Login {
     return renewing;
   }
 
-  async function attempt<Reply>(call: Call, token: string): Promise<Reply> {
+  async function attempt<Reply>(call: (api: Api) => Promise<Reply>, token: string): Promise<Reply> {
     assertActive();
     try {
-      return await send<Reply>(call, token);
+      return await call(transport(token));
     } catch (error) {
       if (hasStatus(error, 401) && current === token) current = undefined;
       throw error;
@@ -93,13 +91,14 @@ export function createLogin(options: Options): Login {
 
   return {
     accessToken,
-    async request<Reply>(call: Call): Promise<Reply> {
+    async api(name, ...input) {
+      const call = (api: Api) => api(name, ...input);
       const token = await accessToken();
       try {
-        return await attempt<Reply>(call, token);
+        return await attempt(call, token);
       } catch (error) {
         if (!hasStatus(error, 401)) throw error;
-        return attempt<Reply>(call, await accessToken());
+        return attempt(call, await accessToken());
       }
     },
     end() {

@@ -1,13 +1,17 @@
-import type { ErrorBody } from '@smart-home/domain/schemas/fields';
+import type { ErrorBody, ErrorCode } from '@smart-home/domain/api/errors';
+
+/** The API's codes, and the phone's own. */
+export type FailureCode =
+  ErrorCode | 'no_reply' | 'signed_out' | 'photo_lost' | 'job_reassigned' | 'job_deleted';
 
 /** A call that did not succeed. The message is fit to show; status 0 means that no reply came. */
 export class RequestError extends Error {
-  readonly code: string;
+  readonly code: FailureCode;
   readonly fields?: Record<string, string>;
 
   constructor(
     readonly status: number,
-    { code, message, fields }: ErrorBody,
+    { code, message, fields }: Omit<ErrorBody, 'code'> & { code: FailureCode },
   ) {
     super(status === 403 ? 'Not allowed' : message);
     this.name = 'RequestError';

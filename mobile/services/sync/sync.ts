@@ -1,35 +1,39 @@
+import type { Input } from '@smart-home/domain/api/call';
 import type { Session } from '@smart-home/domain/schemas/account';
+import { replaceEqualDeep } from '@tanstack/query-core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createClock } from './clock';
 import { createDisk, decode } from './disk';
 import { folderOf } from './records';
-import { createLogin, type Login, readClaims, type Request } from './login';
+import { createLogin, type Login, readClaims } from './login';
 import type { Ports } from './ports';
 import { signedOut } from './requestError';
-import { share } from './share';
 import { type Account, type DeviceState, EMPTY_STATE, type SessionState, type SyncState } from './state';
-import { createTransport } from './transport';
+import { type Api, createTransport } from './transport';
 import { createMemberSync, type MemberSync } from './memberSync';
 
 const DEVICE = 'device/';
 const ACCOUNT = 'account';
 const SIGNED_OUT = { state: 'signedOut', member: null, organization: null } as const;
 
+/** The routes that reply with a session. */
+type SignInRoute = `POST /auth/${'register' | 'login' | 'magic-link/verify' | 'invite/accept'}`;
+
 export interface SyncService {
   session: StoreApi<SessionState>;
-  work: StoreApi<SyncState>;
+  store: StoreApi<SyncState>;
   device: StoreApi<DeviceState>;
   /** As the signed-in member, if there is one. */
-  request: Request;
+  api: Api;
   accessToken: () => Promise<string>;
   serverNow: () => number;
-  memberSync: () => MemberSync | undefined;
+  forMember: () => MemberSync | undefined;
   /** Opens the last member's work from disk, with no network. */
   restore: () => Promise<void>;
-  signIn: (path: string, body: unknown) => Promise<void>;
+  signIn: <Name extends SignInRoute>(name: Name, input: Input<Name, string>) => Promise<void>;
   signOut: () => Promise<void>;
   /** Starts sending the queue, and resolves when the server's changes are in. Never rejects. */
-  sync: () => Promise<void>;
+  run: () => Promise<void>;
   flush: () => Promise<void>;
   /** Follows a write that another browser tab made to the shared storage. */
   notice: (key: string, text: string | null) => void;
@@ -37,11 +41,11 @@ export interface SyncService {
 
 export function createSync(ports: Ports): SyncService {
   const session = createStore<SessionState>(() => ({ ...SIGNED_OUT, state: 'loading' }));
-  const work = createStore<SyncState>(() => EMPTY_STATE);
+  const store = createStore<SyncState>(() => EMPTY_STATE);
   const device = createStore<DeviceState>(() => ({ online: true, saveState: 'saved' }));
   const disk = createDisk(ports.storage, (saveState) => device.setState({ saveState }));
   const clock = createClock(ports.now, disk, DEVICE);
-  const send = createTransport(ports, { onReach, onServerTime: clock.correct });
+  const transport = createTransport(ports, { onReach, onServerTime: clock.correct });
   let active: { login: Login; memberSync: MemberSync } | undefined;
   /** The last member's calls that can still set or clear the browser's cookie. */
   let leaving: Promise<unknown> = Promise.resolve();
@@ -53,7 +57,11 @@ export function createSync(ports: Ports): SyncService {
   }
 
   function updateAccount({ member, organization }: Account): void {
-    const next = share<SessionState>(session.getState(), { state: 'signedIn', member, organization });
+    const next = replaceEqualDeep<SessionState>(session.getState(), {
+      state: 'signedIn',
+      member,
+      organization,
+    });
     if (next === session.getState()) return;
     disk.write(DEVICE + ACCOUNT, { member, organization });
     session.setState(next);
@@ -70,7 +78,7 @@ export function createSync(ports: Ports): SyncService {
     const login = createLogin({
       memberId: member.id,
       accessToken,
-      send,
+      transport,
       tokenStore: ports.tokenStore,
       serverNow: clock.now,
       onRenewed: (renewed) => updateAccount(accountOf(renewed)),
@@ -81,8 +89,8 @@ export function createSync(ports: Ports): SyncService {
       ports,
       disk,
       device,
-      store: work,
-      request: login.request,
+      store,
+      api: login.api,
       serverNow: clock.now,
       onAccount: updateAccount,
     });
@@ -97,7 +105,7 @@ export function createSync(ports: Ports): SyncService {
     leaving = active.login.end();
     active = undefined;
     session.setState(SIGNED_OUT);
-    work.setState(EMPTY_STATE);
+    store.setState(EMPTY_STATE);
   }
 
   async function forget(): Promise<void> {
@@ -107,7 +115,7 @@ export function createSync(ports: Ports): SyncService {
     await Promise.allSettled([disk.flush(), ports.tokenStore.clear()]);
   }
 
-  async function sync(): Promise<void> {
+  async function run(): Promise<void> {
     void disk.flush();
     void active?.memberSync.sendAll();
     await active?.memberSync.pull();
@@ -115,13 +123,13 @@ export function createSync(ports: Ports): SyncService {
 
   return {
     session,
-    work,
+    store,
     device,
-    sync,
+    run,
     flush: disk.flush,
     serverNow: clock.now,
-    memberSync: () => active?.memberSync,
-    request: (call) => (active ? active.login.request(call) : send(call)),
+    forMember: () => active?.memberSync,
+    api: (name, ...input) => (active?.login.api ?? transport())(name, ...input),
     accessToken: () => active?.login.accessToken() ?? Promise.reject(signedOut()),
     async restore() {
       try {
@@ -133,9 +141,9 @@ export function createSync(ports: Ports): SyncService {
         if (!active) session.setState(SIGNED_OUT);
       }
     },
-    async signIn(path, body) {
+    async signIn(name, input) {
       await leaving;
-      const reply = await send<Session>({ method: 'POST', path, body });
+      const reply = await transport()<SignInRoute>(name, input);
       if (active) await forget();
       await ports.tokenStore.write(reply.refreshToken);
       const account = accountOf(reply);
@@ -147,7 +155,7 @@ export function createSync(ports: Ports): SyncService {
       await forget();
       const body = refreshToken ? { refreshToken } : {};
       // Signing out works with no signal, so telling the server is best effort.
-      leaving = leaving.then(() => send({ method: 'POST', path: '/auth/logout', body })).catch(() => null);
+      leaving = leaving.then(() => transport()('POST /auth/logout', { body })).catch(() => null);
     },
     notice(storedKey, text) {
       const [key, value] = decode(storedKey, text) ?? [];
