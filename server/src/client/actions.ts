@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { RegisterInput, Role, Session } from '@smart-home/domain/schemas/account';
+import type { RegisterInput, Role } from '@smart-home/domain/schemas/account';
 import type { TaskEditInput } from '@smart-home/domain/schemas/edit';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Pairing } from '@smart-home/domain/schemas/pairing';
@@ -12,7 +12,7 @@ import { ApiClient, MemberClient } from './apiClient';
 export async function registerAdmin(url: string, input: RegisterInput): Promise<MemberClient> {
   return new MemberClient(
     url,
-    await new ApiClient(url).post<Session>('/auth/register', input),
+    await new ApiClient(url).call('POST /auth/register', { body: input }),
     input.password,
   );
 }
@@ -22,11 +22,13 @@ export async function inviteMember(
   { email, role, displayName }: { email: string; role: Role; displayName: string },
 ): Promise<MemberClient> {
   const { url, password } = admin;
-  const { token } = await admin.post<{ token: string }>('/invites', { email, role });
-  const session = await new ApiClient(url).post<Session>('/auth/invite/accept', {
-    token,
-    displayName,
-    password,
+  const { token } = await admin.call('POST /invites', { body: { email, role } });
+  const session = await new ApiClient(url).call('POST /auth/invite/accept', {
+    body: {
+      token,
+      displayName,
+      password,
+    },
   });
   return new MemberClient(url, session, password);
 }
@@ -39,7 +41,10 @@ export function editTask(
   task: Pick<Task, 'id'>,
   edit: Partial<TaskEditInput>,
 ): Promise<Task & { job: JobDetail }> {
-  return member.patch(`/tasks/${task.id}`, { updatedAt: LATEST, reviewRound: 0, ...edit });
+  return member.call('PATCH /tasks/:id', {
+    id: task.id,
+    body: { updatedAt: LATEST, reviewRound: 0, ...edit },
+  });
 }
 
 /** Announces and uploads a photo, and gives its id. */
@@ -50,8 +55,8 @@ export async function addPhoto(
   { reviewRound = 0, takenAt = new Date().toISOString() }: { reviewRound?: number; takenAt?: string } = {},
 ): Promise<string> {
   const id = randomUUID();
-  await member.post('/photos', { id, taskId: task.id, takenAt, reviewRound });
-  await member.put(`/photos/${id}/file`, jpeg);
+  await member.call('POST /photos', { body: { id, taskId: task.id, takenAt, reviewRound } });
+  await member.call('PUT /photos/:id/file', { id, body: jpeg });
   return id;
 }
 
@@ -63,11 +68,11 @@ export async function pairDevice(
   whilePending: () => void,
 ): Promise<Pairing> {
   const { deviceCategory } = task.config;
-  let pairing = await member.post<Pairing>('/pairings', { taskId: task.id, serial, deviceCategory });
+  let pairing = await member.call('POST /pairings', { body: { taskId: task.id, serial, deviceCategory } });
   while (pairing.state === 'pending') {
     whilePending();
     await sleep(10);
-    pairing = await member.get<Pairing>(`/pairings/${pairing.id}`);
+    pairing = await member.call('GET /pairings/:id', { id: pairing.id });
   }
   return pairing;
 }

@@ -1,27 +1,53 @@
+import {
+  addressOf,
+  type AnyInput,
+  type Call,
+  type InputArgs,
+  type Reply,
+  type RouteName,
+} from '@smart-home/domain/api/call';
+import type { ErrorBody } from '@smart-home/domain/api/errors';
 import type { Session } from '@smart-home/domain/schemas/account';
 
-export interface Reply<Body> {
+export interface HttpReply<Body = unknown> {
   status: number;
   headers: Headers;
   /** Parsed JSON, or the bytes of anything else. */
   body: Body;
 }
 
-type HeaderList = Record<string, string>;
+interface Options {
+  headers?: Record<string, string>;
+}
 
-/** Calls the API over HTTP, for the demo, the tests and the benchmarks. Paths leave out `/api`. */
+/** Calls the API over HTTP, for the demo, the tests and the benchmarks. */
 export class ApiClient {
   constructor(readonly url: string) {}
 
-  /** Gives any reply, a refusal included. Bytes are sent as a JPEG, and anything else as JSON. */
-  async send<Body = unknown>(
-    method: string,
-    path: string,
-    body?: unknown,
-    headers: HeaderList = {},
-  ): Promise<Reply<Body>> {
+  /** Gives the reply's body, and throws on a refusal. */
+  readonly call: Call<Options> = async (name, ...input) => {
+    const { status, body } = await this.send(name, ...input);
+    if (status === 200) return body as Reply<typeof name>;
+    throw new Error(`${name} gave ${status} ${JSON.stringify(body)}`);
+  };
+
+  /** Gives the whole reply, a refusal included. */
+  send<Name extends RouteName>(
+    name: Name,
+    ...args: InputArgs<Name, Options>
+  ): Promise<HttpReply<Reply<Name> | ErrorBody>> {
+    const input = (args[0] ?? {}) as AnyInput & Options;
+    const { method, path } = addressOf(name, input);
+    const key: Options['headers'] =
+      input.idempotencyKey === undefined ? {} : { 'idempotency-key': input.idempotencyKey };
+    const reply = this.raw(method, path, input.body, { ...key, ...input.headers });
+    return reply as Promise<HttpReply<Reply<Name> | ErrorBody>>;
+  }
+
+  /** For requests that no route describes. The path leaves out `/api`, and bytes are sent as a JPEG. */
+  async raw(method: string, path: string, body?: unknown, headers?: Options['headers']): Promise<HttpReply> {
     const isFile = body instanceof Uint8Array;
-    const type: HeaderList =
+    const type: Options['headers'] =
       body === undefined ? {} : { 'content-type': isFile ? 'image/jpeg' : 'application/json' };
     const response = await fetch(`${this.url}/api${path}`, {
       method,
@@ -34,21 +60,6 @@ export class ApiClient {
       status: response.status,
       headers: response.headers,
       body: isJson ? JSON.parse(bytes.toString()) : bytes,
-    };
-  }
-
-  // These give the body, and throw on a refusal.
-  readonly get = this.succeeding('GET');
-  readonly post = this.succeeding('POST');
-  readonly put = this.succeeding('PUT');
-  readonly patch = this.succeeding('PATCH');
-  readonly delete = this.succeeding('DELETE');
-
-  private succeeding(method: string) {
-    return async <Body = unknown>(path: string, body?: unknown, headers?: HeaderList): Promise<Body> => {
-      const reply = await this.send<Body>(method, path, body, headers);
-      if (reply.status === 200) return reply.body;
-      throw new Error(`${method} ${path} gave ${reply.status} ${JSON.stringify(reply.body)}`);
     };
   }
 }
@@ -71,20 +82,14 @@ export class MemberClient extends ApiClient {
     return this.session.member.email;
   }
 
-  override async send<Body = unknown>(
-    method: string,
-    path: string,
-    body?: unknown,
-    headers: HeaderList = {},
-  ): Promise<Reply<Body>> {
-    const attempt = (): Promise<Reply<Body>> =>
-      super.send(method, path, body, { authorization: `Bearer ${this.session.accessToken}`, ...headers });
+  override async raw(...[method, path, body, headers]: Parameters<ApiClient['raw']>): Promise<HttpReply> {
+    const attempt = (): Promise<HttpReply> =>
+      super.raw(method, path, body, { authorization: `Bearer ${this.session.accessToken}`, ...headers });
     const reply = await attempt();
     if (reply.status !== 401) return reply;
-    const renewal = await super.send<Session>('POST', '/auth/refresh', {
-      refreshToken: this.session.refreshToken,
-    });
-    if (renewal.status !== 200) return reply;
+    const { refreshToken } = this.session;
+    const renewal = await new ApiClient(this.url).send('POST /auth/refresh', { body: { refreshToken } });
+    if ('code' in renewal.body) return reply;
     this.session = renewal.body;
     return attempt();
   }
