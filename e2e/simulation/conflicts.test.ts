@@ -10,10 +10,10 @@ test('work on a reassigned unit is set aside while the next unit syncs, and can 
   const { crew } = field;
   const next = await crew.addJob();
   const { job, taskId, phone } = await field.working(TASKS.note, TASKS.photo);
-  phone.app.editTask(job.id, taskId, done('First unit'));
-  await phone.app.addPhoto(job.id, job.tasks[1]!.id, 'camera');
-  phone.app.editTask(next.id, next.tasks[0]!.id, done('Second unit'));
-  await crew.manager.patch(`/jobs/${job.id}`, { assigneeId: crew.admin.id });
+  phone.member.editTask(job.id, taskId, done('First unit'));
+  await phone.member.addPhoto(job.id, job.tasks[1]!.id, 'camera');
+  phone.member.editTask(next.id, next.tasks[0]!.id, done('Second unit'));
+  await crew.manager.call('PATCH /jobs/:id', { id: job.id, body: { assigneeId: crew.admin.id } });
   await phone.runSync();
   await phone.restart();
 
@@ -21,10 +21,10 @@ test('work on a reassigned unit is set aside while the next unit syncs, and can 
   expect(Object.keys(phone.state.jobs)).toEqual([next.id]);
   expect(kinds(phone)).toEqual(['task: job_reassigned', 'addPhoto: job_reassigned']);
   expect(phone.state.queue[0]!.setAside!.message).toContain('Not allowed');
-  await expect(phone.app.retry(job.id)).rejects.toThrow('Ask a manager for this job back');
+  await expect(phone.member.retry(job.id)).rejects.toThrow('Ask a manager for this job back');
 
-  await crew.manager.patch(`/jobs/${job.id}`, { assigneeId: crew.installer.id });
-  await phone.app.retry(job.id);
+  await crew.manager.call('PATCH /jobs/:id', { id: job.id, body: { assigneeId: crew.installer.id } });
+  await phone.member.retry(job.id);
   await phone.runSync();
   expect((await field.onServer(job)).tasks).toMatchObject([
     done('First unit'),
@@ -39,7 +39,7 @@ test('rework counts on a phone whose clock is an hour behind the rejection', asy
   await phone.runSync();
   field.server.clock.advance(5 * MINUTE_MS);
   phone.skewMs = -60 * MINUTE_MS;
-  phone.app.editTask(job.id, taskId, done('Reworked'));
+  phone.member.editTask(job.id, taskId, done('Reworked'));
   await phone.runSync();
   expect((await field.onServer(job)).tasks[0]).toMatchObject(done('Reworked'));
 });
@@ -49,15 +49,15 @@ test('an edit made before seeing a rejection loses, however late its stamp, and 
   await field.crew.submit(job);
   await field.crew.review(job, { [taskId]: 'Say more' });
   field.server.clock.advance(5 * MINUTE_MS);
-  phone.app.editTask(job.id, taskId, done('Made blind'));
-  phone.app.submitJob(job.id);
+  phone.member.editTask(job.id, taskId, done('Made blind'));
+  phone.member.submitJob(job.id);
   await phone.runSync();
 
   expect(kinds(phone)).toEqual(['task: stale_round', 'submit: stale_round']);
   expect(phone.state.jobs[job.id]).toEqual(await field.onServer(job));
   expect(phone.state.jobs[job.id]!.tasks[0]).toMatchObject({ status: 'rejected', qaComment: 'Say more' });
 
-  await phone.app.retry(job.id);
+  await phone.member.retry(job.id);
   await phone.runSync();
   expect(await field.onServer(job)).toMatchObject({ status: 'submitted', tasks: [done('Made blind')] });
 });
@@ -69,9 +69,9 @@ test('the later of two phones’ edits wins, even from the phone with the slower
   await slow.runSync();
   await slow.restart();
   field.server.clock.advance(MINUTE_MS);
-  phone.app.editTask(job.id, taskId, { result: { text: 'Earlier' } });
+  phone.member.editTask(job.id, taskId, { result: { text: 'Earlier' } });
   field.server.clock.advance(MINUTE_MS);
-  slow.app.editTask(job.id, taskId, { result: { text: 'Later' } });
+  slow.member.editTask(job.id, taskId, { result: { text: 'Later' } });
   await slow.runSync();
   await phone.runSync();
 
@@ -79,17 +79,17 @@ test('the later of two phones’ edits wins, even from the phone with the slower
   expect(phone.state.queue).toMatchObject([
     { edit: { result: { text: 'Earlier' } }, setAside: { code: 'stale_write' } },
   ]);
-  phone.app.discard(job.id);
+  phone.member.discard(job.id);
   expect(kinds(phone)).toEqual([]);
 });
 
 test('a blocker that a successful pairing overtook, and a Submit made elsewhere, bother nobody', async () => {
   await field.crew.link();
   const { job, taskId, phone } = await field.working(TASKS.pairing);
-  phone.app.editTask(job.id, taskId, { status: 'blocked', blockReason: 'No power' });
+  phone.member.editTask(job.id, taskId, { status: 'blocked', blockReason: 'No power' });
   await field.crew.finishTasks(job);
-  await phone.app.pull();
-  phone.app.submitJob(job.id);
+  await phone.member.pull();
+  phone.member.submitJob(job.id);
   await field.crew.submit(job);
   await phone.runSync();
   expect(kinds(phone)).toEqual([]);
@@ -98,8 +98,8 @@ test('a blocker that a successful pairing overtook, and a Submit made elsewhere,
 
 test('work on a task that a manager deleted is set aside with its text', async () => {
   const { job, taskId, phone } = await field.working(TASKS.note);
-  phone.app.editTask(job.id, taskId, { result: { text: 'Worth keeping' } });
-  await field.crew.manager.patch(`/jobs/${job.id}`, { tasks: [TASKS.checklist] });
+  phone.member.editTask(job.id, taskId, { result: { text: 'Worth keeping' } });
+  await field.crew.manager.call('PATCH /jobs/:id', { id: job.id, body: { tasks: [TASKS.checklist] } });
   await phone.runSync();
   expect(phone.state.queue).toMatchObject([
     {

@@ -1,5 +1,6 @@
 import { isWorkable, openTasks } from '@smart-home/domain/rules/jobs';
-import { doneProblem, ticks } from '@smart-home/domain/rules/tasks';
+import { ticks } from '@smart-home/domain/rules/tasks';
+import { doneProblem } from '@smart-home/domain/rules/taskTypes';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Task } from '@smart-home/domain/schemas/task';
 import type { Crew } from '../../server/src/testing/crew';
@@ -9,9 +10,9 @@ import type { Random } from './random';
 type Act = () => unknown;
 
 /** One tap on a job as the phone shows it, mostly the tap that moves the job on. `words` are never used twice. */
-export function installerAct({ work }: Phone, job: JobDetail, random: Random, words: string): Act {
+export function installerAct({ member }: Phone, job: JobDetail, random: Random, words: string): Act {
   const log = (task: Task) => () =>
-    work.logTroubleshooting(job.id, {
+    member.logTroubleshooting(job.id, {
       taskId: task.id,
       guideId: 'general',
       stepsTried: [],
@@ -19,23 +20,24 @@ export function installerAct({ work }: Phone, job: JobDetail, random: Random, wo
       note: words,
     });
   if (!isWorkable(job)) return log(random.pick(job.tasks));
-  if (job.status === 'scheduled' && random.chance(0.3)) return () => work.startJob(job.id);
-  if (openTasks(job).length === 0) return () => work.submitJob(job.id);
+  if (job.status === 'scheduled' && random.chance(0.3)) return () => member.startJob(job.id);
+  if (openTasks(job).length === 0) return () => member.submitJob(job.id);
 
   const task = random.pick(openTasks(job));
-  const edit = (change: Parameters<typeof work.editTask>[2]) => () => work.editTask(job.id, task.id, change);
-  const checked = ticks(task);
+  const edit = (change: Parameters<typeof member.editTask>[2]) => () =>
+    member.editTask(job.id, task.id, change);
+  const checked = task.type === 'checklist' ? ticks(task) : [];
   const tick = checked.includes(false) ? checked.indexOf(false) : 0;
   const fill: Act =
     task.type === 'photo'
-      ? () => work.addPhoto(job.id, task.id, 'camera')
+      ? () => member.addPhoto(job.id, task.id, 'camera')
       : edit({
           result: task.type === 'note' ? { text: words } : { checked: checked.with(tick, !checked[tick]) },
         });
   return random.weighted<Act>([
     [doneProblem(task) ? 0 : 12, edit({ status: 'done' })],
     [6, fill],
-    [task.photos.length, () => work.removePhoto(job.id, task.id, random.pick(task.photos).id)],
+    [task.photos.length, () => member.removePhoto(job.id, task.id, random.pick(task.photos).id)],
     [1, edit(task.status === 'blocked' ? { status: 'todo' } : { status: 'blocked', blockReason: words })],
     [0.5, log(task)],
   ]);
@@ -53,11 +55,17 @@ export async function managerAct(
   const { reviewRound } = job;
   if (job.status === 'submitted') {
     const rejected = job.tasks.filter(() => random.chance(0.6));
-    const verdicts = rejected.map(({ id }) => ({ taskId: id, verdict: 'rejected', comment: 'Redo it' }));
-    return see(await manager.post(`/jobs/${job.id}/review`, { reviewRound, verdicts }));
+    const verdicts = rejected.map(({ id }) => ({
+      taskId: id,
+      verdict: 'rejected' as const,
+      comment: 'Redo it',
+    }));
+    return see(await manager.call('POST /jobs/:id/review', { id: job.id, body: { reviewRound, verdicts } }));
   }
   if (!isWorkable(job)) return;
   if (random.chance(0.5))
-    return see(await manager.patch(`/jobs/${job.id}`, { assigneeId: random.pick(assignees) }));
+    return see(
+      await manager.call('PATCH /jobs/:id', { id: job.id, body: { assigneeId: random.pick(assignees) } }),
+    );
   see(await crew.submit(job, manager));
 }

@@ -33,7 +33,7 @@ export async function carry(url: string, { method, path, headers, body }: Packet
   };
 }
 
-/** The app's real engine on a device made of memory, whose network, clock and timers a test controls. */
+/** The app's real sync code on a device made of memory, whose network, clock and timers a test controls. */
 export class Phone {
   stored = new Map<string, string>();
   files = new Map<string, Uint8Array>();
@@ -56,7 +56,7 @@ export class Phone {
     this.boot();
   }
 
-  get work() {
+  get member() {
     return this.sync.forMember()!;
   }
 
@@ -65,7 +65,7 @@ export class Phone {
   }
 
   signIn({ email, password }: MemberClient) {
-    return this.sync.signIn('/auth/login', { email, password });
+    return this.sync.signIn('POST /auth/login', { body: { email, password } });
   }
 
   /** Kills the app and starts it again. */
@@ -78,8 +78,8 @@ export class Phone {
   }
 
   /** One full try at sending everything and fetching the server's changes. */
-  async sync() {
-    await this.app.sendAll();
+  async runSync() {
+    await this.member.sendAll();
     await this.sync.forMember()?.pull();
     await this.sync.flush();
     await setImmediate();

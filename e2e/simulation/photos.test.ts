@@ -8,8 +8,8 @@ const photos = (minPhotos: number) => ({ ...TASKS.photo, config: { minPhotos, ma
 
 test('a photo and a log whose replies are lost three times are each saved once', async () => {
   const { job, taskId, phone } = await field.working(TASKS.photo);
-  await phone.app.addPhoto(job.id, taskId, 'camera');
-  phone.app.logTroubleshooting(job.id, {
+  await phone.member.addPhoto(job.id, taskId, 'camera');
+  phone.member.logTroubleshooting(job.id, {
     taskId,
     guideId: 'general',
     stepsTried: [],
@@ -21,7 +21,7 @@ test('a photo and a log whose replies are lost three times are each saved once',
     const tries = packets.filter(({ path }) => path === packet.path).length;
     return tries > 3 ? answer : NO_SIGNAL(packet);
   });
-  for (let round = 0; round < 10; round += 1) await phone.app.sendAll();
+  for (let round = 0; round < 10; round += 1) await phone.member.sendAll();
 
   expect(kinds(phone)).toEqual([]);
   expect(packets.filter(({ path }) => path === '/troubleshoot-logs')).toHaveLength(4);
@@ -31,7 +31,7 @@ test('a photo and a log whose replies are lost three times are each saved once',
 
 test('after the link drops on photo 7 of 10 and the app restarts, only 7 to 10 are sent', async () => {
   const { job, taskId, phone } = await field.working(photos(10));
-  for (let taken = 0; taken < 10; taken += 1) await phone.app.addPhoto(job.id, taskId, 'camera');
+  for (let taken = 0; taken < 10; taken += 1) await phone.member.addPhoto(job.id, taskId, 'camera');
   const ids = [...phone.files.keys()];
   phone.network = (packet) => (packet.path.includes(ids[6]!) ? NO_SIGNAL(packet) : phone.direct(packet));
   await phone.runSync();
@@ -48,11 +48,11 @@ test('after the link drops on photo 7 of 10 and the app restarts, only 7 to 10 a
 test('a failing upload stays pending, backs off, holds back Done and asks to be acknowledged', async () => {
   const { job, taskId, phone } = await field.working(TASKS.photo);
   phone.network = (packet) => (packet.method === 'PUT' ? NO_SIGNAL(packet) : phone.direct(packet));
-  await phone.app.addPhoto(job.id, taskId, 'camera');
-  phone.app.editTask(job.id, taskId, { status: 'done' });
+  await phone.member.addPhoto(job.id, taskId, 'camera');
+  phone.member.editTask(job.id, taskId, { status: 'done' });
   const delays = [];
   for (let attempt = 0; attempt < 8; attempt += 1) {
-    await phone.app.sendAll();
+    await phone.member.sendAll();
     delays.push(...[...phone.timers].map(({ delayMs }) => delayMs / 1000));
   }
 
@@ -60,16 +60,16 @@ test('a failing upload stays pending, backs off, holds back Done and asks to be 
   expect(phone.state.jobs[job.id]!.tasks[0]!.photos).toMatchObject([{ uploadState: 'pending' }]);
   expect((await field.onServer(job)).tasks[0]!.status).toBe('todo');
   expect(phone.state.queue[1]!.expectsUploads).toBe(true);
-  phone.app.acknowledgeUploads();
+  phone.member.acknowledgeUploads();
   expect(phone.state.queue[1]!.expectsUploads).toBe(false);
 });
 
 test('an announced photo whose file never arrives does not count, and the job is not submitted', async () => {
   const { job, taskId, phone } = await field.working(photos(2));
-  await phone.app.addPhoto(job.id, taskId, 'camera');
-  await phone.app.addPhoto(job.id, taskId, 'camera');
-  phone.app.editTask(job.id, taskId, { status: 'done' });
-  phone.app.submitJob(job.id);
+  await phone.member.addPhoto(job.id, taskId, 'camera');
+  await phone.member.addPhoto(job.id, taskId, 'camera');
+  phone.member.editTask(job.id, taskId, { status: 'done' });
+  phone.member.submitJob(job.id);
   const [, second] = phone.files.keys();
   phone.network = (packet) => (packet.path.includes(second!) ? NO_SIGNAL(packet) : phone.direct(packet));
   await phone.runSync();
@@ -81,15 +81,15 @@ test('an announced photo whose file never arrives does not count, and the job is
     status: 'in_progress',
     tasks: [{ status: 'todo', photos: [{ uploadState: 'uploaded' }, { uploadState: 'failed' }] }],
   });
-  expect(() => phone.app.editTask(job.id, taskId, { status: 'done' })).toThrow('1 more needed');
+  expect(() => phone.member.editTask(job.id, taskId, { status: 'done' })).toThrow('1 more needed');
 });
 
 test('a photo that is gone asks for a retake, blocks nothing else, and is forgotten once retaken', async () => {
   const { job, taskId, phone } = await field.working(TASKS.photo, TASKS.note);
-  await phone.app.addPhoto(job.id, taskId, 'camera');
-  phone.app.editTask(job.id, taskId, { status: 'done' });
-  phone.app.editTask(job.id, job.tasks[1]!.id, { status: 'done', result: { text: 'Fitted' } });
-  phone.app.submitJob(job.id);
+  await phone.member.addPhoto(job.id, taskId, 'camera');
+  phone.member.editTask(job.id, taskId, { status: 'done' });
+  phone.member.editTask(job.id, job.tasks[1]!.id, { status: 'done', result: { text: 'Fitted' } });
+  phone.member.submitJob(job.id);
   phone.files.clear();
   await phone.runSync();
 
@@ -97,9 +97,9 @@ test('a photo that is gone asks for a retake, blocks nothing else, and is forgot
   expect(phone.state.queue[0]!.setAside!.message).toContain('Take it again');
   expect((await field.onServer(job)).tasks.map(({ status }) => status)).toEqual(['todo', 'done']);
 
-  await phone.app.addPhoto(job.id, taskId, 'camera');
-  phone.app.editTask(job.id, taskId, { status: 'done' });
-  phone.app.submitJob(job.id);
+  await phone.member.addPhoto(job.id, taskId, 'camera');
+  phone.member.editTask(job.id, taskId, { status: 'done' });
+  phone.member.submitJob(job.id);
   await phone.runSync();
   expect(kinds(phone)).toEqual([]);
   expect((await field.onServer(job)).status).toBe('submitted');
@@ -107,8 +107,8 @@ test('a photo that is gone asks for a retake, blocks nothing else, and is forgot
 
 test('a photo removed before it was sent is never uploaded', async () => {
   const { job, taskId, phone } = await field.working(TASKS.photo);
-  await phone.app.addPhoto(job.id, taskId, 'camera');
-  phone.app.removePhoto(job.id, taskId, [...phone.files.keys()][0]!);
+  await phone.member.addPhoto(job.id, taskId, 'camera');
+  phone.member.removePhoto(job.id, taskId, [...phone.files.keys()][0]!);
   await phone.runSync();
   expect((await field.onServer(job)).tasks[0]!.photos).toEqual([]);
   expect([kinds(phone), phone.files.size]).toEqual([[], 0]);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
-import type { Edit } from '@smart-home/domain/schemas/edit';
+import type { Edit } from '@smart-home/domain/edits/edit';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { QueuedEdit } from '../../mobile/services/sync/state';
 import type { Answer, Packet, Phone } from './phone';
@@ -66,7 +66,7 @@ export class Referee {
     this.history.set(job.id, [...(this.history.get(job.id) ?? []), job]);
   }
 
-  /** Notes the entries that a phone has queued since the last look. */
+  /** Notes the edits that a phone has queued since the last look. */
   seeQueue(phone: Phone) {
     for (const queued of phone.state.queue) {
       if (this.saved.some((known) => known.queued.id === queued.id)) continue;

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { setImmediate } from 'node:timers/promises';
-import type { JobDetail } from '@smart-home/domain/schemas/job';
 import { type Crew, TASKS } from '../../server/src/testing/crew';
 import type { TestServer } from '../../server/src/testing/server';
 import { installerAct, managerAct } from './people';
@@ -56,7 +55,7 @@ export async function simulate({ server, crew, phones: all }: World, seed: numbe
 
   function discard(phone: Phone, jobId: string) {
     referee.seeDiscard(phone, jobId);
-    phone.app.discard(jobId);
+    phone.member.discard(jobId);
     referee.seeQueue(phone);
   }
 
@@ -102,7 +101,7 @@ export async function simulate({ server, crew, phones: all }: World, seed: numbe
         job.status === 'submitted' ? 15 : 1.5,
         () => managerAct(crew, job, assignees, random, (seen) => referee.see(seen)),
       ],
-      [8 * refused, () => void phone.app.retry(jobId).catch(() => undefined)],
+      [8 * refused, () => void phone.member.retry(jobId).catch(() => undefined)],
       [1 * refused, () => discard(phone, jobId)],
     ])();
     await settle();
@@ -114,9 +113,9 @@ export async function simulate({ server, crew, phones: all }: World, seed: numbe
   }
   async function drain() {
     await carryAll();
-    for (const phone of phones) void phone.app.sendAll();
+    for (const phone of phones) void phone.member.sendAll();
     await carryAll();
-    for (const phone of phones) void phone.app.pull();
+    for (const phone of phones) void phone.member.pull();
     await carryAll();
     assert.deepEqual(
       phones.flatMap(({ state }) => state.queue.filter(({ setAside }) => !setAside)),
@@ -128,7 +127,7 @@ export async function simulate({ server, crew, phones: all }: World, seed: numbe
 
   for (const phone of phones) for (const jobId of jobIds) discard(phone, jobId);
   if (phones.some(({ state }) => state.queue.length > 0)) await drain();
-  const jobs = await Promise.all(jobIds.map((id) => crew.manager.get<JobDetail>(`/jobs/${id}`)));
+  const jobs = await Promise.all(jobIds.map((id) => crew.manager.call('GET /jobs/:id', { id })));
   for (const phone of phones) {
     for (const jobId of jobIds) discard(phone, jobId);
     await settle();

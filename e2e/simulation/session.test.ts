@@ -8,16 +8,16 @@ const HOUR_MS = 3_600_000;
 
 test('a token refresh that times out, then gets 503, keeps the session and the edits', async () => {
   const { job, taskId, phone } = await field.working(TASKS.note);
-  phone.app.startJob(job.id);
-  phone.app.editTask(job.id, taskId, { status: 'done', result: { text: 'Fitted' } });
-  phone.app.submitJob(job.id);
+  phone.member.startJob(job.id);
+  phone.member.editTask(job.id, taskId, { status: 'done', result: { text: 'Fitted' } });
+  phone.member.submitJob(job.id);
   field.server.clock.advance(HOUR_MS);
 
   const hanging = record(
     phone,
     ({ signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
   );
-  const sending = phone.app.sendAll();
+  const sending = phone.member.sendAll();
   await vi.waitFor(() => expect(hanging.map(({ path }) => path)).toEqual(['/auth/refresh']));
   phone.fireTimers((delayMs) => delayMs === 15_000);
   await sending;
@@ -38,7 +38,7 @@ test('a refresh whose reply is lost leaves the old token working', async () => {
   phone.network = (packet) => phone.direct(packet).then(() => NO_SIGNAL(packet));
   await phone.runSync();
   phone.network = phone.direct;
-  await expect(phone.sync.request({ method: 'GET', path: '/jobs' })).resolves.toMatchObject({ total: 0 });
+  await expect(phone.sync.api('GET /jobs')).resolves.toMatchObject({ total: 0 });
 });
 
 test('five calls refused at once cause one refresh', async () => {
@@ -47,16 +47,16 @@ test('five calls refused at once cause one refresh', async () => {
   field.server.clock.advance(HOUR_MS);
   phone.skewMs = -HOUR_MS;
   const packets = record(phone);
-  await Promise.all(Array.from({ length: 5 }, () => phone.sync.request({ method: 'GET', path: '/jobs' })));
+  await Promise.all(Array.from({ length: 5 }, () => phone.sync.api('GET /jobs')));
   expect(packets.filter(({ path }) => path === '/auth/refresh')).toHaveLength(1);
   expect(packets).toHaveLength(11);
 });
 
 test('a refused refresh token signs the member out, and their work is sent when they are back', async () => {
   const { job, taskId, phone } = await field.working(TASKS.note);
-  phone.app.editTask(job.id, taskId, { result: { text: 'Half written' } });
+  phone.member.editTask(job.id, taskId, { result: { text: 'Half written' } });
   await phone.sync.flush();
-  await field.server.api.post('/auth/logout', { refreshToken: phone.keychain.token });
+  await field.server.api.call('POST /auth/logout', { body: { refreshToken: phone.keychain.token } });
   await phone.restart();
   await phone.runSync();
   expect(phone.sync.session.getState().state).toBe('signedOut');
@@ -68,7 +68,7 @@ test('a refused refresh token signs the member out, and their work is sent when 
 
 test('on a shared phone the next member sees and sends none of the queued photos', async () => {
   const { job, taskId, phone } = await field.working(TASKS.photo);
-  await phone.app.addPhoto(job.id, taskId, 'camera');
+  await phone.member.addPhoto(job.id, taskId, 'camera');
   await phone.sync.signOut();
 
   const packets = record(phone);
@@ -85,13 +85,13 @@ test('on a shared phone the next member sees and sends none of the queued photos
 
 test('an upload under way at sign-out does not go on under the next member’s token', async () => {
   const { job, taskId, phone } = await field.working(TASKS.photo);
-  await phone.app.addPhoto(job.id, taskId, 'camera');
+  await phone.member.addPhoto(job.id, taskId, 'camera');
   const packets = record(phone, async (packet) => {
     const answer = await phone.direct(packet);
     if (packet.path === '/photos') await phone.sync.signOut().then(() => phone.signIn(field.crew.manager));
     return answer;
   });
-  await phone.app.sendAll();
+  await phone.member.sendAll();
 
   expect(packets.map(({ path }) => path)).toEqual(['/photos', '/auth/logout', '/auth/login']);
   expect(phone.state).toMatchObject({ queue: [], jobs: {}, stalled: {} });
@@ -107,7 +107,7 @@ test('signing out leaves no job on the phone that has no unsent work', async () 
 
 test('a Wi-Fi sign-in page is no answer', async () => {
   const { job, phone } = await field.working(TASKS.note);
-  phone.app.startJob(job.id);
+  phone.member.startJob(job.id);
   for (const status of [200, 401, 403]) {
     phone.network = async () => ({ status, body: '<html>Accept our terms</html>' });
     await phone.runSync();

@@ -1,5 +1,4 @@
 import { afterAll, beforeAll, beforeEach } from 'vitest';
-import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { MemberClient } from '../../server/src/client/apiClient';
 import { createCrew, type Crew, type JobOptions, testJpeg } from '../../server/src/testing/crew';
 import { startTestServer, type TestServer } from '../../server/src/testing/server';
@@ -24,7 +23,7 @@ export function useField() {
       return { job, taskId: job.tasks[0]!.id, phone: await field.phoneOf() };
     },
 
-    onServer: ({ id }: { id: string }) => field.crew.manager.get<JobDetail>(`/jobs/${id}`),
+    onServer: ({ id }: { id: string }) => field.crew.manager.call('GET /jobs/:id', { id }),
   };
   beforeAll(async () => void (field.server = await startTestServer()));
   beforeEach(async () => void (field.crew = await createCrew(field.server)));

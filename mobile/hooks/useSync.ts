@@ -50,7 +50,7 @@ export function useOpenJob(jobId: string): OpenJob {
 
   const load = useCallback(() => {
     sync
-      .memberSync()
+      .forMember()
       ?.refresh(jobId)
       .then(
         () => setFailure(null),

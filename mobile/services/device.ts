@@ -5,7 +5,7 @@ import { newId } from './ids';
 import { photoFiles } from './photos/files';
 import { tokenStore } from './tokenStore';
 
-/** The engine, bound to this device. */
+/** Sync, bound to this device. */
 export const sync: SyncService = createSync({
   baseUrl: API_URL,
   fetch: (url, init) => fetch(url, init),

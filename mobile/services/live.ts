@@ -21,7 +21,7 @@ function catchUp(): void {
 
 /** Any reply from the server puts the app back online. */
 function probe(): void {
-  if (!isOnline()) sync.request({ method: 'GET', path: '/health' }).catch(() => undefined);
+  if (!isOnline()) sync.api('GET /health').catch(() => undefined);
 }
 
 function watchConnection(): void {
@@ -68,7 +68,7 @@ function followServer(): () => void {
 
 let started = false;
 
-/** Connects the engine to the network's, the app's and the server's events. */
+/** Connects sync to the network's, the app's and the server's events. */
 export function goLive(): void {
   if (started) return;
   started = true;

@@ -9,10 +9,7 @@ function useSessionState<Slice>(select: (session: SessionState) => Slice = (all)
   return useStore(sync.session, select);
 }
 
-export const useSession: UseBoundStore<StoreApi<SessionState>> = Object.assign(
-  useSessionState,
-  sync.session,
-);
+export const useSession: UseBoundStore<StoreApi<SessionState>> = Object.assign(useSessionState, sync.session);
 
 // Signed-in screens render once more while they leave, so the last account outlives its session.
 let lastAccount: Account | undefined;

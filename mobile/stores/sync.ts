@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { sync } from '@/services/device';
 import type { DeviceState, SyncState } from '@/services/sync/state';
 
-export function useSyncStore<Slice>(select: (work: SyncState) => Slice): Slice {
+export function useSyncStore<Slice>(select: (state: SyncState) => Slice): Slice {
   return useStore(sync.store, select);
 }
 

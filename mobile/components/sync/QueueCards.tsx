@@ -24,7 +24,7 @@ interface Props {
 
 export function WaitingCard({ job, queue }: Props): ReactElement {
   const online = useOnline();
-  const stalled = useSyncStore((work) => work.stalled[job.jobId]);
+  const stalled = useSyncStore((state) => state.stalled[job.jobId]);
   const why = !online
     ? 'Waiting for a connection'
     : stalled

@@ -23,7 +23,7 @@ export function SyncIndicator(): ReactElement {
   // Deferred, so that a tick is painted before the headers are.
   const count = useDeferredValue(useUnsentCount());
   const online = useOnline();
-  const stalled = useSyncStore((work) => Object.keys(work.stalled).length > 0);
+  const stalled = useSyncStore((state) => Object.keys(state.stalled).length > 0);
   const refused = useSyncStore(({ queue }) => queue.some(({ setAside }) => setAside));
   const unsaved = useDeviceStore(({ saveState }) => saveState === 'failed');
   return <SyncButton count={count} delayed={!online || stalled} needsLook={refused || unsaved} />;

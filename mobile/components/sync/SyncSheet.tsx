@@ -22,7 +22,7 @@ function byJob(queue: QueuedEdit[]): { first: QueuedEdit; all: QueuedEdit[] }[] 
 
 /** What is only on this phone, and why. */
 export function SyncSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const queue = useSyncStore((work) => work.queue);
+  const queue = useSyncStore((state) => state.queue);
   const unsaved = useSaveState() === 'failed';
   const [discarding, setDiscarding] = useState<QueuedEdit>();
   const [syncing, setSyncing] = useState(false);

@@ -41,9 +41,9 @@ jest.mock('expo-image-manipulator', () => ({
   },
 }));
 jest.mock('expo-file-system', () => {
-  class QueuedEdit {
+  class Entry {
     uri: string;
-    constructor(...parts: (string | QueuedEdit)[]) {
+    constructor(...parts: (string | Entry)[]) {
       this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
     }
     get exists() {
@@ -51,10 +51,10 @@ jest.mock('expo-file-system', () => {
     }
     create() {}
     delete = () => mockFiles.delete(this.uri);
-    move = async (to: QueuedEdit) => void (this.delete() && mockFiles.add(to.uri));
+    move = async (to: Entry) => void (this.delete() && mockFiles.add(to.uri));
     upload = (url: string, options: object) => mockUpload(this.uri, url, options);
   }
-  return { Paths: { document: 'documents' }, Directory: QueuedEdit, File: QueuedEdit };
+  return { Paths: { document: 'documents' }, Directory: Entry, File: Entry };
 });
 
 const picker = jest.mocked(ImagePicker);
@@ -67,7 +67,7 @@ beforeEach(async () => {
   jest.clearAllMocks();
   mockFiles.clear();
   await AsyncStorage.clear();
-  await signInWithFixedToken({ job, uploadUrl: '/api/photos/new/file' });
+  await signInWithFixedToken({ job });
   storeJob(job);
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true } as never);
 });
@@ -115,7 +115,8 @@ test('a file that is no photo is named, and the others are kept', async () => {
 test('a photo waits in the documents folder, not the cache, until the server has taken it', async () => {
   picker.launchCameraAsync.mockResolvedValue(picked('800x600'));
   await addPhotos('job', 'photo', 'camera');
-  const kept = `documents/unsent-photos/${photos()[0]!.id}.jpg`;
+  const { id } = photos()[0]!;
+  const kept = `documents/unsent-photos/${id}.jpg`;
   mockUpload.mockResolvedValueOnce({ status: 500, body: '{"code":"internal","message":"Failed"}' });
   await memberSync().sendAll();
   expect([...mockFiles]).toEqual([kept]);
@@ -125,7 +126,7 @@ test('a photo waits in the documents folder, not the cache, until the server has
   await jest.advanceTimersByTimeAsync(0);
   const headers = { 'Content-Type': 'image/jpeg', Authorization: `Bearer ${await sync.accessToken()}` };
   const options = expect.objectContaining({ httpMethod: 'PUT', headers });
-  expect(mockUpload).toHaveBeenLastCalledWith(kept, '/api/photos/new/file', options);
+  expect(mockUpload).toHaveBeenLastCalledWith(kept, `/api/photos/${id}/file`, options);
   expect([...mockFiles]).toEqual([]);
 });
 

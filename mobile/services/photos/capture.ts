@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { assertCanWork, findTask } from '@smart-home/domain/rules/jobs';
-import { photoRange } from '@smart-home/domain/rules/tasks';
+import { roomForPhotos } from '@smart-home/domain/edits/addPhoto';
+import { findTask } from '@smart-home/domain/rules/jobs';
 import { countOf } from '@smart-home/domain/rules/wording';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
@@ -22,11 +22,7 @@ const memberId = (): string | undefined => sync.session.getState().member?.id;
 function roomLeft({ jobId, taskId }: Target): number {
   const job = currentJob(jobId);
   if (!job) throw new Error('This job is no longer on this phone');
-  const task = findTask(job, taskId);
-  assertCanWork(job, task);
-  const { max } = photoRange(task);
-  if (task.photos.length < max) return max - task.photos.length;
-  throw new Error(`This task takes at most ${countOf(max, 'photo')}. Remove one first.`);
+  return roomForPhotos(job, findTask(job, taskId));
 }
 
 async function keepAll({ jobId, taskId }: Target, assets: ImagePicker.ImagePickerAsset[]): Promise<void> {

@@ -1,20 +1,20 @@
 import type { Member } from '@smart-home/domain/schemas/account';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Records } from './records';
-import type { Request } from './login';
 import type { Ports } from './ports';
 import type { DeviceState, SyncState } from './state';
+import type { Api } from './transport';
 
-/** What the parts of one member's memberSync share. */
+/** What the parts of one member's sync share. */
 export interface Context {
   member: Member;
   ports: Ports;
-  request: Request;
+  api: Api;
   serverNow: () => number;
   records: Records;
   store: StoreApi<SyncState>;
   device: StoreApi<DeviceState>;
-  /** Ids of the entries made since the app started and never sent. Only these may be merged away. */
+  /** Ids of the edits made since the app started and never sent. Only these may be merged away. */
   unsent: Set<string>;
   /** False after sign-out, when the store belongs to someone else. */
   isOpen: () => boolean;

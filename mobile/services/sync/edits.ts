@@ -1,6 +1,6 @@
 import { findTask } from '@smart-home/domain/rules/jobs';
-import type { TaskEditInput } from '@smart-home/domain/schemas/edit';
-import type { TroubleshootLogInput } from '@smart-home/domain/schemas/troubleshoot';
+import type { TaskEditInput } from '@smart-home/domain/edits/task';
+import type { TroubleshootLogInput } from '@smart-home/domain/edits/troubleshoot';
 import type { Context } from './context';
 import type { Queue } from './queue';
 
@@ -23,7 +23,7 @@ export function createEdits({ ports, records, serverNow }: Context, queue: Queue
     submitJob: (jobId) => queue.add(jobId, { kind: 'submit' }),
     editTask(jobId, taskId, { status, result, blockReason }) {
       // Done vouches for the ticks or text on this screen, not for what another phone wrote meanwhile.
-      const shown = status === 'done' ? findTask(queue.view(jobId), taskId).result : null;
+      const shown = status === 'done' ? findTask(queue.jobOf(jobId), taskId).result : null;
       const change = { status, result: result ?? shown ?? undefined, blockReason: blockReason?.trim() };
       queue.add(jobId, { kind: 'task', taskId, ...change });
     },
@@ -45,9 +45,7 @@ export function createEdits({ ports, records, serverNow }: Context, queue: Queue
       }
     },
     removePhoto(jobId, taskId, id) {
-      const uploads = records
-        .queueOf(jobId)
-        .filter(({ edit }) => edit.kind === 'addPhoto' && edit.id === id);
+      const uploads = records.queueOf(jobId).filter(({ edit }) => edit.kind === 'addPhoto' && edit.id === id);
       queue.add(jobId, { kind: 'removePhoto', id, taskId }, uploads);
     },
     logTroubleshooting: (jobId, log) => queue.add(jobId, { ...log, kind: 'troubleshoot', id: ports.newId() }),

@@ -1,4 +1,4 @@
-/** What the engine needs from the device. Nothing in this folder imports React Native, so it also runs in Node. */
+/** What sync needs from the device. Nothing in this folder imports React Native, so it also runs in Node. */
 export interface Ports {
   /** The server's origin; empty for the page's own. */
   baseUrl: string;

@@ -1,5 +1,3 @@
-import type { JobDetail } from '@smart-home/domain/schemas/job';
-import type { Sync } from '@smart-home/domain/schemas/sync';
 import type { Context } from './context';
 import { JOB_DELETED, JOB_REASSIGNED } from './refusals';
 import { hasStatus } from './requestError';
@@ -15,7 +13,7 @@ export interface Puller {
 }
 
 export function createPuller(context: Context, onAccount: (account: Account) => void): Puller {
-  const { records, request, store } = context;
+  const { records, api, store } = context;
   const watched: string[] = [];
   let running: Promise<void> | undefined;
   let next: Promise<void> | undefined;
@@ -23,7 +21,7 @@ export function createPuller(context: Context, onAccount: (account: Account) => 
   async function refresh(jobId: string): Promise<void> {
     const held = records.cache.get(jobId);
     try {
-      records.change({ jobs: [await request<JobDetail>({ method: 'GET', path: `/jobs/${jobId}` })] });
+      records.change({ jobs: [await api('GET /jobs/:id', { id: jobId })] });
     } catch (error) {
       // A newer copy that came meanwhile may mean that the job is back.
       if (hasStatus(error, 403, 404) && records.cache.get(jobId) === held) {
@@ -37,7 +35,7 @@ export function createPuller(context: Context, onAccount: (account: Account) => 
 
   async function fetchChanges(): Promise<void> {
     const known = Object.fromEntries([...records.cache].map(([id, { version }]) => [id, version]));
-    const reply = await request<Sync>({ method: 'POST', path: '/sync', body: { known } });
+    const reply = await api('POST /sync', { body: { known } });
     const own = new Set(reply.jobIds);
     const others = [...new Set([...records.cache.keys(), ...watched])].filter((id) => !own.has(id));
     // A copy that came after this request left is newer than the reply's list.

@@ -1,54 +1,44 @@
-import { nextStamp } from '@smart-home/domain/rules/edits';
+import { type Intent, kindOf, taskIdOf } from '@smart-home/domain/edits/edit';
+import { isDone, isDraft } from '@smart-home/domain/edits/task';
 import { findTask } from '@smart-home/domain/rules/jobs';
 import { Refusal } from '@smart-home/domain/rules/refusal';
-import type { Edit } from '@smart-home/domain/schemas/edit';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
+import isEqual from 'fast-deep-equal';
 import type { Context } from './context';
-import type { Sender } from './sender';
-import { isEqual } from './share';
-import { type QueuedEdit, isDone, isDraft, isWaiting, taskIdOf } from './state';
 import { applyQueued } from './replay';
+import type { Sender } from './sender';
+import { isWaiting, type QueuedEdit } from './state';
 
 /** Lets a burst of ticks or keystrokes become one request. */
 const DRAFT_DELAY_MS = 300;
 /** Lets a tap be painted before its request is made. */
 const PAINT_DELAY_MS = 100;
 
-type Unstamped<Each> = Each extends unknown ? Omit<Each, 'reviewRound' | 'updatedAt'> : never;
-/** An edit before the queue has given it a stamp and a round. */
-export type Intent = Unstamped<Edit>;
-
 export interface Queue {
-  view: (jobId: string) => JobDetail;
-  /** Checks an edit against the view and queues it, in place of the given entries. Throws a Refusal. */
+  /** The job as screens show it. */
+  jobOf: (jobId: string) => JobDetail;
+  /** Checks an edit against the job and queues it, in place of the given ones. Throws a Refusal. */
   add: (jobId: string, intent: Intent, replaced?: QueuedEdit[]) => void;
 }
 
 export function createQueue(context: Context, sender: Sender): Queue {
   const { records, store, device, unsent } = context;
 
-  function view(jobId: string): JobDetail {
+  function jobOf(jobId: string): JobDetail {
     const job = context.isOpen() ? store.getState().jobs[jobId] : undefined;
     if (!job) throw new Refusal('not_found', 'This job is no longer on this phone');
     return job;
   }
 
-  function stamped(job: JobDetail, intent: Intent, now: number): Edit {
-    if (intent.kind === 'troubleshoot') return intent;
-    const { reviewRound } = job;
-    if (intent.kind !== 'task') return { ...intent, reviewRound };
-    return { ...intent, reviewRound, updatedAt: nextStamp(findTask(job, intent.taskId), now) };
-  }
-
   function toQueued(job: JobDetail, intent: Intent): QueuedEdit {
     const now = context.serverNow();
-    const edit = stamped(job, intent, now);
+    const edit = kindOf(intent).stamp(intent, job, now);
     return {
       id: context.ports.newId(),
       order: Math.max(now, (store.getState().queue.at(-1)?.order ?? 0) + 1),
       jobId: job.id,
       edit,
-      madeAt: edit.kind === 'task' ? edit.updatedAt : new Date(now).toISOString(),
+      madeAt: 'updatedAt' in edit ? edit.updatedAt : new Date(now).toISOString(),
       unitLabel: job.unitLabel,
       taskTitle: job.tasks.find(({ id }) => id === taskIdOf(edit))?.title,
     };
@@ -56,14 +46,14 @@ export function createQueue(context: Context, sender: Sender): Queue {
 
   /** The draft that a new one was typed on top of, if the server cannot have seen it. */
   function overwrittenDraft(job: JobDetail, last: QueuedEdit | undefined): QueuedEdit[] {
-    if (last?.edit.kind !== 'task' || !isDraft(last.edit) || !unsent.has(last.id)) return [];
+    if (!last || !isDraft(last.edit) || !unsent.has(last.id)) return [];
     return isEqual(findTask(job, last.edit.taskId).result, last.edit.result) ? [last] : [];
   }
 
   return {
-    view,
+    jobOf,
     add(jobId, intent, replaced = []) {
-      const job = view(jobId);
+      const job = jobOf(jobId);
       const queued = toQueued(job, intent);
       const { edit } = queued;
       if (isEqual(job, applyQueued(job, queued, context.member))) {

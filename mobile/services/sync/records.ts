@@ -1,16 +1,17 @@
 import type { Member } from '@smart-home/domain/schemas/account';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
+import { replaceEqualDeep } from '@tanstack/query-core';
+import isEqual from 'fast-deep-equal';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Disk } from './disk';
 import type { PhotoFiles } from './ports';
 import { isAlreadySo } from './refusals';
-import { isEqual, share } from './share';
 import { type QueuedEdit, type Library, EMPTY_STATE, type SyncState } from './state';
 import { withQueuedEdits } from './replay';
 
-// One record for each job and each entry: a save is small, and two tabs never overwrite each other's work.
+// One record for each job and each edit: a save is small, and two tabs never overwrite each other's work.
 const JOB = 'job/';
-const ENTRY = 'entry/';
+const EDIT = 'entry/';
 const LIBRARY = 'library';
 /** Storage holds about 5 MB. Past this many jobs only the coming week's are saved, to leave room for edits. */
 const MANY_JOBS = 500;
@@ -49,7 +50,7 @@ export const folderOf = (member: Member): string => `member/${member.id}/`;
 
 export function createRecords({ member, store, disk, photoFiles, serverNow }: Options): Records {
   const cache = new Map<string, JobDetail>();
-  const queue = new Map<string, QueuedEdit>();
+  const edits = new Map<string, QueuedEdit>();
   const save = (key: string, value?: unknown): void => disk.write(folderOf(member) + key, value);
   const queueOf = (jobId: string): QueuedEdit[] =>
     store.getState().queue.filter((queued) => queued.jobId === jobId);
@@ -59,7 +60,7 @@ export function createRecords({ member, store, disk, photoFiles, serverNow }: Op
     return status !== 'approved' && Date.parse(scheduledDate ?? '') < serverNow() + WEEK_MS;
   }
 
-  /** Returns the ids of the jobs whose view may have changed. */
+  /** Returns the ids of the jobs that may look different now. */
   function record(change: Change, write: typeof save): Set<string> {
     const touched = new Set<string>();
     for (const job of change.jobs ?? []) {
@@ -74,13 +75,13 @@ export function createRecords({ member, store, disk, photoFiles, serverNow }: Op
       touched.add(jobId);
     }
     for (const queued of change.queue ?? []) {
-      queue.set(queued.id, queued);
-      write(ENTRY + queued.id, queued);
+      edits.set(queued.id, queued);
+      write(EDIT + queued.id, queued);
       touched.add(queued.jobId);
     }
     for (const queued of change.dropEdits ?? []) {
-      queue.delete(queued.id);
-      write(ENTRY + queued.id);
+      edits.delete(queued.id);
+      write(EDIT + queued.id);
       touched.add(queued.jobId);
     }
     return touched;
@@ -89,21 +90,26 @@ export function createRecords({ member, store, disk, photoFiles, serverNow }: Op
   function publish(touched: Set<string>, library?: Library): void {
     if (touched.size === 0 && !library) return;
     const before = store.getState();
-    const queue = [...queue.values()].sort((a, b) => a.order - b.order);
+    const queue = [...edits.values()].sort((a, b) => a.order - b.order);
+    const { guides, templates } = before;
     const jobs = { ...before.jobs };
     for (const jobId of touched) {
       const copy = cache.get(jobId);
       const own = queue.filter((queued) => queued.jobId === jobId);
-      if (copy) jobs[jobId] = share(jobs[jobId], withQueuedEdits(copy, own, member));
+      if (copy) jobs[jobId] = replaceEqualDeep(jobs[jobId], withQueuedEdits(copy, own, member));
       else delete jobs[jobId];
     }
-    store.setState({ jobs, queue, ...(library && { ...share(before, library), firstSync: 'done' }) });
+    store.setState({
+      jobs,
+      queue,
+      ...(library && { ...replaceEqualDeep({ guides, templates }, library), firstSync: 'done' }),
+    });
   }
 
   function releaseFiles(dropped: QueuedEdit[]): void {
     for (const { edit } of dropped) {
       if (edit.kind !== 'addPhoto') continue;
-      const retried = [...queue.values()].some(
+      const retried = [...edits.values()].some(
         (other) => other.edit.kind === 'addPhoto' && other.edit.id === edit.id,
       );
       if (retried) continue;
@@ -127,7 +133,7 @@ export function createRecords({ member, store, disk, photoFiles, serverNow }: Op
     queueOf,
     change(change) {
       const touched = record(change, save);
-      const settled = [...queue.values()].filter((queued) => {
+      const settled = [...edits.values()].filter((queued) => {
         const copy = cache.get(queued.jobId);
         return queued.setAside && copy && touched.has(queued.jobId) && isAlreadySo(copy, queued);
       });
@@ -141,8 +147,8 @@ export function createRecords({ member, store, disk, photoFiles, serverNow }: Op
       const change = { jobs: [] as JobDetail[], queue: [] as QueuedEdit[], dropEdits: [] as QueuedEdit[] };
       for (const [key, value] of records) {
         if (key.startsWith(JOB) && value) change.jobs.push(value as JobDetail);
-        if (!key.startsWith(ENTRY)) continue;
-        const held = queue.get(key.slice(ENTRY.length));
+        if (!key.startsWith(EDIT)) continue;
+        const held = edits.get(key.slice(EDIT.length));
         if (value) change.queue.push(value as QueuedEdit);
         else if (held) change.dropEdits.push(held);
       }

@@ -16,7 +16,8 @@ export interface Recovery {
 }
 
 export function createRecovery({ records, store }: Context, queue: Queue, { refresh }: Puller): Recovery {
-  const setAsideOf = (jobId: string): QueuedEdit[] => records.queueOf(jobId).filter(({ setAside }) => setAside);
+  const setAsideOf = (jobId: string): QueuedEdit[] =>
+    records.queueOf(jobId).filter(({ setAside }) => setAside);
 
   /** Returns the rule's refusal, if there is one. */
   function attempt(action: () => void): Refusal | undefined {

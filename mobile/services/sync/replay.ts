@@ -1,16 +1,16 @@
-import { applyEdit } from '@smart-home/domain/rules/edits';
+import { applyEdit } from '@smart-home/domain/edits/edit';
 import { withTask, workRefusal } from '@smart-home/domain/rules/jobs';
 import { Refusal } from '@smart-home/domain/rules/refusal';
 import type { Member } from '@smart-home/domain/schemas/account';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
-import type { Photo } from '@smart-home/domain/schemas/task';
+import type { Photo } from '@smart-home/domain/schemas/photo';
 import { type QueuedEdit, isWaiting } from './state';
 
 export function applyQueued(job: JobDetail, { edit, madeAt }: QueuedEdit, member: Member): JobDetail {
   return applyEdit(job, edit, { memberId: member.id, memberName: member.displayName, now: madeAt });
 }
 
-/** The server's copy of a job with that job's entries on top. */
+/** The server's copy of a job with that job's waiting edits on top. */
 export function withQueuedEdits(copy: JobDetail, queue: QueuedEdit[], member: Member): JobDetail {
   const replayed = queue.filter(isWaiting).reduce((job, queued) => {
     try {

@@ -1,7 +1,9 @@
+import type { AnyInput, Call, RouteName } from '@smart-home/domain/api/call';
+import { kindOf } from '@smart-home/domain/edits/edit';
+import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Context } from './context';
-import { deliver } from './deliver';
 import type { Puller } from './pull';
-import { dependents, isAlreadySo } from './refusals';
+import { isAlreadySo, PHOTO_LOST } from './refusals';
 import { hasStatus, RequestError } from './requestError';
 import { type QueuedEdit, isWaiting } from './state';
 
@@ -11,16 +13,16 @@ const LAST_RETRY_MS = 60_000;
 const REFUSALS = [400, 403, 404, 409, 410, 413, 415, 422];
 
 export interface Sender {
-  /** Sends a job's entries after a delay, unless it has a turn coming already. */
+  /** Sends a job's edits after a delay, unless it has a turn coming already. */
   schedule: (jobId: string, delayMs: number) => void;
-  /** Sends every job's entries now. Resolves when each queue is empty or stalled. */
+  /** Sends every job's edits now. Resolves when each queue is empty or stalled. */
   sendAll: () => Promise<void>;
   stop: () => void;
 }
 
-/** Each job's entries go out one at a time, in order. Jobs do not wait for each other. */
+/** Each job's edits go out one at a time, in order. Jobs do not wait for each other. */
 export function createSender(context: Context, { refresh }: Puller): Sender {
-  const { records, store, ports } = context;
+  const { api, records, store, ports } = context;
   const running = new Map<string, Promise<void>>();
   const timers = new Map<string, () => void>();
   const failures = new Map<string, number>();
@@ -37,14 +39,24 @@ export function createSender(context: Context, { refresh }: Puller): Sender {
     if (code === 'already_submitted' || (copy && isAlreadySo(copy, queued))) {
       return records.change({ dropEdits: [queued] });
     }
-    const refused = [queued, ...dependents(queued, later)];
+    const refused = [
+      queued,
+      ...later.filter(({ edit }) => kindOf(queued.edit).isNeededBy?.(queued.edit, edit)),
+    ];
     records.change({ queue: refused.map((each) => ({ ...each, setAside: { code, message } })) });
+  }
+
+  async function upload(id: string): Promise<JobDetail> {
+    if (!(await ports.photoFiles.has(id))) throw new RequestError(410, PHOTO_LOST);
+    return (await api('PUT /photos/:id/file', { id, body: id })).job;
   }
 
   async function sendOne(queued: QueuedEdit): Promise<void> {
     context.unsent.delete(queued.id);
     try {
-      const job = await deliver(context, queued);
+      const { edit, jobId, id: idempotencyKey } = queued;
+      const call = ((name: RouteName, input: AnyInput) => api(name, { ...input, idempotencyKey })) as Call;
+      const job = await kindOf(edit).send(edit, { jobId, call, upload });
       records.change({ jobs: job ? [job] : [], dropEdits: [queued] });
     } catch (error) {
       if (!hasStatus(error, ...REFUSALS)) throw error;

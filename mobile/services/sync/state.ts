@@ -1,9 +1,10 @@
 import type { Member, Organization } from '@smart-home/domain/schemas/account';
-import type { Edit } from '@smart-home/domain/schemas/edit';
+import type { Edit } from '@smart-home/domain/edits/edit';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Template } from '@smart-home/domain/schemas/template';
 import type { Guide } from '@smart-home/domain/schemas/troubleshoot';
 import type { SaveState } from './disk';
+import type { FailureCode } from './requestError';
 
 export interface Account {
   member: Member;
@@ -14,7 +15,7 @@ export type SessionState =
   { state: 'loading' | 'signedOut'; member: null; organization: null } | ({ state: 'signedIn' } & Account);
 
 export interface Reason {
-  code: string;
+  code: FailureCode;
   message: string;
 }
 
@@ -65,11 +66,3 @@ export interface DeviceState {
 }
 
 export const isWaiting = (queued: QueuedEdit): boolean => !queued.setAside;
-
-export const taskIdOf = (edit: Edit): string | undefined => ('taskId' in edit ? edit.taskId : undefined);
-
-export const isDone = (edit: Edit): boolean => edit.kind === 'task' && edit.status === 'done';
-
-/** Ticks or typing, which come in bursts. */
-export const isDraft = (edit: Edit): boolean =>
-  edit.kind === 'task' && edit.status === undefined && edit.blockReason === undefined;
