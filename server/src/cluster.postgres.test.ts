@@ -30,7 +30,7 @@ test('two processes share sessions, photos and events', { timeout: 60_000 }, asy
 
   const jpeg = await testJpeg();
   const photoId = await addPhoto(new MemberClient(second.url, session, password), job.tasks[1], jpeg);
-  expect(await crew.manager.get(`/photos/${photoId}/file`)).toEqual(jpeg);
+  expect(await crew.manager.call('GET /photos/:id/file', { id: photoId })).toEqual(jpeg);
 
   first.context.realtime.disconnect(crew.installer.id);
   await expect.poll(() => listeners[1].socket.connected, { timeout: 10_000 }).toBe(false);

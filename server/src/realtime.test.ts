@@ -31,7 +31,10 @@ test('events go only to those who may see the job, and to the installer who lost
     [crew.manager, crew.installer, colleague, bystander, strangers.admin].map(hear),
   );
   const job = await crew.submit(await crew.addJob());
-  const { version } = await crew.manager.patch(`/jobs/${job.id}`, { assigneeId: colleague.id });
+  const { version } = await crew.manager.call('PATCH /jobs/:id', {
+    id: job.id,
+    body: { assigneeId: colleague.id },
+  });
   const handover = {
     name: 'job:updated',
     jobId: job.id,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { blockReason } from '../schemas/edit';
+import { blockReason } from '../schemas/fields';
 import { blockerNote, guidesFor } from './troubleshoot';
 
 test('a task’s own device comes first, then the general guide', () => {

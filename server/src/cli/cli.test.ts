@@ -47,10 +47,7 @@ test('a port that is taken stops start-up with a message that names the setting'
   onTestFinished(() => other.stop());
   expect(
     await command(['start'], { PORT: new URL(other.url).port, DATA_DIR: join(scratch, 'taken') }),
-  ).toEqual({
-    code: 1,
-    output: expect.stringMatching(/^Check HOST and PORT: .*in use.*\n$/m),
-  });
+  ).toEqual({ code: 1, output: expect.stringMatching(/^Check HOST and PORT: .*in use.*\n$/m) });
 });
 
 test('a backup of a busy server restores with its photos and sessions', { timeout: 60_000 }, async () => {
@@ -76,8 +73,8 @@ test('a backup of a busy server restores with its photos and sessions', { timeou
   const restored = await serve('start', { DATA_DIR });
   const headers = { authorization: `Bearer ${crew.installer.session.accessToken}` };
   const api = new ApiClient(restored.url);
-  expect(await api.get(`/photos/${photoId}/file`, undefined, headers)).toEqual(jpeg);
-  const { version, tasks } = await api.get(`/jobs/${job.id}`, undefined, headers);
+  expect(await api.call('GET /photos/:id/file', { id: photoId, headers })).toEqual(jpeg);
+  const { version, tasks } = await api.call('GET /jobs/:id', { id: job.id, headers });
   expect(version).toBe(job.version + 3 + Number(tasks[1].result.text));
 
   const listener = await listen(restored.url, crew.installer.session.accessToken);
@@ -92,15 +89,19 @@ test('the demo has a job at every stage, in a folder of its own', { timeout: 90_
   const DATA_DIR = join(scratch, 'demo');
   const { url } = await serve('demo', { DATA_DIR, DATABASE_URL: 'postgres://not-for-the-demo' });
   const password = 'demo-password';
-  const session = await new ApiClient(url).post('/auth/login', { email: 'installer@example.com', password });
+  const session = await new ApiClient(url).call('POST /auth/login', {
+    body: { email: 'installer@example.com', password },
+  });
   const installer = new MemberClient(url, session, password);
   expect(session.organization).toMatchObject({ platformLinked: true, platformDemo: true });
-  expect((await installer.get('/jobs?view=today')).items).toMatchObject(
+  expect((await installer.call('GET /jobs', { query: { view: 'today' } })).items).toMatchObject(
     Array(3).fill({ status: 'scheduled', tasksTotal: 8 }),
   );
-  const statuses = (await installer.get('/jobs?view=past')).items.map(({ status }) => status);
+  const statuses = (await installer.call('GET /jobs', { query: { view: 'past' } })).items.map(
+    ({ status }) => status,
+  );
   expect(new Set(statuses)).toEqual(new Set(['submitted', 'rejected', 'approved', 'completed']));
-  expect((await installer.get('/jobs?view=upcoming')).total).toBeGreaterThan(0);
-  expect((await installer.get('/properties')).total).toBe(2);
+  expect((await installer.call('GET /jobs', { query: { view: 'upcoming' } })).total).toBeGreaterThan(0);
+  expect((await installer.call('GET /properties')).total).toBe(2);
   expect(await readdir(DATA_DIR)).toEqual(['demo-data']);
 });

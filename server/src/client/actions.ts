@@ -1,20 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { TaskEditInput } from '@smart-home/domain/edits/task';
+import { ticks } from '@smart-home/domain/rules/tasks';
 import type { RegisterInput, Role } from '@smart-home/domain/schemas/account';
-import type { TaskEditInput } from '@smart-home/domain/schemas/edit';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Pairing } from '@smart-home/domain/schemas/pairing';
-import type { Task } from '@smart-home/domain/schemas/task';
+import type { Task, TaskOf } from '@smart-home/domain/schemas/task';
 import { ApiClient, MemberClient } from './apiClient';
 
 // What people do through the API in more than one call.
 
 export async function registerAdmin(url: string, input: RegisterInput): Promise<MemberClient> {
-  return new MemberClient(
-    url,
-    await new ApiClient(url).call('POST /auth/register', { body: input }),
-    input.password,
-  );
+  const session = await new ApiClient(url).call('POST /auth/register', { body: input });
+  return new MemberClient(url, session, input.password);
 }
 
 export async function inviteMember(
@@ -24,11 +22,7 @@ export async function inviteMember(
   const { url, password } = admin;
   const { token } = await admin.call('POST /invites', { body: { email, role } });
   const session = await new ApiClient(url).call('POST /auth/invite/accept', {
-    body: {
-      token,
-      displayName,
-      password,
-    },
+    body: { token, displayName, password },
   });
   return new MemberClient(url, session, password);
 }
@@ -63,7 +57,7 @@ export async function addPhoto(
 /** Starts a pairing and polls until it is over. `whilePending` can move a clock on. */
 export async function pairDevice(
   member: MemberClient,
-  task: Pick<Task, 'id' | 'config'>,
+  task: Pick<TaskOf<'pairing'>, 'id' | 'config'>,
   serial: string,
   whilePending: () => void,
 ): Promise<Pairing> {
@@ -75,4 +69,43 @@ export async function pairDevice(
     pairing = await member.call('GET /pairings/:id', { id: pairing.id });
   }
   return pairing;
+}
+
+/** What finishes a task, whatever its type. */
+export interface Evidence {
+  serial(deviceCategory: string): string;
+  whilePairing(): void;
+  photos(task: TaskOf<'photo'>): Promise<Uint8Array[]>;
+  takenAt?: string;
+  text?: string;
+}
+
+export async function finishTask(
+  member: MemberClient,
+  task: Task,
+  { serial, whilePairing, photos, takenAt, text }: Evidence,
+  reviewRound = 0,
+): Promise<Task | Pairing> {
+  const done = { reviewRound, status: 'done' } as const;
+  switch (task.type) {
+    case 'pairing':
+      return pairDevice(member, task, serial(task.config.deviceCategory), whilePairing);
+    case 'photo':
+      for (const jpeg of await photos(task)) await addPhoto(member, task, jpeg, { reviewRound, takenAt });
+      return editTask(member, task, done);
+    case 'checklist':
+      return editTask(member, task, { ...done, result: { checked: ticks(task).map(() => true) } });
+    case 'note':
+      return editTask(member, task, { ...done, result: { text } });
+    case 'move_in':
+      throw new Error('POST /move-ins finishes a move-in task');
+  }
+}
+
+/** Adds one unit to a project, and gives its job's id. */
+export async function addUnit(manager: MemberClient, projectId: string, unitLabel: string): Promise<string> {
+  const body = { unitLabels: [unitLabel] };
+  const [job] = (await manager.call('POST /projects/:id/jobs', { id: projectId, body })).items;
+  if (!job) throw new Error(`Unit ${unitLabel} was not added`);
+  return job.id;
 }

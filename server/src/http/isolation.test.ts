@@ -1,3 +1,4 @@
+import { ROUTES } from '@smart-home/domain/api/routes';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createCrew, TASKS } from '../testing/crew';
 import { dumpDatabase } from '../testing/dump';
@@ -15,13 +16,11 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const send = (client, { method, path, body }, headers?) => client.send(method, path, body, headers);
-
 async function expectRefused(client, refused, status, headers?) {
   const before = await dumpDatabase(server);
   expect(refused.length).toBeGreaterThan(0);
   for (const route of refused) {
-    const reply = await send(client, route, headers);
+    const reply = await client.send(route.name, { ...route, headers });
     expect(reply.status, route.name).toBe(status);
     expect(Object.keys(reply.body), route.name).toEqual(['code', 'message']);
     if (status === 403) expect(reply.body.message).toBe('Not allowed');
@@ -33,16 +32,16 @@ async function expectToSeeNothing(client) {
   const reads = routes.filter(({ name, namesRecord }) => !namesRecord && /^GET|\/sync/.test(name));
   const { id: projectId, propertyId } = crew.project;
   const filters = [
-    '',
-    `projectId=${projectId}`,
-    `propertyId=${propertyId}`,
-    'view=past',
-    'view=today',
-    'status=submitted',
+    {},
+    { projectId },
+    { propertyId },
+    { view: 'past' },
+    { view: 'today' },
+    { status: 'submitted' },
   ];
   for (const route of reads) {
-    for (const filter of filters) {
-      const { body } = await send(client, { ...route, path: `${route.path}?${filter}` });
+    for (const query of filters) {
+      const { body } = await client.send(route.name, { ...route, query });
       expect(
         recordIds.filter((id) => JSON.stringify(body).includes(id)),
         route.name,
@@ -52,12 +51,21 @@ async function expectToSeeNothing(client) {
   }
 }
 
-test('only signing in and the health check are public', async () => {
-  const { paths } = await server.api.get('/openapi.json');
-  const open = Object.keys(paths).filter((path) =>
-    Object.values(paths[path]).some((one) => one['x-access'] === 'public'),
+test('the server has the table’s routes, and only signing in and the health check are public', async () => {
+  const { paths } = (await server.api.raw('GET', '/openapi.json')).body;
+  const served = Object.entries(paths).flatMap(([path, operations]) =>
+    Object.entries(operations).map(([verb, operation]) => [
+      `${verb.toUpperCase()} ${path.replace('/api', '').replace('{id}', ':id')}`,
+      operation['x-access'],
+    ]),
   );
-  expect(open.filter((path) => !path.startsWith('/api/auth/'))).toEqual(['/api/health']);
+  expect(served.sort()).toEqual(
+    Object.entries(ROUTES)
+      .map(([name, { access }]) => [name, access])
+      .sort(),
+  );
+  const open = served.filter(([name, access]) => access === 'public' && !name.includes(' /auth/'));
+  expect(open).toEqual([['GET /health', 'public']]);
 });
 
 test('with no token, or an altered one, every other route gives 401', async () => {
@@ -104,24 +112,22 @@ test('another organization can read and change nothing', async () => {
 
 test('one foreign record among the caller’s own fails the whole request', async () => {
   const [own, foreign] = [await strangers.addJob(), await crew.addJob()];
-  const template = await strangers.manager.post('/templates', { name: 'Own', tasks: [TASKS.note] });
+  const template = await strangers.manager.call('POST /templates', {
+    body: { name: 'Own', tasks: [TASKS.note] },
+  });
   const assignment = { assigneeId: strangers.manager.id, scheduledDate: strangers.date(3) };
   const mixed = [
-    ['POST', '/jobs/assign', { ...assignment, jobIds: [own.id, foreign.id] }],
-    ['POST', '/jobs/assign', { ...assignment, jobIds: [own.id], assigneeId: crew.installer.id }],
-    ['POST', `/templates/${template.id}/apply`, { jobIds: [own.id, foreign.id] }],
-    ['PATCH', `/jobs/${own.id}`, { assigneeId: crew.installer.id }],
-    ['PATCH', `/jobs/${own.id}`, { tasks: [{ ...TASKS.note, id: foreign.tasks[0].id }] }],
+    { name: 'POST /jobs/assign', body: { ...assignment, jobIds: [own.id, foreign.id] } },
+    { name: 'POST /jobs/assign', body: { ...assignment, jobIds: [own.id], assigneeId: crew.installer.id } },
+    { name: 'POST /templates/:id/apply', id: template.id, body: { jobIds: [own.id, foreign.id] } },
+    { name: 'PATCH /jobs/:id', id: own.id, body: { assigneeId: crew.installer.id } },
+    { name: 'PATCH /jobs/:id', id: own.id, body: { tasks: [{ ...TASKS.note, id: foreign.tasks[0].id }] } },
   ];
-  await expectRefused(
-    strangers.manager,
-    mixed.map(([method, path, body]) => ({ name: path, method, path, body })),
-    404,
-  );
+  await expectRefused(strangers.manager, mixed, 404);
 });
 
 test('the same requests reach their records when the organization’s own admin sends them', async () => {
   for (const route of routes.filter(({ namesRecord }) => namesRecord)) {
-    expect([200, 409], route.name).toContain((await send(crew.admin, route)).status);
+    expect([200, 409], route.name).toContain((await crew.admin.send(route.name, route)).status);
   }
 });

@@ -51,7 +51,7 @@ test('wrong types and odd values never give a 500, on any route', { timeout: 120
       ]),
     ];
     for (const [address, sent] of requests) {
-      const reply = await client.send(method, address, sent);
+      const reply = await client.raw(method, address, sent);
       const isClear = reply.status === 200 || (reply.status < 500 && reply.body.code && reply.body.message);
       if (!isClear) faults.push(`${name} ${reply.status} ${JSON.stringify([address, sent]).slice(0, 300)}`);
     }
@@ -77,9 +77,8 @@ test.each([
 });
 
 test('invalid input names each field', async () => {
-  const { body } = await crew.manager.send('POST', '/templates', {
-    name: ' ',
-    tasks: [{ title: 'x'.repeat(121), type: 'note' }],
+  const { body } = await crew.manager.send('POST /templates', {
+    body: { name: ' ', tasks: [{ title: 'x'.repeat(121), type: 'note' }] },
   });
   expect(body.fields).toEqual({
     name: 'Enter the template’s name',

@@ -21,9 +21,9 @@ afterAll(async () => {
 });
 
 const tokenIn = ({ link }) => new URL(link).searchParams.get('token');
-const verify = (token) => server.api.send('POST', '/auth/magic-link/verify', { token });
+const verify = (token) => server.api.send('POST /auth/magic-link/verify', { body: { token } });
 async function askForLink(email) {
-  const reply = await server.api.send('POST', '/auth/magic-link', { email });
+  const reply = await server.api.send('POST /auth/magic-link', { body: { email } });
   await server.context.background.runAll();
   return reply;
 }
@@ -33,13 +33,9 @@ async function signInToken({ email }) {
 }
 
 test('an invite arrives once by mail, survives being read, and lets one person join', async () => {
-  const request = [
-    '/invites',
-    { email: ' Nina@Example.com ', role: 'manager' },
-    { 'idempotency-key': 'nina' },
-  ];
-  const invite = await crew.admin.post(...request);
-  expect(await crew.admin.post(...request)).toEqual({ ...invite, emailed: true });
+  const request = { body: { email: ' Nina@Example.com ', role: 'manager' }, idempotencyKey: 'nina' };
+  const invite = await crew.admin.call('POST /invites', request);
+  expect(await crew.admin.call('POST /invites', request)).toEqual({ ...invite, emailed: true });
   const [delivery, ...more] = mailbox.to('nina@example.com');
   expect([delivery.link, delivery.mail.from.value[0].address, more]).toEqual([
     invite.link,
@@ -48,18 +44,18 @@ test('an invite arrives once by mail, survives being read, and lets one person j
   ]);
 
   const token = tokenIn(delivery);
-  expect(await server.api.post('/auth/invite/preview', { token })).toEqual({
+  expect(await server.api.call('POST /auth/invite/preview', { body: { token } })).toEqual({
     organizationName: 'Test Installs',
     email: 'nina@example.com',
     role: 'manager',
   });
-  const { member } = await server.api.post('/auth/invite/accept', {
-    token,
-    displayName: 'Nina',
-    password: PASSWORD,
+  const { member } = await server.api.call('POST /auth/invite/accept', {
+    body: { token, displayName: 'Nina', password: PASSWORD },
   });
   expect(member).toMatchObject({ email: 'nina@example.com', role: 'manager' });
-  expect((await server.api.send('POST', '/auth/invite/preview', { token })).body.code).toBe('link_spent');
+  expect((await server.api.send('POST /auth/invite/preview', { body: { token } })).body.code).toBe(
+    'link_spent',
+  );
 });
 
 test('an organization’s name stays text in the headers and the body', async () => {
@@ -70,7 +66,7 @@ test('an organization’s name stays text in the headers and the body', async ()
     email: 'max@example.com',
     password: PASSWORD,
   });
-  await admin.post('/invites', { email: "o'neil+crew@example.com", role: 'installer' });
+  await admin.call('POST /invites', { body: { email: "o'neil+crew@example.com", role: 'installer' } });
   const [{ recipients, mail }] = mailbox.to("o'neil+crew@example.com");
   const name = 'Müller <b>&</b> Söhne Bcc: other@example.com';
   expect([recipients.length, mail.html, mail.headers.has('bcc')]).toEqual([1, false, false]);
@@ -78,12 +74,11 @@ test('an organization’s name stays text in the headers and the body', async ()
 });
 
 test('when the mail server refuses, the admin still gets the link, and the log no address', async () => {
-  const { token, emailed } = await crew.admin.post('/invites', {
-    email: 'unknown@example.com',
-    role: 'installer',
+  const { token, emailed } = await crew.admin.call('POST /invites', {
+    body: { email: 'unknown@example.com', role: 'installer' },
   });
   expect(emailed).toBe(false);
-  await server.api.post('/auth/invite/preview', { token });
+  await server.api.call('POST /auth/invite/preview', { body: { token } });
   expect(server.logs.join()).toContain('Sending mail failed');
   expect(server.logs.join()).not.toContain('unknown@');
 });
@@ -124,16 +119,17 @@ test('known and unknown addresses get the same replies, and the same limit', asy
 
 test('a new password ends the other sessions, their sockets and unused links, but not this session', async () => {
   const member = await crew.addMember('installer');
-  const login = (password) => server.api.send('POST', '/auth/login', { email: member.email, password });
+  const login = (password) =>
+    server.api.send('POST /auth/login', { body: { email: member.email, password } });
   const other = (await login(PASSWORD)).body;
   const { socket } = await listen(server.url, other.accessToken);
   const token = await signInToken(member);
 
-  await member.put('/me/password', { password: 'another password' });
+  await member.call('PUT /me/password', { body: { password: 'another password' } });
 
   const withToken = ({ accessToken }) =>
-    server.api.send('GET', '/jobs', undefined, { authorization: `Bearer ${accessToken}` });
-  const refresh = ({ refreshToken }) => server.api.send('POST', '/auth/refresh', { refreshToken });
+    server.api.send('GET /jobs', { headers: { authorization: `Bearer ${accessToken}` } });
+  const refresh = ({ refreshToken }) => server.api.send('POST /auth/refresh', { body: { refreshToken } });
   const ended = [withToken(other), refresh(other), verify(token), login(PASSWORD)];
   const kept = [withToken(member.session), refresh(member.session), login('another password')];
   expect((await Promise.all([...ended, ...kept])).map(({ status }) => status)).toEqual([
@@ -145,7 +141,7 @@ test('a new password ends the other sessions, their sockets and unused links, bu
 test('a removed member’s link stops working, and they are sent no more', async () => {
   const member = await crew.addMember('installer');
   const token = await signInToken(member);
-  await crew.admin.delete(`/members/${member.id}`);
+  await crew.admin.call('DELETE /members/:id', { id: member.id });
   expect(await signInToken(member)).toBe(token);
   expect((await verify(token)).body.code).toBe('link_spent');
 });
@@ -161,11 +157,13 @@ test('with no mail server, mail is written to the outbox', async () => {
     email,
     password: PASSWORD,
   });
-  await plain.api.post('/auth/magic-link', { email });
+  await plain.api.call('POST /auth/magic-link', { body: { email } });
   await plain.context.background.runAll();
   const outbox = join(plain.settings.dataDir, 'outbox');
   const [name] = await readdir(outbox);
   const { text } = await simpleParser(await readFile(join(outbox, name)));
   const token = /token=(\S+)/.exec(text)[1];
-  expect((await plain.api.post('/auth/magic-link/verify', { token })).member.email).toBe(email);
+  expect((await plain.api.call('POST /auth/magic-link/verify', { body: { token } })).member.email).toBe(
+    email,
+  );
 });

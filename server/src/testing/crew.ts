@@ -1,15 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { shiftDate, todayIn } from '@smart-home/domain/rules/dates';
 import { openTasks } from '@smart-home/domain/rules/jobs';
-import { hasFile, photoRange, ticks } from '@smart-home/domain/rules/tasks';
+import { hasFile } from '@smart-home/domain/rules/tasks';
 import type { Role } from '@smart-home/domain/schemas/account';
-import type { List } from '@smart-home/domain/schemas/fields';
 import type { Job, JobDetail } from '@smart-home/domain/schemas/job';
-import type { Project, Property } from '@smart-home/domain/schemas/project';
-import type { Task } from '@smart-home/domain/schemas/task';
+import type { Project } from '@smart-home/domain/schemas/project';
 import type { TaskDefinition } from '@smart-home/domain/schemas/taskDefinition';
 import sharp from 'sharp';
-import { addPhoto, editTask, inviteMember, pairDevice, registerAdmin } from '../client/actions';
+import { addUnit, type Evidence, finishTask, inviteMember, registerAdmin } from '../client/actions';
 import type { MemberClient } from '../client/apiClient';
 import { STAND_IN_JOIN_MS, STAND_IN_KEY } from '../platform/standIn';
 import type { TestServer } from './server';
@@ -91,11 +89,9 @@ export async function createCrew(
 
   async function addProject(name = 'Maple Court'): Promise<Project> {
     const place = { name, addressLine: '12 Maple Street', city: 'Springfield', unitCount: 40 };
-    const property = await manager.post<Property>('/properties', place);
-    return manager.post('/projects', {
-      name: `${name} rollout`,
-      propertyId: property.id,
-      deadline: date(30),
+    const property = await manager.call('POST /properties', { body: place });
+    return manager.call('POST /projects', {
+      body: { name: `${name} rollout`, propertyId: property.id, deadline: date(30) },
     });
   }
   const project = await addProject();
@@ -103,35 +99,29 @@ export async function createCrew(
 
   async function addJob(options: JobOptions = {}): Promise<JobDetail> {
     const { tasks = [TASKS.note], assignee = installer, scheduledDate = date(), notes } = options;
-    const unitLabels = [options.unitLabel ?? String(++lastUnit)];
-    const { items } = await manager.post<List<Job>>(`/projects/${(options.project ?? project).id}/jobs`, {
-      unitLabels,
-    });
-    return manager.patch(`/jobs/${items[0]?.id}`, { tasks, assigneeId: assignee?.id, scheduledDate, notes });
+    const id = await addUnit(
+      manager,
+      (options.project ?? project).id,
+      options.unitLabel ?? String(++lastUnit),
+    );
+    const body = { tasks, assigneeId: assignee?.id, scheduledDate, notes };
+    return manager.call('PATCH /jobs/:id', { id, body });
   }
 
-  async function finishTask(worker: MemberClient, task: Task, reviewRound: number): Promise<unknown> {
-    if (task.type === 'pairing') {
-      return pairDevice(worker, task, `SN-${randomUUID().slice(0, 8)}`, () =>
-        server.clock.advance(STAND_IN_JOIN_MS),
-      );
-    }
-    const missing = task.type === 'photo' ? photoRange(task).min - task.photos.filter(hasFile).length : 0;
-    for (let added = 0; added < missing; added += 1)
-      await addPhoto(worker, task, await testJpeg(), { reviewRound });
-    const result =
-      task.type === 'checklist' ? { checked: ticks(task).map(() => true) } : { text: 'All in order' };
-    return editTask(worker, task, {
-      reviewRound,
-      status: 'done',
-      result: task.type === 'photo' ? undefined : result,
-    });
-  }
+  const evidence: Evidence = {
+    serial: () => `SN-${randomUUID().slice(0, 8)}`,
+    whilePairing: () => server.clock.advance(STAND_IN_JOIN_MS),
+    photos(task) {
+      const missing = task.config.minPhotos - task.photos.filter(hasFile).length;
+      return Promise.all(Array.from({ length: missing }, () => testJpeg()));
+    },
+    text: 'All in order',
+  };
 
   const finishTasks: Crew['finishTasks'] = async ({ id }, worker = installer) => {
-    const job = await worker.get<JobDetail>(`/jobs/${id}`);
-    for (const task of openTasks(job)) await finishTask(worker, task, job.reviewRound);
-    return worker.get(`/jobs/${id}`);
+    const job = await worker.call('GET /jobs/:id', { id });
+    for (const task of openTasks(job)) await finishTask(worker, task, evidence, job.reviewRound);
+    return worker.call('GET /jobs/:id', { id });
   };
 
   return {
@@ -144,19 +134,19 @@ export async function createCrew(
     addProject,
     addJob,
     finishTasks,
-    link: () => admin.put('/integration', { apiKey: STAND_IN_KEY }),
+    link: async () => void (await admin.call('PUT /integration', { body: { apiKey: STAND_IN_KEY } })),
     async submit(job, worker = installer) {
       const { reviewRound } = await finishTasks(job, worker);
-      return worker.post(`/jobs/${job.id}/submit`, { reviewRound });
+      return worker.call('POST /jobs/:id/submit', { id: job.id, body: { reviewRound } });
     },
     async review({ id }, rejections = {}) {
-      const { reviewRound } = await manager.get<JobDetail>(`/jobs/${id}`);
+      const { reviewRound } = await manager.call('GET /jobs/:id', { id });
       const verdicts = Object.entries(rejections).map(([taskId, comment]) => ({
         taskId,
-        verdict: 'rejected',
+        verdict: 'rejected' as const,
         comment,
       }));
-      return manager.post(`/jobs/${id}/review`, { reviewRound, verdicts });
+      return manager.call('POST /jobs/:id/review', { id, body: { reviewRound, verdicts } });
     },
   };
 }

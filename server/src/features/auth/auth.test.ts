@@ -14,12 +14,14 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 const login = (email, password = PASSWORD, headers?) =>
-  server.api.send('POST', '/auth/login', { email, password }, headers);
-const refresh = (refreshToken) => server.api.send('POST', '/auth/refresh', { refreshToken });
+  server.api.send('POST /auth/login', { body: { email, password }, headers });
+const refresh = (refreshToken) => server.api.send('POST /auth/refresh', { body: { refreshToken } });
 const jobsWith = async (token) =>
-  (await server.api.send('GET', '/jobs', undefined, { authorization: `Bearer ${token}` })).status;
+  (await server.api.send('GET /jobs', { headers: { authorization: `Bearer ${token}` } })).status;
 const accept = (token) =>
-  server.api.send('POST', '/auth/invite/accept', { token, displayName: 'Nia', password: 'another password' });
+  server.api.send('POST /auth/invite/accept', {
+    body: { token, displayName: 'Nia', password: 'another password' },
+  });
 
 test('an email’s case and stray spaces do not matter, and the token says who and until when', async () => {
   const { body } = await login(` ${crew.manager.email.toUpperCase()} `);
@@ -43,7 +45,7 @@ test('a refresh token works until its replacement is used', async () => {
   expect(second).not.toBe(first);
   const third = (await refresh(second)).body.refreshToken;
   expect((await refresh(first)).status).toBe(401);
-  await server.api.post('/auth/logout', { refreshToken: third });
+  await server.api.call('POST /auth/logout', { body: { refreshToken: third } });
   expect([(await refresh(second)).status, (await refresh(third)).status]).toEqual([401, 401]);
 });
 
@@ -53,14 +55,14 @@ test('the web build’s refresh token travels only in an HttpOnly cookie', async
   expect(body.refreshToken).toBe('');
   expect(headers.get('set-cookie')).toMatch(/HttpOnly; SameSite=Strict/);
   const cookie = headers.get('set-cookie').split(';')[0];
-  const call = (path, extra) => server.api.send('POST', path, undefined, { cookie, ...extra });
-  expect((await call('/auth/refresh', {})).status).toBe(401);
-  expect((await call('/auth/refresh', web)).body).toMatchObject({
+  const call = (name, extra) => server.api.send(name, { headers: { cookie, ...extra } });
+  expect((await call('POST /auth/refresh', {})).status).toBe(401);
+  expect((await call('POST /auth/refresh', web)).body).toMatchObject({
     refreshToken: '',
     member: { id: crew.installer.id },
   });
-  expect((await call('/auth/logout', web)).headers.get('set-cookie')).toContain('Max-Age=0');
-  expect((await call('/auth/refresh', web)).status).toBe(401);
+  expect((await call('POST /auth/logout', web)).headers.get('set-cookie')).toContain('Max-Age=0');
+  expect((await call('POST /auth/refresh', web)).status).toBe(401);
 });
 
 test('guesses at one account are limited, even all at once, and the rest of the crew still signs in', async () => {
@@ -87,7 +89,10 @@ test('an inactive member’s tokens and password stop working at once', async ()
 
 test('an invite works once, and no table holds its token, a session’s or a password', async () => {
   const invite = () =>
-    crew.admin.post('/invites', { email: 'nia@example.com', role: 'manager' }, { 'idempotency-key': 'nia' });
+    crew.admin.call('POST /invites', {
+      body: { email: 'nia@example.com', role: 'manager' },
+      idempotencyKey: 'nia',
+    });
   const { token, link } = await invite();
   expect(link).toBe(`${server.url}/join?token=${token}`);
   expect((await invite()).token).toBe(token);
@@ -102,11 +107,11 @@ test('an invite works once, and no table holds its token, a session’s or a pas
 
 test('an invite never takes over an account, and expires after a week', async () => {
   const { admin } = await createCrew(server);
-  const takeover = await admin.post('/invites', { email: crew.manager.email, role: 'admin' });
+  const takeover = await admin.call('POST /invites', { body: { email: crew.manager.email, role: 'admin' } });
   expect((await accept(takeover.token)).status).toBe(409);
   expect((await login(crew.manager.email)).body.member).toEqual(crew.manager.session.member);
 
-  const late = await admin.post('/invites', { email: 'late@example.com', role: 'installer' });
+  const late = await admin.call('POST /invites', { body: { email: 'late@example.com', role: 'installer' } });
   server.clock.advance(7 * DAY);
   expect((await accept(late.token)).status).toBe(401);
 });
@@ -114,13 +119,13 @@ test('an invite never takes over an account, and expires after a week', async ()
 test('sign-up closes after the first organization, even when two register together', async () => {
   const closed = await startTestServer({ settings: { allowSignup: false } });
   onTestFinished(() => closed.stop());
-  expect((await closed.api.get('/health')).signupOpen).toBe(true);
+  expect((await closed.api.call('GET /health')).signupOpen).toBe(true);
   const organization = { organizationName: 'First', timeZone: 'UTC', displayName: 'Al', password: PASSWORD };
   const replies = await Promise.all(
     ['a', 'b'].map((name) =>
-      closed.api.send('POST', '/auth/register', { ...organization, email: `${name}@example.com` }),
+      closed.api.send('POST /auth/register', { body: { ...organization, email: `${name}@example.com` } }),
     ),
   );
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 403]);
-  expect((await closed.api.get('/health')).signupOpen).toBe(false);
+  expect((await closed.api.call('GET /health')).signupOpen).toBe(false);
 });

@@ -11,7 +11,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 test('a new organization has a valid guide for each category and a general one', async () => {
-  const { items } = await (await createCrew(server)).installer.get('/guides');
+  const { items } = await (await createCrew(server)).installer.call('GET /guides');
   expect(new Set(items.map(({ deviceCategory }) => deviceCategory))).toEqual(
     new Set([...DEVICE_CATEGORIES, null]),
   );
@@ -21,20 +21,20 @@ test('a new organization has a valid guide for each category and a general one',
 test('a manager’s changes reach the phones of that organization alone', async () => {
   const [ours, theirs] = [await createCrew(server), await createCrew(server)];
   const titles = async ({ installer }) =>
-    (await installer.post('/sync', {})).guides.map(({ title }) => title);
+    (await installer.call('POST /sync', { body: {} })).guides.map(({ title }) => title);
   const starters = await titles(ours);
   const guide = { deviceCategory: 'Shade', title: 'Shade is stuck', steps: ['Charge it'] };
-  const { id } = await ours.manager.post('/guides', guide);
+  const { id } = await ours.manager.call('POST /guides', { body: guide });
   const renamed = { ...guide, title: 'Shade will not move' };
-  expect(await ours.manager.put(`/guides/${id}`, renamed)).toEqual({
+  expect(await ours.manager.call('PUT /guides/:id', { id, body: renamed })).toEqual({
     ...renamed,
     id,
     deviceCategory: 'shade',
   });
-  expect((await theirs.manager.send('PUT', `/guides/${id}`, guide)).status).toBe(404);
+  expect((await theirs.manager.send('PUT /guides/:id', { id, body: guide })).status).toBe(404);
   expect(await titles(ours)).toContain(renamed.title);
   expect(await titles(theirs)).toEqual(starters);
 
-  await ours.manager.delete(`/guides/${id}`);
+  await ours.manager.call('DELETE /guides/:id', { id });
   expect(await titles(ours)).toEqual(starters);
 });

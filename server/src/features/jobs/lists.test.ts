@@ -13,10 +13,7 @@ afterAll(() => server.stop());
 /** Walks every page, and checks each one's total. */
 async function pages(member, query, size) {
   const replies = [];
-  do
-    replies.push(
-      await member.get(`/jobs?${new URLSearchParams({ ...query, size, page: replies.length + 1 })}`),
-    );
+  do replies.push(await member.call('GET /jobs', { query: { ...query, size, page: replies.length + 1 } }));
   while (replies.at(-1).items.length > 0);
   const items = replies.flatMap((reply) => reply.items);
   expect(
@@ -30,11 +27,14 @@ test('today is the organization’s, for jobs and deadlines, and saving a date d
   const crew = await createCrew(server, { timeZone: 'America/Los_Angeles' });
   const { manager, installer } = crew;
   const job = await crew.addJob({ scheduledDate: '2027-07-22' });
-  const saved = await manager.patch(`/jobs/${job.id}`, { scheduledDate: job.scheduledDate });
+  const saved = await manager.call('PATCH /jobs/:id', {
+    id: job.id,
+    body: { scheduledDate: job.scheduledDate },
+  });
   expect(saved.scheduledDate).toBe('2027-07-22');
-  expect((await installer.get('/jobs?view=today')).total).toBe(1);
+  expect((await installer.call('GET /jobs', { query: { view: 'today' } })).total).toBe(1);
   const create = (deadline) =>
-    manager.send('POST', '/projects', { name: 'Due', propertyId: job.propertyId, deadline });
+    manager.send('POST /projects', { body: { name: 'Due', propertyId: job.propertyId, deadline } });
   expect((await create('2027-07-21')).body.fields).toEqual({
     deadline: 'The deadline cannot be in the past',
   });
@@ -42,19 +42,20 @@ test('today is the organization’s, for jobs and deadlines, and saving a date d
   expect(project).toMatchObject({ overdue: false, percentComplete: 0 });
 
   server.clock.set('2027-07-23T07:00:00Z');
-  expect((await installer.get('/jobs?view=today')).total).toBe(0);
-  expect((await manager.get(`/projects/${project.id}`)).overdue).toBe(true);
+  expect((await installer.call('GET /jobs', { query: { view: 'today' } })).total).toBe(0);
+  expect((await manager.call('GET /projects/:id', { id: project.id })).overdue).toBe(true);
 });
 
 test('units sort as people count, across pages', async () => {
   const crew = await createCrew(server);
   const unitLabels = ['10', '2', '23B', '1', '23A', 'B-10', 'B-2'];
-  const { items } = await crew.manager.post(`/projects/${crew.project.id}/jobs`, { unitLabels });
+  const { items } = await crew.manager.call('POST /projects/:id/jobs', {
+    id: crew.project.id,
+    body: { unitLabels },
+  });
   const jobIds = items.map(({ id }) => id);
-  await crew.manager.post('/jobs/assign', {
-    jobIds,
-    assigneeId: crew.installer.id,
-    scheduledDate: crew.date(-1),
+  await crew.manager.call('POST /jobs/assign', {
+    body: { jobIds, assigneeId: crew.installer.id, scheduledDate: crew.date(-1) },
   });
   for (const query of [{}, { view: 'past' }]) {
     const listed = await pages(crew.installer, query, 3);
@@ -72,10 +73,10 @@ test('every view, filter and total agrees with the domain’s rule', async () =>
     days: fc.constantFrom(-2, -1, 0, 1, 2, null),
   });
   const stages = {
-    unassigned: (job) => manager.patch(`/jobs/${job.id}`, { assigneeId: null }),
-    deleted: (job) => manager.delete(`/jobs/${job.id}`),
+    unassigned: (job) => manager.call('PATCH /jobs/:id', { id: job.id, body: { assigneeId: null } }),
+    deleted: (job) => manager.call('DELETE /jobs/:id', { id: job.id }),
     scheduled: () => {},
-    started: (job) => manager.post(`/jobs/${job.id}/start`, { reviewRound: 0 }),
+    started: (job) => manager.call('POST /jobs/:id/start', { id: job.id, body: { reviewRound: 0 } }),
     submitted: (job) => crew.submit(job, manager),
     rejected: async (job) => crew.review(await crew.submit(job, manager), { [job.tasks[0].id]: 'Redo' }),
     approved: async (job) => crew.review(await crew.submit(job, manager)),
@@ -88,9 +89,12 @@ test('every view, filter and total agrees with the domain’s rule', async () =>
       const job = await crew.addJob({ project, tasks, assignee: worker, scheduledDate: crew.date(5) });
       await reach(job);
       if (stage === 'deleted') continue;
-      await manager.patch(`/jobs/${job.id}`, { scheduledDate: days === null ? null : crew.date(days) });
+      await manager.call('PATCH /jobs/:id', {
+        id: job.id,
+        body: { scheduledDate: days === null ? null : crew.date(days) },
+      });
       if (stage === 'completed') await crew.review(job);
-      jobs.push(await manager.get(`/jobs/${job.id}`));
+      jobs.push(await manager.call('GET /jobs/:id', { id: job.id }));
     }
   }
 

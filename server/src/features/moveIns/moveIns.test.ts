@@ -28,8 +28,8 @@ async function approvedJob(options) {
   return crew.review(job);
 }
 const moveIn = (job, change) =>
-  crew.installer.send('POST', '/move-ins', { jobId: job.id, ...RESIDENT, ...change });
-const read = (job) => crew.installer.get(`/jobs/${job.id}`);
+  crew.installer.send('POST /move-ins', { body: { jobId: job.id, ...RESIDENT, ...change } });
+const read = (job) => crew.installer.call('GET /jobs/:id', { id: job.id });
 const onMoveIn = (act) =>
   server.standIn.intercept(({ path }, answer) => (path === '/v1/move-ins' ? act(answer) : answer()));
 async function residentsOf(job) {
@@ -55,7 +55,7 @@ test('a move-in completes every move-in task, the job and its project, and the j
   const completed = await read(job);
   expect(completed).toMatchObject({ status: 'completed', tasksDone: 3, moveIn: { state: 'done' } });
   expect(JSON.stringify([completed, server.logs])).not.toMatch(/noor|haddad/i);
-  expect((await crew.manager.get(`/projects/${project.id}`)).status).toBe('completed');
+  expect((await crew.manager.call('GET /projects/:id', { id: project.id })).status).toBe('completed');
 });
 
 test('it is locked until every task is done and the job is approved', async () => {
@@ -95,7 +95,7 @@ test('a refusal keeps the job approved and its words out of the job, and allows 
   const job = await approvedJob();
   const { body } = await moveIn(job, { lastName: 'Refused' });
   expect(body).toMatchObject({ state: 'failed', message: expect.stringMatching(/lease/) });
-  expect(await crew.installer.get(`/move-ins/${body.id}`)).toEqual(body);
+  expect(await crew.installer.call('GET /move-ins/:id', { id: body.id })).toEqual(body);
   expect(await read(job)).toMatchObject({
     status: 'approved',
     moveIn: { message: 'The platform refused the move-in' },

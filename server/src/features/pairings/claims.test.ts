@@ -21,7 +21,7 @@ async function paired(serial, task, extra) {
 test('a device in use is refused by unit and task, however its label is written, until it is said to be moved', async () => {
   const blocks = [11, 22, 33, 44, 55, 66, 77, 88];
   const first = await paired(zWaveQr(blocks));
-  const { unitLabel } = await crew.installer.get(`/jobs/${first.jobId}`);
+  const { unitLabel } = await crew.installer.call('GET /jobs/:id', { id: first.jobId });
   const second = await crew.addTask();
   expect(await crew.scan(second, dskOf(blocks))).toMatchObject({
     status: 422,
@@ -43,7 +43,7 @@ test('a device can be moved between two tasks of one job', async () => {
   const { id, tasks } = await crew.addJob({ tasks: [TASKS.pairing, TASKS.pairing] });
   await paired('LK-SAME-JOB', tasks[0]);
   await paired('LK-SAME-JOB', tasks[1], { moved: true });
-  expect(await crew.installer.get(`/jobs/${id}`)).toMatchObject({
+  expect(await crew.installer.call('GET /jobs/:id', { id })).toMatchObject({
     tasksDone: 1,
     tasks: [{ status: 'todo' }, { status: 'done' }],
   });

@@ -29,7 +29,7 @@ test('a device pairs with no phone asking, to the unit that the platform named, 
     completedByName: 'Ian Installer',
     pairings: [{ state: 'paired', platformDeviceId: expect.any(String), deviceName: 'Smart lock' }],
   });
-  const job = await crew.installer.get(`/jobs/${task.jobId}`);
+  const job = await crew.installer.call('GET /jobs/:id', { id: task.jobId });
   expect(job.status).toBe('in_progress');
   expect(sentFor('LK-100')).toMatchObject([{ unitId: job.platformUnitId, deviceCategory: 'lock' }]);
   await vi.waitFor(() =>
@@ -94,7 +94,7 @@ describe('a device that joins after the timeout', () => {
   test('is adopted by reading the attempt, when the phone no longer has the code', async () => {
     const { id } = await timedOut('LATE-2');
     server.clock.advance(10_000);
-    expect((await crew.installer.get(`/pairings/${id}`)).state).toBe('paired');
+    expect((await crew.installer.call('GET /pairings/:id', { id })).state).toBe('paired');
   });
 
   test('ends the wait of a Retry that came just too early', async () => {
@@ -148,7 +148,9 @@ describe('a flaky platform', () => {
     const released = new Promise((resolve) => (release = resolve));
     server.standIn.intercept((_, answer) => released.then(answer));
     server.clock.advance(120_000);
-    expect((await crew.installer.get(`/pairings/${body.id}`)).message).toBe('No response from hub');
+    expect((await crew.installer.call('GET /pairings/:id', { id: body.id })).message).toBe(
+      'No response from hub',
+    );
     release();
   });
 
@@ -190,9 +192,8 @@ test('a bad label, a doubtful one, a done task and an unlinked organization star
   const unlinked = await createCrew(server);
   const [{ id: taskId }] = (await unlinked.addJob({ tasks: [TASKS.pairing] })).tasks;
   expect(
-    await unlinked.installer.send('POST', '/pairings', { taskId, serial: 'LK-1', deviceCategory: 'lock' }),
-  ).toMatchObject({
-    status: 409,
-    body: { message: 'Integration not set up — ask an admin' },
-  });
+    await unlinked.installer.send('POST /pairings', {
+      body: { taskId, serial: 'LK-1', deviceCategory: 'lock' },
+    }),
+  ).toMatchObject({ status: 409, body: { message: 'Integration not set up — ask an admin' } });
 });

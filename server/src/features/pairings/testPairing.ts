@@ -1,8 +1,8 @@
-import type { ErrorBody } from '@smart-home/domain/schemas/fields';
+import type { ErrorBody } from '@smart-home/domain/api/errors';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Pairing } from '@smart-home/domain/schemas/pairing';
 import type { Task } from '@smart-home/domain/schemas/task';
-import type { Reply } from '../../client/apiClient';
+import type { HttpReply } from '../../client/apiClient';
 import { type Crew, createCrew, TASKS } from '../../testing/crew';
 import type { TestServer } from '../../testing/server';
 
@@ -10,7 +10,7 @@ import type { TestServer } from '../../testing/server';
 export interface PairingCrew extends Crew {
   /** The one task of a new job. */
   addTask(): Promise<Task>;
-  scan(task: Task, serial: string, extra?: object, key?: string): Promise<Reply<Pairing & ErrorBody>>;
+  scan(task: Task, serial: string, extra?: object, key?: string): Promise<HttpReply<Pairing | ErrorBody>>;
   /** Lets time pass with no phone asking, and gives the task as it then stands. */
   after(ms: number, task: Task): Promise<Task>;
 }
@@ -23,16 +23,14 @@ export async function createPairingCrew(server: TestServer): Promise<PairingCrew
     ...crew,
     addTask: () => crew.addJob({ tasks: [TASKS.pairing] }).then(onlyTask),
     scan: (task, serial, extra, key) =>
-      crew.installer.send(
-        'POST',
-        '/pairings',
-        { taskId: task.id, serial, deviceCategory: 'lock', ...extra },
-        key ? { 'idempotency-key': key } : {},
-      ),
+      crew.installer.send('POST /pairings', {
+        body: { taskId: task.id, serial, deviceCategory: 'lock', ...extra },
+        idempotencyKey: key,
+      }),
     async after(ms, task) {
       server.clock.advance(ms);
       await server.context.background.runAll();
-      return crew.manager.get<JobDetail>(`/jobs/${task.jobId}`).then(onlyTask);
+      return crew.manager.call('GET /jobs/:id', { id: task.jobId }).then(onlyTask);
     },
   };
 }

@@ -18,10 +18,13 @@ afterAll(() => server.stop());
 const photoTask = async (minPhotos = 1, maxPhotos = 3) =>
   (await crew.addJob({ tasks: [{ ...TASKS.photo, config: { minPhotos, maxPhotos } }] })).tasks[0];
 const announce = (task, id = randomUUID(), reviewRound = 0) =>
-  crew.installer.send('POST', '/photos', { id, taskId: task.id, takenAt: task.updatedAt, reviewRound });
-const upload = (id, bytes = jpeg) => crew.installer.send('PUT', `/photos/${id}/file`, bytes);
-const download = (id, rendition = 'file') => crew.manager.send('GET', `/photos/${id}/${rendition}`);
-const photosOf = async (task) => (await crew.manager.get(`/jobs/${task.jobId}`)).tasks[0].photos;
+  crew.installer.send('POST /photos', {
+    body: { id, taskId: task.id, takenAt: task.updatedAt, reviewRound },
+  });
+const upload = (id, bytes = jpeg) => crew.installer.send('PUT /photos/:id/file', { id, body: bytes });
+const download = (id, rendition = 'file') => crew.manager.send(`GET /photos/:id/${rendition}`, { id });
+const photosOf = async (task) =>
+  (await crew.manager.call('GET /jobs/:id', { id: task.jobId })).tasks[0].photos;
 
 async function filesOnDisk() {
   await server.context.background.runAll();
@@ -57,16 +60,15 @@ test('an announced photo counts toward the maximum, never the minimum, and is dr
   const [task, missing] = [await photoTask(2, 3), randomUUID()];
   await addPhoto(crew.installer, task, jpeg);
   await announce(task, missing);
-  const early = await crew.installer.send('PATCH', `/tasks/${task.id}`, {
-    updatedAt: LATEST,
-    reviewRound: 0,
-    status: 'done',
+  const early = await crew.installer.send('PATCH /tasks/:id', {
+    id: task.id,
+    body: { updatedAt: LATEST, reviewRound: 0, status: 'done' },
   });
   expect(early.body.code).toBe('task_incomplete');
   await addPhoto(crew.installer, task, jpeg);
   expect((await announce(task)).body.code).toBe('too_many_photos');
   await editTask(crew.installer, task, { status: 'done' });
-  await crew.installer.post(`/jobs/${task.jobId}/submit`, { reviewRound: 0 });
+  await crew.installer.call('POST /jobs/:id/submit', { id: task.jobId, body: { reviewRound: 0 } });
 
   expect((await upload(missing)).status).toBe(409);
   expect((await download(missing)).status).toBe(404);
@@ -109,14 +111,14 @@ test('a removed photo’s file goes after a day, unless a review judged it', asy
   const task = await photoTask(1, 1);
   const judged = await addPhoto(crew.installer, task, jpeg);
   await crew.review(await crew.submit({ id: task.jobId }), { [task.id]: 'Photo is unclear' });
-  expect((await crew.installer.send('DELETE', `/photos/${judged}?reviewRound=0`)).body.code).toBe(
-    'stale_round',
-  );
-  await crew.installer.delete(`/photos/${judged}?reviewRound=1`);
+  expect(
+    (await crew.installer.send('DELETE /photos/:id', { id: judged, query: { reviewRound: 0 } })).body.code,
+  ).toBe('stale_round');
+  await crew.installer.call('DELETE /photos/:id', { id: judged, query: { reviewRound: 1 } });
   const unjudged = await addPhoto(crew.installer, task, jpeg, { reviewRound: 1 });
-  const removal = await crew.installer.delete(`/photos/${unjudged}`);
-  expect(await crew.installer.delete(`/photos/${unjudged}`)).toEqual(removal);
-  expect(await crew.installer.delete(`/photos/${randomUUID()}`)).toEqual({ job: null });
+  const removal = await crew.installer.call('DELETE /photos/:id', { id: unjudged });
+  expect(await crew.installer.call('DELETE /photos/:id', { id: unjudged })).toEqual(removal);
+  expect(await crew.installer.call('DELETE /photos/:id', { id: randomUUID() })).toEqual({ job: null });
 
   const before = await filesOnDisk();
   server.clock.advance(25 * 3_600_000);

@@ -12,10 +12,14 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const read = (job) => crew.manager.get(`/jobs/${job.id}`);
+const read = (job) => crew.manager.call('GET /jobs/:id', { id: job.id });
 const stamp = (offsetMs = 0) => new Date(server.clock.now() + offsetMs).toISOString();
 const patch = (task, edit, headers?) =>
-  crew.installer.send('PATCH', `/tasks/${task.id}`, { updatedAt: LATEST, reviewRound: 0, ...edit }, headers);
+  crew.installer.send('PATCH /tasks/:id', {
+    id: task.id,
+    body: { updatedAt: LATEST, reviewRound: 0, ...edit },
+    headers,
+  });
 
 test('an illegal step is refused with a clear message and no change', async () => {
   const twoPhotos = { ...TASKS.photo, config: { minPhotos: 2, maxPhotos: 2 } };
@@ -32,12 +36,21 @@ test('an illegal step is refused with a clear message and no change', async () =
     [await patch(pairing, { status: 'done' }), 'Pair the device'],
     [await patch(note, { status: 'done', result: { text: ' ' } }), 'Write the note'],
     [await patch(moveIn, { status: 'done' }), 'Move the resident in'],
-    [await crew.installer.send('POST', `/jobs/${job.id}/submit`, { reviewRound: 0 }), 'Finish 4 tasks first'],
     [
-      await crew.manager.send('POST', `/jobs/${job.id}/review`, { reviewRound: 0, verdicts: [] }),
+      await crew.installer.send('POST /jobs/:id/submit', { id: job.id, body: { reviewRound: 0 } }),
+      'Finish 4 tasks first',
+    ],
+    [
+      await crew.manager.send('POST /jobs/:id/review', {
+        id: job.id,
+        body: { reviewRound: 0, verdicts: [] },
+      }),
       'not waiting for QA',
     ],
-    [await crew.installer.send('POST', '/move-ins', { jobId: job.id, ...resident }), 'Move-in is locked'],
+    [
+      await crew.installer.send('POST /move-ins', { body: { jobId: job.id, ...resident } }),
+      'Move-in is locked',
+    ],
   ];
   for (const [reply, cause] of refusals) {
     expect([reply.status, reply.body.message]).toEqual([409, expect.stringContaining(cause)]);
@@ -45,7 +58,7 @@ test('an illegal step is refused with a clear message and no change', async () =
   expect(await read(job)).toEqual(before);
 
   const submitted = await crew.submit(job);
-  const early = await crew.installer.send('POST', '/move-ins', { jobId: job.id, ...resident });
+  const early = await crew.installer.send('POST /move-ins', { body: { jobId: job.id, ...resident } });
   expect([early.status, early.body.message]).toEqual([409, expect.stringContaining('approval')]);
   expect(await read(job)).toEqual(submitted);
 });
@@ -83,14 +96,18 @@ test('a repeat under the same key changes nothing and gives the job as it now st
   expect((await first()).body.job).toEqual(submitted);
   expect((await patch(job.tasks[0], { result: { text: 'other' } }, key)).body.code).toBe('key_reused');
 
-  await crew.manager.patch(`/jobs/${job.id}`, { assigneeId: crew.manager.id });
+  await crew.manager.call('PATCH /jobs/:id', { id: job.id, body: { assigneeId: crew.manager.id } });
   expect((await first()).status).toBe(403);
 });
 
 test('a refused write does not spend its key', async () => {
   const job = await crew.addJob();
   const submit = () =>
-    crew.installer.send('POST', `/jobs/${job.id}/submit`, { reviewRound: 0 }, { 'idempotency-key': job.id });
+    crew.installer.send('POST /jobs/:id/submit', {
+      id: job.id,
+      body: { reviewRound: 0 },
+      idempotencyKey: job.id,
+    });
   expect((await submit()).status).toBe(409);
   await crew.finishTasks(job);
   expect((await submit()).body.status).toBe('submitted');
@@ -105,7 +122,7 @@ test('a troubleshooting log sent four times is kept once', async () => {
     stepsTried: ['Reset'],
     outcome: 'resolved',
   };
-  await Promise.all([1, 2, 3, 4].map(() => crew.installer.post('/troubleshoot-logs', log)));
+  await Promise.all([1, 2, 3, 4].map(() => crew.installer.call('POST /troubleshoot-logs', { body: log })));
   expect((await read(job)).tasks[0].troubleshootLogs).toMatchObject([log]);
 });
 
@@ -118,10 +135,12 @@ test('sync sends only the jobs that the phone lacks, and keeps today’s finishe
     await crew.addJob({ assignee: worker, scheduledDate: crew.date(-1) }),
   ];
   for (const job of [finishedToday, finishedBefore]) await crew.review(await crew.submit(job, worker));
-  await crew.manager.post('/templates', { name: 'For managers', tasks: [TASKS.note] });
-  const reply = await worker.post('/sync', { known: { [held.id]: held.version, [changed.id]: 0 } });
+  await crew.manager.call('POST /templates', { body: { name: 'For managers', tasks: [TASKS.note] } });
+  const reply = await worker.call('POST /sync', {
+    body: { known: { [held.id]: held.version, [changed.id]: 0 } },
+  });
   expect(reply.jobIds.sort()).toEqual([held.id, changed.id, finishedToday.id].sort());
   expect(reply.jobs.map(({ id }) => id).sort()).toEqual([changed.id, finishedToday.id].sort());
   expect(reply.templates).toEqual([]);
-  expect((await crew.manager.post('/sync', {})).templates).toHaveLength(1);
+  expect((await crew.manager.call('POST /sync', { body: {} })).templates).toHaveLength(1);
 });

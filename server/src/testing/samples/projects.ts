@@ -1,0 +1,11 @@
+import type { projectRoutes } from '@smart-home/domain/api/projects';
+import type { Samples } from './scene';
+
+export const projectSamples: Samples<typeof projectRoutes> = ({ project: { id, propertyId }, date }) => ({
+  'GET /properties': {},
+  'POST /properties': { body: { name: 'Elm', addressLine: '1 Elm Street', city: 'Salem', unitCount: 3 } },
+  'GET /projects': {},
+  'GET /projects/:id': { id },
+  'POST /projects': { body: { name: 'Second', propertyId, deadline: date(9) } },
+  'PATCH /projects/:id': { id, body: { name: 'Renamed', deadline: date(9) } },
+});
