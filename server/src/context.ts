@@ -1,20 +1,18 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { AccessTokens } from './features/auth/accessTokens';
-import type { Background } from './background';
+import type { Background } from './runtime/background';
 import type { Db } from './db/schema';
-import type { Realtime } from './realtime';
-import type { Secret } from './secret';
+import type { Realtime } from './runtime/realtime';
+import type { Secret } from './runtime/secret';
 import type { Settings } from './settings';
 
 /** Everything that a feature may use. */
 export interface Context {
   settings: Settings;
-  /** For reads. Writes go through `write`, and must not touch this handle while they run. */
+  /** For reads outside a transaction. Inside one use `tx.db`: on SQLite this handle would wait for it forever. */
   db: Db;
   /** The only clock, in epoch milliseconds. */
   now: () => number;
   secret: Secret;
-  accessTokens: AccessTokens;
   realtime: Realtime;
   background: Background;
   log: FastifyBaseLogger;

@@ -1,13 +1,13 @@
 import { mkdir } from 'node:fs/promises';
-import { createAccessTokens } from './features/auth/accessTokens';
-import { authenticate } from './features/auth/caller';
-import { createBackground } from './background';
 import type { Context } from './context';
 import { openDatabase } from './db/open';
+import { HANDLERS, schedulePeriodicWork } from './features';
 import { createApp, serveApi } from './http/app';
+import { authenticate } from './http/caller';
 import { serveWeb } from './http/web';
-import { startRealtime } from './realtime';
-import { keptSecret, secretFrom } from './secret';
+import { createBackground } from './runtime/background';
+import { startRealtime } from './runtime/realtime';
+import { keptSecret, secretFrom } from './runtime/secret';
 import { type Settings, using } from './settings';
 
 export interface ServerOptions {
@@ -44,7 +44,6 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     now,
     secret,
     log,
-    accessTokens: createAccessTokens(secret, now),
     background: createBackground(log),
     publicUrl: () => settings.publicUrl ?? app.listeningOrigin,
     realtime: await startRealtime({
@@ -56,7 +55,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   };
 
   async function stop(): Promise<void> {
-    const impatience = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
     // A connection that was busy when closing began would otherwise be kept alive after its reply.
     const sweep = setInterval(() => {
       context.realtime.dropSockets();
@@ -65,14 +64,14 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     await app.close();
     context.realtime.dropSockets();
     clearInterval(sweep);
-    clearTimeout(impatience);
+    clearTimeout(deadline);
     await context.background.stop();
     await context.realtime.close();
     await database.db.destroy();
   }
 
   try {
-    await serveApi(app, context);
+    await serveApi(app, context, HANDLERS);
     if (webDir) await serveWeb(app, webDir);
     await app.ready();
     await using('HOST and PORT', () => app.listen({ host: settings.host, port: settings.port }));
@@ -80,6 +79,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     await stop();
     throw error;
   }
+  schedulePeriodicWork(context);
   context.background.start();
   return { url: app.listeningOrigin, context, stop };
 }

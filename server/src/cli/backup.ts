@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { DATABASE_FILE, flush, PHOTOS_FOLDER, SECRET_FILE } from '../dataFolder';
+import { DATABASE_FILE, flush, PHOTOS_FOLDER, SECRET_FILE } from '../runtime/dataFolder';
 import { photoFolder, photoPath, RENDITIONS } from '../features/photos/files';
 import { type Settings, SetupError } from '../settings';
 

@@ -2,9 +2,9 @@ import { join } from 'node:path';
 import type { FastifyBaseLogger } from 'fastify';
 import { Kysely, Migrator, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { DATABASE_FILE } from '../dataFolder';
+import { DATABASE_FILE } from '../runtime/dataFolder';
 import type { Settings } from '../settings';
-import { migrations } from './migration';
+import { migrations } from './migrations';
 import type { Db } from './schema';
 import { openSqlite } from './sqlite';
 

@@ -5,7 +5,11 @@ export function offsetOf({ page, size }: PageQuery): number {
   return (page - 1) * size;
 }
 
-/** A page that is neither full nor past the end tells the total by itself. */
+export function wholeList<Item>(items: Item[]): List<Item> {
+  return { items, total: items.length };
+}
+
+/** Calls `count` only when needed: on the last page, the total follows from the page itself. */
 export async function listed<Item>(
   items: Item[],
   page: PageQuery,
@@ -41,13 +45,19 @@ export function batches<Row>(rows: Row[], size = 500): Row[][] {
   );
 }
 
+export function groupsOf<Row>(rows: Row[], keyOf: (row: Row) => string): Map<string, [Row, ...Row[]]> {
+  const groups = new Map<string, [Row, ...Row[]]>();
+  for (const row of rows) {
+    const key = keyOf(row);
+    const group = groups.get(key);
+    if (group) group.push(row);
+    else groups.set(key, [row]);
+  }
+  return groups;
+}
+
 /** Groups rows, and returns a look-up that gives an empty list for an unknown key. */
 export function groupBy<Row>(rows: Row[], keyOf: (row: Row) => string): (key: string) => Row[] {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(keyOf(row));
-    if (group) group.push(row);
-    else groups.set(keyOf(row), [row]);
-  }
+  const groups = groupsOf(rows, keyOf);
   return (key) => groups.get(key) ?? [];
 }

@@ -2,14 +2,13 @@ import cookie from '@fastify/cookie';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
-import { FEATURES } from '../features';
-import type { Api } from './api';
 import { replyWithError } from './errorHandler';
 import { errors } from './errors';
-import { guardRoutes } from './guard';
+import type { AllHandlers } from './handler';
 import { readJsonBodies } from './jsonBody';
 import { SERVER_LIMITS } from './limits';
 import { describeRoutes } from './openApi';
+import { registerRoutes } from './register';
 
 // An error's other fields, such as PostgreSQL's `detail`, can quote personal data.
 const loggedError = ({ name, message, stack = '', code }: FastifyError) => ({
@@ -36,9 +35,9 @@ export function createApp(stream?: { write(line: string): void }): FastifyInstan
   return app;
 }
 
-export async function serveApi(app: FastifyInstance, context: Context): Promise<void> {
+export async function serveApi(app: FastifyInstance, context: Context, handlers: AllHandlers): Promise<void> {
   await app.register(
-    async (api: Api) => {
+    async (api) => {
       api.setValidatorCompiler(validatorCompiler);
       api.setSerializerCompiler(serializerCompiler);
       readJsonBodies(api);
@@ -49,9 +48,8 @@ export async function serveApi(app: FastifyInstance, context: Context): Promise<
       });
       api.all('/*', { schema: { hide: true } }, refuseUnknownAddress);
       await api.register(cookie, { hook: false });
-      guardRoutes(api, context);
       await describeRoutes(api);
-      for (const feature of FEATURES) feature(api, context);
+      await registerRoutes(api, context, handlers);
     },
     { prefix: '/api' },
   );

@@ -32,7 +32,8 @@ export function replyWithError(error: FastifyError, request: FastifyRequest, rep
 function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof Refusal) {
-    return new ApiError(REFUSAL_STATUS[error.code] ?? 409, error.code, error.message);
+    const { code, message, field } = error;
+    return new ApiError(REFUSAL_STATUS[code] ?? 409, code, message, field ? { [field]: message } : undefined);
   }
   if (error.validation) {
     return error.validationContext === 'params' ? errors.notFound('record') : invalidInput(error.validation);

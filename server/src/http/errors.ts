@@ -1,10 +1,11 @@
+import type { ErrorCode } from '@smart-home/domain/api/errors';
 import { NOT_LINKED } from '@smart-home/domain/rules/pairing';
 import { countOf } from '@smart-home/domain/rules/wording';
 
 export class ApiError extends Error {
   constructor(
     readonly status: number,
-    readonly code: string,
+    readonly code: ErrorCode,
     message: string,
     readonly fields?: Record<string, string>,
   ) {
@@ -37,12 +38,6 @@ export const errors = {
       409,
       'team_changed',
       'The team has changed. Check what will be deleted, then confirm again.',
-    ),
-  wouldLoseWork: (titles: string[]): ApiError =>
-    new ApiError(
-      409,
-      'needs_confirmation',
-      `Saving discards the work on ${titles.map((title) => `“${title}”`).join(', ')}`,
     ),
   notLinked: (): ApiError => new ApiError(409, 'not_linked', NOT_LINKED),
   noPlatformAddress: (): ApiError =>

@@ -1,29 +1,27 @@
-import type { FastifyRequest } from 'fastify';
-import type { Context } from '../context';
 import { later, type Tx } from '../db/write';
 import { errors } from './errors';
+import type { MemberRequest } from './handler';
 import { SERVER_LIMITS } from './limits';
 
 const KEPT_MS = 30 * 86_400_000;
 
-/**
- * Runs `act` unless the caller already made this request under its Idempotency-Key, and gives the outcome
- * of the first time either way. The outcome is stored, so it should be ids or counts, from which the
- * handler reads its reply afresh. Check the caller's access first.
- */
-export async function once<Outcome>(
-  context: Context,
+/** Ids or counts. An outcome is kept for 30 days, so it must not hold a record's content. */
+export type Storable = void | string | string[] | Record<string, number>;
+
+/** Runs `act` unless the caller already made this request under its Idempotency-Key. Gives the first outcome. */
+export async function once<Outcome extends Storable>(
   tx: Tx,
-  request: FastifyRequest,
+  { context, caller, http, body }: MemberRequest & { body?: unknown },
   act: () => Promise<Outcome>,
 ): Promise<Outcome> {
-  const key = request.headers['idempotency-key']?.toString();
+  const { method, url, headers } = http.request;
+  const key = headers['idempotency-key']?.toString();
   if (!key) return act();
   if (key.length > SERVER_LIMITS.idempotencyKey) {
     throw errors.invalid(`An Idempotency-Key has at most ${SERVER_LIMITS.idempotencyKey} characters`);
   }
-  const memberId = request.caller.id;
-  const { method, url, body } = request;
+  const memberId = caller.id;
+  // The body is the parsed one, so reordering a schema's fields or adding a default breaks stored keys.
   const fingerprint = context.secret.derive('idempotency', JSON.stringify([method, url, body]));
 
   // A simultaneous repeat waits here until the first has committed or failed.

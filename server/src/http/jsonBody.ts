@@ -1,8 +1,8 @@
-import type { Api } from './api';
+import type { FastifyInstance } from 'fastify';
 import { errors } from './errors';
 import { SERVER_LIMITS } from './limits';
 
-export function readJsonBodies(api: Api): void {
+export function readJsonBodies(api: FastifyInstance): void {
   const parse = api.getDefaultJsonParser('error', 'error');
   api.removeAllContentTypeParsers();
   api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {

@@ -1,11 +1,11 @@
 import swagger from '@fastify/swagger';
-import { errorSchema } from '@smart-home/domain/schemas/fields';
+import { errorSchema } from '@smart-home/domain/api/errors';
+import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import manifest from '../../../package.json' with { type: 'json' };
-import type { Api } from './api';
 
 /** Serves the OpenAPI document that the routes' own schemas make. */
-export async function describeRoutes(api: Api): Promise<void> {
+export async function describeRoutes(api: FastifyInstance): Promise<void> {
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -13,15 +13,9 @@ export async function describeRoutes(api: Api): Promise<void> {
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
     },
     transform(route) {
-      const { access, response, ...rest } = route.schema;
-      const schema = {
-        ...rest,
-        'x-access': access,
-        security: access === 'public' ? [] : [{ bearer: [] }],
-        response: { ...(response as object), default: errorSchema },
-      };
-      return jsonSchemaTransform({ ...route, schema });
+      const response = { ...(route.schema.response as object), default: errorSchema };
+      return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
     },
   });
-  api.get('/openapi.json', { schema: { access: 'public', hide: true } }, () => api.swagger());
+  api.get('/openapi.json', { schema: { hide: true } }, () => api.swagger());
 }

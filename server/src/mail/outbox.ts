@@ -3,7 +3,7 @@ import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import type { Context } from '../context';
-import { OUTBOX_FOLDER } from '../dataFolder';
+import { OUTBOX_FOLDER } from '../runtime/dataFolder';
 
 async function openOutbox({ settings }: Context): Promise<string> {
   const folder = join(settings.dataDir, OUTBOX_FOLDER);

@@ -1,84 +1,38 @@
 import { randomUUID } from 'node:crypto';
 import { INVITE_DAYS } from '@smart-home/domain/rules/links';
-import {
-  type AcceptInviteInput,
-  acceptInviteInput,
-  type InviteInput,
-  inviteInput,
-  invitePreviewSchema,
-  inviteSchema,
-  sessionSchema,
-  tokenInput,
+import type {
+  AcceptInviteInput,
+  Invite,
+  InviteInput,
+  InvitePreview,
+  Member,
 } from '@smart-home/domain/schemas/account';
 import type { Context } from '../../context';
 import { later, type Tx, write } from '../../db/write';
-import type { Api } from '../../http/api';
 import { errors } from '../../http/errors';
-import { once } from '../../http/idempotency';
 import { inviteMessage } from '../../mail/messages';
 import { sendMail } from '../../mail/send';
-import { lockTeam } from '../members/queries';
-import { hashToken } from '../../secret';
-import type { Caller } from './caller';
+import { lockTeam } from '../organizations/queries';
+import { hashToken } from '../../runtime/secret';
 import { hashPassword } from './passwords';
 import { createAccount } from './registration';
-import { type Grant, sessionReply } from './sessions';
+import type { Grant } from './sessions';
 
 const LIFETIME_MS = INVITE_DAYS * 86_400_000;
 
 // Derived from the invite's id, so a repeated request gets the same link though no token is stored.
 const tokenOf = (context: Context, inviteId: string): string => context.secret.derive('invite', inviteId);
 
-export function inviteRoutes(api: Api, context: Context): void {
-  api.post(
-    '/invites',
-    {
-      schema: {
-        summary: 'Invite a member',
-        access: 'admin',
-        body: inviteInput,
-        response: { 200: inviteSchema },
-      },
-    },
-    async (request) => {
-      const inviteId = await write(context, (tx) =>
-        once(context, tx, request, () => invite(context, tx, request.caller, request.body)),
-      );
-      const token = tokenOf(context, inviteId);
-      const link = `${context.publicUrl()}/join?token=${token}`;
-      return { token, link, emailed: await mailOnce(context, token, link) };
-    },
-  );
+export async function sendInvite(context: Context, inviteId: string): Promise<Invite> {
+  const token = tokenOf(context, inviteId);
+  const link = `${context.publicUrl()}/join?token=${token}`;
+  return { token, link, emailed: await mailOnce(context, token, link) };
+}
 
-  api.post(
-    '/auth/invite/preview',
-    {
-      schema: {
-        summary: 'Read an invite without spending it',
-        access: 'public',
-        body: tokenInput,
-        response: { 200: invitePreviewSchema },
-      },
-    },
-    async ({ body }) => {
-      const invited = await findInvite(context, body.token);
-      if (!invited) throw errors.inviteSpent();
-      return invited;
-    },
-  );
-
-  api.post(
-    '/auth/invite/accept',
-    {
-      schema: {
-        summary: 'Join by invite',
-        access: 'public',
-        body: acceptInviteInput,
-        response: { 200: sessionSchema },
-      },
-    },
-    async ({ body }, reply) => sessionReply(context, reply, await accept(context, body)),
-  );
+export async function previewInvite(context: Context, token: string): Promise<InvitePreview> {
+  const invited = await findInvite(context, token);
+  if (!invited) throw errors.inviteSpent();
+  return invited;
 }
 
 function findInvite({ db, now }: Context, token: string) {
@@ -105,10 +59,10 @@ async function mailOnce(context: Context, token: string, link: string): Promise<
 }
 
 /** A new invite replaces any earlier one to the same address. */
-async function invite(
+export async function createInvite(
   context: Context,
   tx: Tx,
-  { id: invitedBy, orgId }: Caller,
+  { id: invitedBy, orgId }: Member,
   { email, role }: InviteInput,
 ): Promise<string> {
   const team = await lockTeam(tx, orgId);
@@ -132,7 +86,10 @@ async function invite(
   return id;
 }
 
-async function accept(context: Context, { token, displayName, password }: AcceptInviteInput): Promise<Grant> {
+export async function acceptInvite(
+  context: Context,
+  { token, displayName, password }: AcceptInviteInput,
+): Promise<Grant> {
   const passwordHash = await hashPassword(password);
   return write(context, async (tx) => {
     const invited = await tx.db

@@ -1,55 +1,26 @@
+import type { ServerResponse } from 'node:http';
 import { finished } from 'node:stream/promises';
 import { SIGN_IN_LINK_MINUTES } from '@smart-home/domain/rules/links';
-import { magicLinkInput, sessionSchema, tokenInput } from '@smart-home/domain/schemas/account';
 import type { Context } from '../../context';
 import { later, type Tx, write } from '../../db/write';
-import { type Api, emptyResponse } from '../../http/api';
 import { errors } from '../../http/errors';
 import { signInMessage } from '../../mail/messages';
 import { sendMail } from '../../mail/send';
-import { hashToken, randomToken } from '../../secret';
+import { hashToken, randomToken } from '../../runtime/secret';
 import { assertAttemptsLeft, countAttempt } from './attempts';
-import { type Grant, openSession, sessionReply } from './sessions';
+import { type Grant, openSession } from './sessions';
 
-export function magicLinkRoutes(api: Api, context: Context): void {
-  api.post(
-    '/auth/magic-link',
-    {
-      schema: {
-        summary: 'Email a sign-in link, if the address has an account',
-        access: 'public',
-        body: magicLinkInput,
-        response: emptyResponse,
-      },
-    },
-    async ({ body: { email } }, reply) => {
-      const attemptsKey = context.secret.derive('link attempts', email);
-      await write(context, async (tx) => {
-        await assertAttemptsLeft(tx, attemptsKey);
-        await countAttempt(tx, attemptsKey);
-      });
-      // The account is looked up only after the reply has left, so its timing tells nothing.
-      context.background.spawn('Sending a sign-in link', async () => {
-        await finished(reply.raw).catch(() => undefined);
-        await mailLink(context, email);
-      });
-      return {};
-    },
-  );
-
-  api.post(
-    '/auth/magic-link/verify',
-    {
-      schema: {
-        summary: 'Sign in with a link',
-        access: 'public',
-        body: tokenInput,
-        response: { 200: sessionSchema },
-      },
-    },
-    async ({ body }, reply) =>
-      sessionReply(context, reply, await write(context, (tx) => spend(tx, body.token))),
-  );
+export async function requestLink(context: Context, email: string, response: ServerResponse): Promise<void> {
+  const attemptsKey = context.secret.derive('link attempts', email);
+  await write(context, async (tx) => {
+    await assertAttemptsLeft(tx, attemptsKey);
+    await countAttempt(tx, attemptsKey);
+  });
+  // The account is looked up after the reply has left, so the reply's timing does not reveal whether it exists.
+  context.background.spawn('Sending a sign-in link', async () => {
+    await finished(response).catch(() => undefined);
+    await mailLink(context, email);
+  });
 }
 
 async function mailLink(context: Context, email: string): Promise<void> {
@@ -75,7 +46,7 @@ async function mailLink(context: Context, email: string): Promise<void> {
   await sendMail(context, signInMessage(email, `${context.publicUrl()}/magic-link?token=${token}`));
 }
 
-async function spend(tx: Tx, token: string): Promise<Grant> {
+export async function spendLink(tx: Tx, token: string): Promise<Grant> {
   const link = await tx.db
     .deleteFrom('signInLinks')
     .where('tokenHash', '=', hashToken(token))

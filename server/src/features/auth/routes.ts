@@ -1,57 +1,72 @@
-import { healthSchema, loginInput, registerInput, sessionSchema } from '@smart-home/domain/schemas/account';
-import * as z from 'zod';
-import type { Context } from '../../context';
-import { sweepExpiredRows } from '../../db/expiry';
 import { write } from '../../db/write';
-import { type Api, emptyResponse } from '../../http/api';
+import type { Handlers } from '../../http/handler';
+import { transact } from '../../http/transaction';
+import { acceptInvite, createInvite, previewInvite, sendInvite } from './invites';
+import { requestLink, spendLink } from './magicLinks';
+import { hashPassword } from './passwords';
 import { isSignupOpen, register } from './registration';
-import { clearSessionCookie, closeSession, presentedToken, rotateSession, sessionReply } from './sessions';
+import {
+  clearSessionCookie,
+  closeSession,
+  endSessions,
+  presentedToken,
+  rotateSession,
+  sessionReply,
+} from './sessions';
 import { signIn } from './signIn';
 
-const tokenBody = z.object({ refreshToken: z.string().optional() }).nullish();
-const response = { 200: sessionSchema };
+export const authHandlers = {
+  'GET /health': async ({ context }) => ({
+    status: 'ok',
+    signupOpen: await isSignupOpen(context),
+    emailSetUp: context.settings.smtpUrl !== undefined,
+  }),
 
-export function authRoutes(api: Api, context: Context): void {
-  sweepExpiredRows(context);
+  'POST /auth/register': async ({ context, http, body }) =>
+    sessionReply(context, http, await register(context, body)),
 
-  api.get(
-    '/health',
-    { schema: { summary: 'Check the server', access: 'public', response: { 200: healthSchema } } },
-    async () => ({
-      status: 'ok' as const,
-      signupOpen: await isSignupOpen(context),
-      emailSetUp: context.settings.smtpUrl !== undefined,
-    }),
-  );
+  'POST /auth/login': async ({ context, http, body }) =>
+    sessionReply(context, http, await signIn(context, body)),
 
-  api.post(
-    '/auth/register',
-    { schema: { summary: 'Create an organization', access: 'public', body: registerInput, response } },
-    async ({ body }, reply) => sessionReply(context, reply, await register(context, body)),
-  );
+  'POST /auth/refresh': async ({ context, http, body }) => {
+    const token = presentedToken(http.request, body?.refreshToken);
+    return sessionReply(context, http, await write(context, (tx) => rotateSession(context, tx, token)));
+  },
 
-  api.post(
-    '/auth/login',
-    { schema: { summary: 'Sign in with a password', access: 'public', body: loginInput, response } },
-    async ({ body }, reply) => sessionReply(context, reply, await signIn(context, body)),
-  );
+  'POST /auth/logout': async ({ context, http, body }) => {
+    await write(context, (tx) => closeSession(tx, presentedToken(http.request, body?.refreshToken)));
+    clearSessionCookie(http);
+    return {};
+  },
 
-  api.post(
-    '/auth/refresh',
-    { schema: { summary: 'Renew a session', access: 'public', body: tokenBody, response } },
-    async (request, reply) => {
-      const token = presentedToken(request, request.body?.refreshToken);
-      return sessionReply(context, reply, await write(context, (tx) => rotateSession(context, tx, token)));
-    },
-  );
+  'POST /auth/magic-link': async ({ context, http, body }) => {
+    await requestLink(context, body.email, http.raw);
+    return {};
+  },
 
-  api.post(
-    '/auth/logout',
-    { schema: { summary: 'End a session', access: 'public', body: tokenBody, response: emptyResponse } },
-    async (request, reply) => {
-      await write(context, (tx) => closeSession(tx, presentedToken(request, request.body?.refreshToken)));
-      clearSessionCookie(reply);
-      return {};
-    },
-  );
-}
+  'POST /auth/magic-link/verify': async ({ context, http, body }) =>
+    sessionReply(context, http, await write(context, (tx) => spendLink(tx, body.token))),
+
+  'POST /invites': async (request) => {
+    const inviteId = await transact(request, {
+      act: ({ tx, caller, body }) => createInvite(request.context, tx, caller, body),
+      reply: (_, id) => id,
+    });
+    return sendInvite(request.context, inviteId);
+  },
+
+  'POST /auth/invite/preview': ({ context, body }) => previewInvite(context, body.token),
+
+  'POST /auth/invite/accept': async ({ context, http, body }) =>
+    sessionReply(context, http, await acceptInvite(context, body)),
+
+  // It does not ask for the old password: this is how someone who signed in by link replaces a forgotten one.
+  'PUT /me/password': async ({ context, caller, body }) => {
+    const passwordHash = await hashPassword(body.password);
+    await write(context, async (tx) => {
+      await tx.db.updateTable('users').set({ passwordHash }).where('id', '=', caller.userId).execute();
+      await endSessions(tx, caller.id, { except: caller.sessionId });
+    });
+    return {};
+  },
+} satisfies Handlers;

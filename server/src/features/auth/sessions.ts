@@ -3,10 +3,10 @@ import type { Session } from '@smart-home/domain/schemas/account';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
 import { later, type Tx } from '../../db/write';
+import { issueAccessToken, readCaller } from '../../http/caller';
 import { errors } from '../../http/errors';
-import { readOrganization } from '../members/queries';
-import { hashToken, randomToken } from '../../secret';
-import { findCaller } from './caller';
+import { readOrganization } from '../organizations/queries';
+import { hashToken, randomToken } from '../../runtime/secret';
 
 const IDLE_LIFETIME_MS = 90 * 86_400_000;
 const COOKIE = 'refreshToken';
@@ -53,7 +53,7 @@ export async function closeSession(tx: Tx, token: string): Promise<void> {
     .execute();
 }
 
-/** Ends a member's sessions and unused sign-in links. Sockets all close, and that of a kept session returns. */
+/** Ends a member's sessions and unused sign-in links. All their sockets close; a kept session's reconnects. */
 export async function endSessions(tx: Tx, memberId: string, { except = '' } = {}): Promise<void> {
   await tx.db.deleteFrom('sessions').where('memberId', '=', memberId).where('id', '!=', except).execute();
   await tx.db.deleteFrom('signInLinks').where('memberId', '=', memberId).execute();
@@ -75,10 +75,9 @@ export function clearSessionCookie(reply: FastifyReply): void {
 
 /** The reply to any call that signs someone in. Call it after the grant is committed. */
 export async function sessionReply(context: Context, reply: FastifyReply, grant: Grant): Promise<Session> {
-  const member = await findCaller(context.db, grant.sessionId);
-  if (!member) throw errors.notSignedIn();
+  const member = await readCaller(context.db, grant.sessionId);
   const session = {
-    accessToken: await context.accessTokens.issue(member, grant.sessionId),
+    accessToken: await issueAccessToken(context, member),
     refreshToken: grant.refreshToken,
     member,
     organization: await readOrganization(context, member.orgId),

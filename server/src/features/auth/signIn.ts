@@ -20,7 +20,7 @@ export async function signIn(context: Context, { email, password }: LoginInput):
   const matches = await passwordMatches(password, account?.passwordHash);
 
   const grant = await write(context, async (tx) => {
-    // Again, or guesses sent all at once would each be answered.
+    // Checked again, or guesses sent at the same moment would all get past the limit.
     await assertAttemptsLeft(tx, attemptsKey);
     if (!account || !matches) return countAttempt(tx, attemptsKey);
     await forgetAttempts(tx, attemptsKey);

@@ -1,6 +1,7 @@
 import { canSeeJob } from '@smart-home/domain/rules/roles';
 import type { Member } from '@smart-home/domain/schemas/account';
 import type { Job, JobDetail } from '@smart-home/domain/schemas/job';
+import type { ExpressionBuilder } from 'kysely';
 import type { Db, Tables } from '../../db/schema';
 import type { Tx } from '../../db/write';
 import { errors } from '../../http/errors';
@@ -24,11 +25,6 @@ export async function assertJobVisible(db: Db, caller: Member, jobId: string): P
   assertMaySee(caller, await job.executeTakeFirst());
 }
 
-export async function readJob(db: Db, caller: Member, jobId: string): Promise<JobDetail> {
-  await assertJobVisible(db, caller, jobId);
-  return loadJob(db, jobId);
-}
-
 /** The id of a task's job, if the caller may see it. */
 export async function jobIdOfTask(db: Db, caller: Member, taskId: string): Promise<string> {
   const job = await db
@@ -41,7 +37,7 @@ export async function jobIdOfTask(db: Db, caller: Member, taskId: string): Promi
   return job.jobId;
 }
 
-// An update that changes nothing is the row lock that both databases have.
+// SQLite has no `select for update`, so an update that changes nothing takes the row lock.
 const lockRows = (tx: Tx) => tx.db.updateTable('jobs').set((eb) => ({ version: eb.ref('version') }));
 
 /** Holds a job until the write ends, and loads it. For the server's own work, so it checks no access. */
@@ -50,11 +46,22 @@ export async function lockJob(tx: Tx, jobId: string): Promise<JobDetail> {
   return loadJob(tx.db, jobId);
 }
 
-/** `lockJob`, for a request. */
+/** Like `lockJob`, and checks that the caller may see the job. */
 export async function lockJobFor(tx: Tx, caller: Member, jobId: string): Promise<JobDetail> {
   const job = lockRows(tx).where('id', '=', jobId).returning(['orgId', 'assigneeId']);
   assertMaySee(caller, await job.executeTakeFirst());
   return loadJob(tx.db, jobId);
+}
+
+export async function lockJobOfTask(tx: Tx, caller: Member, taskId: string): Promise<JobDetail> {
+  return lockJobFor(tx, caller, await jobIdOfTask(tx.db, caller, taskId));
+}
+
+export async function lockUnfinishedJobs(tx: Tx, assigneeId: string): Promise<Job[]> {
+  const unfinished = (eb: ExpressionBuilder<Tables, 'jobs'>) =>
+    eb('assigneeId', '=', assigneeId).and('status', '!=', 'completed');
+  await lockRows(tx).where(unfinished).execute();
+  return (await selectJobs(tx.db).where(unfinished).execute()).map(toJob);
 }
 
 /** Holds the jobs of a manager's bulk action. One that is missing fails them all. */

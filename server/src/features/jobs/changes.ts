@@ -1,44 +1,61 @@
 import type { Job } from '@smart-home/domain/schemas/job';
+import { batches, groupsOf } from '../../db/rows';
 import type { Tx } from '../../db/write';
+import type { Realtime } from '../../runtime/realtime';
 import { adjustProject } from '../projects/queries';
+import { changedColumns, jobColumns } from './rows';
 import { adjustTallies, type Counted } from './tallies';
 
-/** A new job has no `before`, and a deleted one no `after`. */
+/** A job that was just inserted has no `before`, and one that was just deleted no `after`. */
 export type JobChange = { before: Job; after?: Job } | { before?: undefined; after: Job };
 
-/** What follows from any write to jobs: the stored counts, the projects' status and the socket events. */
+/**
+ * The one way to say that locked jobs changed. It stores their own fields, raises their versions, keeps the
+ * tallies and the projects' counts true, and sends the socket events after the commit.
+ */
 export async function recordChanges(tx: Tx, orgId: string, changes: JobChange[]): Promise<void> {
+  await updateRows(tx, changes);
   const counted = changes.flatMap(({ before, after }): Counted[] => [
     ...(before ? [{ job: before, by: -1 }] : []),
     ...(after ? [{ job: after, by: 1 }] : []),
   ]);
   await adjustProjects(tx, orgId, counted);
   await adjustTallies(tx, orgId, counted);
+  tx.afterCommit(({ realtime }) => changes.forEach((change) => sendEvents(realtime, orgId, change)));
+}
 
-  tx.afterCommit(({ realtime }) => {
-    for (const { before, after } of changes) {
-      const job = before ? (after ?? { ...before, version: before.version + 1 }) : after;
-      const { id: jobId, projectId, status, version } = job;
-      realtime
-        .to(orgId, job.assigneeId, before?.assigneeId ?? null)
-        .emit('job:updated', { jobId, projectId, status, version });
-      if (status === 'submitted' && before?.status !== status) {
-        realtime.to(orgId).emit('qa:submitted', { jobId });
-      }
+// Jobs that changed in the same way share a statement, which keeps bulk actions quick.
+async function updateRows(tx: Tx, changes: JobChange[]): Promise<void> {
+  const updates = changes.flatMap(({ before, after }) =>
+    before && after ? { id: before.id, columns: changedColumns(jobColumns(before), jobColumns(after)) } : [],
+  );
+  for (const alike of groupsOf(updates, ({ columns }) => JSON.stringify(columns)).values()) {
+    for (const ids of batches(alike.map(({ id }) => id))) {
+      await tx.db
+        .updateTable('jobs')
+        .set((eb) => ({ ...alike[0].columns, version: eb('version', '+', 1), updatedAt: tx.now }))
+        .where('id', 'in', ids)
+        .execute();
     }
-  });
+  }
 }
 
 async function adjustProjects(tx: Tx, orgId: string, counted: Counted[]): Promise<void> {
-  const projects = new Map<string, { jobsTotal: number; jobsCompleted: number }>();
-  for (const { job, by } of counted) {
-    const counts = projects.get(job.projectId) ?? { jobsTotal: 0, jobsCompleted: 0 };
-    counts.jobsTotal += by;
-    if (job.status === 'completed') counts.jobsCompleted += by;
-    projects.set(job.projectId, counts);
+  const sum = (jobs: Counted[]): number => jobs.reduce((total, { by }) => total + by, 0);
+  for (const [projectId, jobs] of groupsOf(counted, ({ job }) => job.projectId)) {
+    const by = {
+      jobsTotal: sum(jobs),
+      jobsCompleted: sum(jobs.filter(({ job }) => job.status === 'completed')),
+    };
+    if (by.jobsTotal !== 0 || by.jobsCompleted !== 0) await adjustProject(tx, orgId, projectId, by);
   }
-  for (const [projectId, counts] of projects) {
-    if (counts.jobsTotal !== 0 || counts.jobsCompleted !== 0)
-      await adjustProject(tx, orgId, projectId, counts);
-  }
+}
+
+function sendEvents(realtime: Realtime, orgId: string, { before, after }: JobChange): void {
+  const { id: jobId, projectId, status, assigneeId } = before ? (after ?? before) : after;
+  const version = before ? before.version + 1 : after.version;
+  realtime
+    .to(orgId, assigneeId, before?.assigneeId ?? null)
+    .emit('job:updated', { jobId, projectId, status, version });
+  if (status === 'submitted' && before?.status !== status) realtime.to(orgId).emit('qa:submitted', { jobId });
 }

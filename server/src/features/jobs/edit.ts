@@ -1,44 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { type Assignment, assigned } from '@smart-home/domain/rules/assigning';
 import { hasStarted } from '@smart-home/domain/rules/jobs';
-import { unitKey } from '@smart-home/domain/rules/unitLabels';
-import type { JobDetail, JobInput } from '@smart-home/domain/schemas/job';
+import { isOtherUnit, relabelled } from '@smart-home/domain/rules/relabelling';
+import { withTaskList } from '@smart-home/domain/rules/taskList';
+import type { Job, JobDetail, JobInput } from '@smart-home/domain/schemas/job';
 import type { Tx } from '../../db/write';
 import { errors } from '../../http/errors';
+import { assertOnTeam } from '../organizations/queries';
 import { lockProject } from '../projects/queries';
-import { assertOnTeam, assigned } from './assign';
 import { recordChanges } from './changes';
 import { saveJob } from './save';
-import { withTaskList } from './taskList';
 import { assertUnitsFree } from './units';
 
-/** The Job Editor's save, on a locked job. */
+// A manager's changes. The jobs must be locked.
+
+/** The Job Editor's save. */
 export async function editJob(tx: Tx, orgId: string, job: JobDetail, input: JobInput): Promise<void> {
   const {
     unitLabel = job.unitLabel,
     notes = job.notes,
     assigneeId = job.assigneeId,
     scheduledDate = job.scheduledDate,
+    tasks,
     confirmed = false,
   } = input;
-  const isOtherUnit = unitKey(unitLabel) !== unitKey(job.unitLabel);
-  if (isOtherUnit) {
+  if (isOtherUnit(job, unitLabel)) {
     await lockProject(tx, orgId, job.projectId);
     await assertUnitsFree(tx.db, job.projectId, [unitLabel], 'unitLabel');
   }
-  if (assigneeId !== null && assigneeId !== job.assigneeId) await assertOnTeam(tx, orgId, assigneeId);
+  if (assigneeId !== null && assigneeId !== job.assigneeId) await assertOnTeam(tx.db, orgId, assigneeId);
 
-  const listed = input.tasks ? withTaskList(job, input.tasks, confirmed, tx.now) : job;
-  // Devices and residents follow the platform's unit, so it is looked up again only while it has none.
-  const holdsNothing = !job.moveIn && job.tasks.every((task) => task.pairings.every(isFailed));
-  const platformUnitId = isOtherUnit && holdsNothing ? null : job.platformUnitId;
-  await saveJob(tx, job, {
-    ...assigned(listed, { assigneeId, scheduledDate }),
-    unitLabel,
-    notes,
-    platformUnitId,
-  });
+  // Relabelling goes first, so it still sees the devices of any task that the new list drops.
+  const labelled = relabelled(job, unitLabel);
+  const listed = tasks
+    ? withTaskList(labelled, tasks, confirmed, { now: tx.now, newId: randomUUID })
+    : labelled;
+  await saveJob(tx, job, { ...assigned(listed, { assigneeId, scheduledDate }), notes });
 }
 
-const isFailed = ({ state }: { state: string }): boolean => state === 'failed';
+export async function assignJobs(tx: Tx, orgId: string, jobs: Job[], to: Assignment): Promise<void> {
+  if (to.assigneeId !== null) await assertOnTeam(tx.db, orgId, to.assigneeId);
+  const changes = jobs
+    .map((before) => ({ before, after: assigned(before, to) }))
+    .filter(({ before, after }) => after !== before);
+  await recordChanges(tx, orgId, changes);
+}
 
 export async function deleteJob(tx: Tx, orgId: string, job: JobDetail): Promise<void> {
   if (hasStarted(job)) throw errors.wrongState('This job has started, so it cannot be deleted');

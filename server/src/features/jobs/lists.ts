@@ -3,26 +3,14 @@ import type { Member } from '@smart-home/domain/schemas/account';
 import type { List } from '@smart-home/domain/schemas/fields';
 import type { Job, JobsQuery } from '@smart-home/domain/schemas/job';
 import { sql } from 'kysely';
-import { prepared } from '../../db/prepared';
 import { countRows, listed, offsetOf } from '../../db/rows';
 import type { Db } from '../../db/schema';
 import { type JobsSelection, selectJobs, toJob, UNDATED } from './rows';
 import { readTotals } from './tallies';
 
-// Every phone asks for this, again and again.
-const todaysJobs = prepared(['assigneeId', 'today'], (db, { assigneeId, today }) =>
-  byUnit(inView(selectJobs(db).where('assigneeId', '=', assigneeId), 'today', today)),
-);
-
 /** The SQL form of the domain's `jobsInView`. */
 export async function listJobs(db: Db, caller: Member, query: JobsQuery, today: string): Promise<List<Job>> {
   const { view, projectId, propertyId, status } = query;
-  if (view === 'today' && !projectId && !propertyId && !status) {
-    const rows = await todaysJobs(db, { assigneeId: caller.id, today });
-    const start = offsetOf(query);
-    return { items: rows.slice(start, start + query.size).map(toJob), total: rows.length };
-  }
-
   const isPersonal = view === 'today' || view === 'attention';
   const own = isPersonal || !hasRole(caller.role, 'manager');
   const owner = own ? { assigneeId: caller.id } : { orgId: caller.orgId };
@@ -30,14 +18,10 @@ export async function listJobs(db: Db, caller: Member, query: JobsQuery, today: 
   const totals = isPersonal || projectId ? undefined : await readTotals(db, filter, today);
 
   const matching = selectJobs(db).where((eb) => eb.and({ ...owner, projectId, propertyId, status }));
-  const jobs = byUnit(inView(matching, view, today, totals?.lastPastDay));
+  const jobs = inView(matching, view, today, totals?.lastPastDay).orderBy('unitSortKey').orderBy('id');
   const rows = await jobs.limit(query.size).offset(offsetOf(query)).execute();
   const total = totals?.[view === 'past' || view === 'upcoming' ? view : 'all'];
   return listed(rows.map(toJob), query, async () => total ?? countRows(jobs));
-}
-
-function byUnit(jobs: JobsSelection): JobsSelection {
-  return jobs.orderBy('unitSortKey').orderBy('id');
 }
 
 function inView(

@@ -1,11 +1,10 @@
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Review } from '@smart-home/domain/schemas/review';
-import type { Task } from '@smart-home/domain/schemas/task';
 import { batches, groupBy } from '../../db/rows';
 import type { Db, Tables } from '../../db/schema';
 import { errors } from '../../http/errors';
-import { type NameOf, readNames } from '../members/queries';
-import { selectJobs, toJob } from './rows';
+import { type NameOf, readNames } from '../organizations/queries';
+import { selectJobs, type TaskLists, toJob, toTask } from './rows';
 
 /** Checks no access: see `access.ts`. */
 export async function loadJob(db: Db, jobId: string): Promise<JobDetail> {
@@ -21,7 +20,7 @@ export async function loadJobs(db: Db, jobIds: string[]): Promise<JobDetail[]> {
 }
 
 async function loadBatch(db: Db, jobIds: string[]): Promise<JobDetail[]> {
-  // The jobs come first, so outside a write a version is never newer than the content that goes with it.
+  // The job's row is read first. If a write lands meanwhile, the version is the older one and the phone asks again.
   const jobs = await selectJobs(db)
     .innerJoin('properties as place', 'place.id', 'jobs.propertyId')
     .select(['addressLine', 'city'])
@@ -45,7 +44,7 @@ async function loadBatch(db: Db, jobIds: string[]): Promise<JobDetail[]> {
     .where('jobId', 'in', jobIds)
     .orderBy('attempt')
     .execute();
-  const evidenceOf = await loadEvidence(db, jobIds);
+  const listsOf = await loadTaskLists(db, jobIds);
   const nameOf = await readNames(db, [
     ...tasks.map(({ completedBy }) => completedBy),
     ...reviews.map(({ reviewerId }) => reviewerId),
@@ -58,15 +57,13 @@ async function loadBatch(db: Db, jobIds: string[]): Promise<JobDetail[]> {
     ...toJob(row),
     addressLine: row.addressLine,
     city: row.city,
-    tasks: tasksOf(row.id).map((task) => toTask(task, evidenceOf(task.id), nameOf)),
+    tasks: tasksOf(row.id).map((task) => toTask(task, listsOf(task.id), nameOf)),
     reviews: reviewsOf(row.id).map((review) => toReview(review, nameOf)),
     moveIn: moveInOf.get(row.id) ?? null,
   }));
 }
 
-type Evidence = Pick<Task, 'photos' | 'pairings' | 'troubleshootLogs'>;
-
-async function loadEvidence(db: Db, jobIds: string[]): Promise<(taskId: string) => Evidence> {
+async function loadTaskLists(db: Db, jobIds: string[]): Promise<(taskId: string) => TaskLists> {
   const photos = await db
     .selectFrom('photos')
     .select(['id', 'taskId', 'id as storageKey', 'takenAt', 'uploadState'])
@@ -96,16 +93,6 @@ async function loadEvidence(db: Db, jobIds: string[]): Promise<(taskId: string) 
     pairings: pairingsOf(taskId),
     troubleshootLogs: logsOf(taskId).map((log) => ({ ...log, stepsTried: JSON.parse(log.stepsTried) })),
   });
-}
-
-function toTask(row: Tables['tasks'], evidence: Evidence, nameOf: NameOf): Task {
-  return {
-    ...row,
-    config: JSON.parse(row.config),
-    result: row.result === null ? null : JSON.parse(row.result),
-    completedByName: row.completedBy && nameOf(row.completedBy),
-    ...evidence,
-  };
 }
 
 export function toReview(row: Omit<Tables['reviews'], 'evidence'>, nameOf: NameOf): Review {

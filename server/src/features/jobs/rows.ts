@@ -4,36 +4,22 @@ import type { Job } from '@smart-home/domain/schemas/job';
 import type { Task } from '@smart-home/domain/schemas/task';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../../db/schema';
+import type { NameOf } from '../organizations/queries';
+
+// A job and a task, to and from their rows. A new column is read as it is, and the compiler asks for it in
+// `jobColumns` or `taskColumns`.
 
 /** The `day` of a job with no date. */
 export const UNDATED = '';
 
-type StoredJob = Omit<Tables['jobs'], 'orgId' | 'unitSortKey'>;
-export type JobRow = StoredJob & { propertyName: string; assigneeName: string | null };
+type JobRow = Tables['jobs'] & { propertyName: string; assigneeName: string | null };
 export type JobsSelection = SelectQueryBuilder<Tables, 'jobs', JobRow>;
 
 /** All that `toJob` needs. Names are subqueries, so they are looked up only for the rows of a page. */
 export function selectJobs(db: Db): JobsSelection {
   return db
     .selectFrom('jobs')
-    .select([
-      'jobs.id',
-      'projectId',
-      'propertyId',
-      'unitLabel',
-      'platformUnitId',
-      'assigneeId',
-      'day',
-      'jobs.status',
-      'notes',
-      'reviewRound',
-      'tasksDone',
-      'tasksTotal',
-      'submittedAt',
-      'jobs.completedAt',
-      'jobs.updatedAt',
-      'version',
-    ])
+    .selectAll('jobs')
     .select((eb) => [
       eb
         .selectFrom('properties')
@@ -54,30 +40,16 @@ export function selectJobs(db: Db): JobsSelection {
 export function toJob(row: JobRow): Job {
   const assigneeLeft = row.assigneeId !== null && row.assigneeName === null;
   return {
-    id: row.id,
-    projectId: row.projectId,
-    propertyId: row.propertyId,
-    propertyName: row.propertyName,
-    unitLabel: row.unitLabel,
-    platformUnitId: row.platformUnitId,
-    assigneeId: row.assigneeId,
+    ...row,
     assigneeName: assigneeLeft ? FORMER_MEMBER : row.assigneeName,
     needsReassigning: assigneeLeft && row.status !== 'completed',
     scheduledDate: row.day === UNDATED ? null : row.day,
-    status: row.status,
-    notes: row.notes,
-    reviewRound: row.reviewRound,
-    tasksDone: row.tasksDone,
-    tasksTotal: row.tasksTotal,
-    submittedAt: row.submittedAt,
-    completedAt: row.completedAt,
-    updatedAt: row.updatedAt,
-    version: row.version,
   };
 }
 
-/** The columns that a change to a job can move. */
-export function jobColumns(job: Job): Partial<Tables['jobs']> {
+type NotEdited = 'id' | 'orgId' | 'projectId' | 'propertyId' | 'version' | 'updatedAt';
+
+export function jobColumns(job: Job): Omit<Tables['jobs'], NotEdited> {
   return {
     unitLabel: job.unitLabel,
     unitSortKey: unitSortKey(job.unitLabel),
@@ -91,6 +63,19 @@ export function jobColumns(job: Job): Partial<Tables['jobs']> {
     tasksTotal: job.tasksTotal,
     submittedAt: job.submittedAt,
     completedAt: job.completedAt,
+  };
+}
+
+/** The parts of a task that have tables of their own. */
+export type TaskLists = Pick<Task, 'photos' | 'pairings' | 'troubleshootLogs'>;
+
+export function toTask(row: Tables['tasks'], lists: TaskLists, nameOf: NameOf): Task {
+  return {
+    ...row,
+    ...lists,
+    config: JSON.parse(row.config),
+    result: row.result === null ? null : JSON.parse(row.result),
+    completedByName: row.completedBy && nameOf(row.completedBy),
   };
 }
 

@@ -3,23 +3,14 @@ import type { Task } from '@smart-home/domain/schemas/task';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/write';
 import { recordChanges } from './changes';
-import { changedColumns, jobColumns, taskColumns } from './rows';
+import { changedColumns, taskColumns } from './rows';
 
 /**
  * Stores the difference between a locked job and what a rule made of it: its own fields, tasks, photos and
- * troubleshooting logs. Pairings, move-ins and reviews are stored by their own features. Any `after` but
- * `before` itself raises the version and tells those who may see the job.
+ * troubleshooting logs. Pairings, move-ins and reviews are stored by their own features, which then call
+ * this too, so that the job's version rises.
  */
-export async function saveJob(tx: Tx, before: JobDetail, after: JobDetail): Promise<JobDetail> {
-  if (after === before) return before;
-  const stamp = { version: before.version + 1, updatedAt: tx.now };
-  const { orgId } = await tx.db
-    .updateTable('jobs')
-    .set({ ...changedColumns(jobColumns(before), jobColumns(after)), ...stamp })
-    .where('id', '=', before.id)
-    .returning('orgId')
-    .executeTakeFirstOrThrow();
-
+export async function saveJob(tx: Tx, before: JobDetail, after = before): Promise<void> {
   for (const task of after.tasks) {
     const old = before.tasks.find(({ id }) => id === task.id);
     if (!old) await tx.db.insertInto('tasks').values(taskColumns(task)).execute();
@@ -30,9 +21,12 @@ export async function saveJob(tx: Tx, before: JobDetail, after: JobDetail): Prom
     await tx.db.deleteFrom('tasks').where('id', '=', task.id).execute();
   }
 
-  const saved = { ...after, ...stamp };
-  await recordChanges(tx, orgId, [{ before, after: saved }]);
-  return saved;
+  const { orgId } = await tx.db
+    .selectFrom('jobs')
+    .select('orgId')
+    .where('id', '=', before.id)
+    .executeTakeFirstOrThrow();
+  await recordChanges(tx, orgId, [{ before, after }]);
 }
 
 function missingFrom<Item extends { id: string }>(list: Item[], candidates: Item[]): Item[] {
@@ -40,18 +34,24 @@ function missingFrom<Item extends { id: string }>(list: Item[], candidates: Item
 }
 
 async function saveTask(tx: Tx, before: Task, after: Task, reviewRound: number): Promise<void> {
-  const { id: taskId, jobId } = after;
   const changed = changedColumns(taskColumns(before), taskColumns(after));
   if (Object.keys(changed).length > 0) {
-    await tx.db.updateTable('tasks').set(changed).where('id', '=', taskId).execute();
+    await tx.db.updateTable('tasks').set(changed).where('id', '=', after.id).execute();
   }
 
+  await savePhotos(tx, before, after, reviewRound);
+  await saveLogs(tx, before, after);
+}
+
+async function savePhotos(tx: Tx, before: Task, after: Task, reviewRound: number): Promise<void> {
+  const { id: taskId, jobId } = after;
   await removePhotos(tx, missingFrom(after.photos, before.photos));
   for (const photo of after.photos.filter((photo) => !before.photos.includes(photo))) {
     const { id, takenAt } = photo;
     const uploadState = photo.uploadState === 'uploaded' ? 'uploaded' : 'pending';
     const state = { takenAt, uploadState, reviewRound, removedAt: null } as const;
     const position = sql<number>`(select count(*) from photos where "jobId" = ${jobId})`;
+    // A photo that was removed and is announced again goes to the end of the list.
     const isListed = before.photos.some((other) => other.id === id);
     await tx.db
       .insertInto('photos')
@@ -64,12 +64,14 @@ async function saveTask(tx: Tx, before: Task, after: Task, reviewRound: number):
       )
       .execute();
   }
+}
 
+async function saveLogs(tx: Tx, before: Task, after: Task): Promise<void> {
   for (const log of missingFrom(before.troubleshootLogs, after.troubleshootLogs)) {
     const position = after.troubleshootLogs.indexOf(log);
     await tx.db
       .insertInto('troubleshootLogs')
-      .values({ ...log, jobId, position, stepsTried: JSON.stringify(log.stepsTried) })
+      .values({ ...log, jobId: after.jobId, position, stepsTried: JSON.stringify(log.stepsTried) })
       .execute();
   }
 }

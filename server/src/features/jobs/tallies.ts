@@ -7,7 +7,8 @@ import type { Tx } from '../../db/write';
 import { UNDATED } from './rows';
 
 // Stored counts of jobs, so that a list's total costs the same however long the history grows.
-// Each job is counted for its organization and its assignee, under its own property and day and under any.
+// A job is counted for its organization and its assignee, by property and by day. Rows marked `*` hold the
+// sums over all properties or all dates.
 
 /** Sorts after UNDATED and before every date. */
 const ANY_DATE = '*';

@@ -4,10 +4,21 @@ import { write } from '../../db/write';
 import { emptyOutboxOf } from '../../mail/outbox';
 import { photoFolder } from '../photos/files';
 import { eraseAccount } from './leaving';
-import { readTeam } from './queries';
+import { readTeam } from '../organizations/queries';
+
+const WORK = 'Carrying out deletion requests';
+
+export function startDeletions(context: Context): void {
+  context.background.spawn(WORK, () => carryOutDeletions(context));
+}
+
+/** Picks up what a crash or a failure left open. */
+export function watchDeletions(context: Context): void {
+  context.background.every(WORK, 3_600_000, () => carryOutDeletions(context));
+}
 
 /** Every step can be repeated, and files go before the rows that lead to them, so a crash leaves nothing behind. */
-export async function carryOutDeletions(context: Context): Promise<void> {
+async function carryOutDeletions(context: Context): Promise<void> {
   const requests = await context.db
     .selectFrom('deletionRequests')
     .leftJoin('users', 'users.id', 'deletionRequests.userId')

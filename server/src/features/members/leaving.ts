@@ -1,12 +1,12 @@
+import { assigned } from '@smart-home/domain/rules/assigning';
 import { isFutureJob, isLastAdmin } from '@smart-home/domain/rules/leaving';
 import { FORMER_MEMBER } from '@smart-home/domain/rules/wording';
 import { endSessions } from '../auth/sessions';
 import type { Tx } from '../../db/write';
 import { errors } from '../../http/errors';
-import { assignJobs } from '../jobs/assign';
+import { lockUnfinishedJobs } from '../jobs/access';
 import { recordChanges } from '../jobs/changes';
-import { selectJobs, toJob } from '../jobs/rows';
-import { lockTeam, type Teammate } from './queries';
+import { lockTeam, type Teammate } from '../organizations/queries';
 
 /** A removed member cannot sign in to ask for deletion, so their name and email go now. */
 export async function removeMember(tx: Tx, orgId: string, memberId: string, today: string): Promise<void> {
@@ -44,25 +44,13 @@ export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
     .execute();
 }
 
+/** Future jobs are unassigned. The others change too, as they now read "Former member". */
 async function releaseJobs(tx: Tx, { id, orgId }: Teammate, today: string): Promise<void> {
-  // Each now reads "Former member", so it gets a new version, which also locks it.
-  await tx.db
-    .updateTable('jobs')
-    .set('version', (eb) => eb('version', '+', 1))
-    .where('assigneeId', '=', id)
-    .where('status', '!=', 'completed')
-    .execute();
-  const rows = await selectJobs(tx.db)
-    .where('assigneeId', '=', id)
-    .where('jobs.status', '!=', 'completed')
-    .execute();
-  const jobs = rows.map(toJob);
-
-  const future = jobs.filter((job) => isFutureJob(job, today));
-  for (const scheduledDate of new Set(future.map((job) => job.scheduledDate))) {
-    const ofDay = future.filter((job) => job.scheduledDate === scheduledDate);
-    await assignJobs(tx, orgId, ofDay, { assigneeId: null, scheduledDate });
-  }
-  const flagged = jobs.filter((job) => !isFutureJob(job, today)).map((job) => ({ before: job, after: job }));
-  await recordChanges(tx, orgId, flagged);
+  const changes = (await lockUnfinishedJobs(tx, id)).map((job) => ({
+    before: job,
+    after: isFutureJob(job, today)
+      ? assigned(job, { assigneeId: null, scheduledDate: job.scheduledDate })
+      : job,
+  }));
+  await recordChanges(tx, orgId, changes);
 }

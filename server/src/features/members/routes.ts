@@ -1,42 +1,35 @@
-import { memberSchema } from '@smart-home/domain/schemas/account';
-import { listOf, pageQuery } from '@smart-home/domain/schemas/fields';
-import { todayFor } from '../auth/caller';
-import type { Context } from '../../context';
+import { deletionOutcome } from '@smart-home/domain/rules/leaving';
 import { paged } from '../../db/rows';
 import { write } from '../../db/write';
-import { type Api, emptyResponse, idParams } from '../../http/api';
+import type { Handlers } from '../../http/handler';
+import { transaction } from '../../http/transaction';
+import { readTeam } from '../organizations/queries';
+import { requestDeletion } from './deletion';
 import { removeMember } from './leaving';
 
-export function memberRoutes(api: Api, context: Context): void {
-  api.get(
-    '/members',
-    {
-      schema: {
-        summary: 'List the active members',
-        access: 'manager',
-        querystring: pageQuery,
-        response: { 200: listOf(memberSchema) },
-      },
-    },
-    async ({ caller, query }) => {
-      const members = context.db
-        .selectFrom('members')
-        .selectAll()
-        .where('orgId', '=', caller.orgId)
-        .where('active', '=', 1)
-        .orderBy((eb) => eb.fn('lower', ['displayName']))
-        .orderBy('id');
-      const { items, total } = await paged(members, query);
-      return { items: items.map((member) => ({ ...member, active: true })), total };
-    },
-  );
+export const memberHandlers = {
+  'GET /members': async ({ db, caller, query }) => {
+    const members = db
+      .selectFrom('members')
+      .selectAll()
+      .where('orgId', '=', caller.orgId)
+      .where('active', '=', 1)
+      .orderBy((eb) => eb.fn('lower', ['displayName']))
+      .orderBy('id');
+    const { items, total } = await paged(members, query);
+    return { items: items.map((member) => ({ ...member, active: true })), total };
+  },
 
-  api.delete(
-    '/members/:id',
-    { schema: { summary: 'Remove a member', access: 'admin', params: idParams, response: emptyResponse } },
-    async ({ caller, params }) => {
-      await write(context, (tx) => removeMember(tx, caller.orgId, params.id, todayFor(context, caller)));
-      return {};
-    },
-  );
-}
+  'DELETE /members/:id': transaction({
+    act: ({ tx, caller, id, today }) => removeMember(tx, caller.orgId, id, today),
+    reply: () => ({}),
+  }),
+
+  'GET /me/deletion-outcome': async ({ db, caller }) => ({
+    outcome: deletionOutcome(caller, await readTeam(db, caller.orgId)),
+  }),
+
+  // It ends the caller's sessions, so no repeat can arrive and no key is kept.
+  'POST /me/deletion-requests': ({ context, caller, body, today }) =>
+    write(context, (tx) => requestDeletion(tx, caller, body?.outcome, today)),
+} satisfies Handlers;

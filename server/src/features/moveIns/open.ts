@@ -37,6 +37,6 @@ export async function openMoveIn(
     .insertInto('moveIns')
     .values({ ...resident, id, jobId: job.id, attempt, state: 'pending', requestedBy, requestedAt: tx.now })
     .execute();
-  await saveJob(tx, job, { ...job });
+  await saveJob(tx, job);
   return id;
 }

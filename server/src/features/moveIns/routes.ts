@@ -1,52 +1,38 @@
-import { type MoveIn, moveInInput, moveInSchema } from '@smart-home/domain/schemas/moveIn';
-import type { Context } from '../../context';
-import { write } from '../../db/write';
-import { type Api, idParams } from '../../http/api';
-import { once } from '../../http/idempotency';
+import type { MoveIn } from '@smart-home/domain/schemas/moveIn';
+import type { Db } from '../../db/schema';
+import type { Handlers } from '../../http/handler';
+import { transact } from '../../http/transaction';
 import { linkedPlatform } from '../integration/link';
 import { assertJobVisible, lockJobFor } from '../jobs/access';
 import { openMoveIn } from './open';
 import { standardPhone } from './phone';
-import { readMoveIn, sendMoveIn, watchMoveIns } from './send';
+import { readMoveIn, sendMoveIn } from './send';
 
-const access = 'installer';
-const response = { 200: moveInSchema };
+export const moveInHandlers = {
+  'POST /move-ins': async (request) => {
+    const { context, db, caller } = request;
+    const { jobId, ...typed } = request.body;
+    await assertJobVisible(db, caller, jobId);
+    await linkedPlatform(context, caller.orgId);
+    const resident = { ...typed, phone: typed.phone && standardPhone(typed.phone) };
+    const moveInId = await transact(request, {
+      load: ({ tx }) => lockJobFor(tx, caller, jobId),
+      act: ({ tx }, job) => openMoveIn(tx, job, resident, caller.id),
+      reply: (_, id) => id,
+    });
+    await sendMoveIn(context, moveInId);
+    return moveInReply(db, moveInId);
+  },
 
-export function moveInRoutes(api: Api, context: Context): void {
-  const { db } = context;
-  watchMoveIns(context);
+  'GET /move-ins/:id': async ({ db, caller, id }) => {
+    const moveIn = await moveInReply(db, id);
+    await assertJobVisible(db, caller, moveIn.jobId);
+    return moveIn;
+  },
+} satisfies Handlers;
 
-  async function replyFor(id: string): Promise<MoveIn> {
-    const moveIn = await readMoveIn(db, id);
-    const projectCompleted = moveIn.projectStatus === 'completed';
-    return { ...moveIn, message: moveIn.refusal ?? moveIn.message, projectCompleted };
-  }
-
-  api.post(
-    '/move-ins',
-    { schema: { summary: 'Move a resident in', access, body: moveInInput, response } },
-    async (request) => {
-      const { caller } = request;
-      const { jobId, ...typed } = request.body;
-      await assertJobVisible(db, caller, jobId);
-      await linkedPlatform(context, caller.orgId);
-      const resident = { ...typed, phone: typed.phone && standardPhone(typed.phone) };
-      const id = await write(context, async (tx) => {
-        const job = await lockJobFor(tx, caller, jobId);
-        return once(context, tx, request, () => openMoveIn(tx, job, resident, caller.id));
-      });
-      await sendMoveIn(context, id);
-      return replyFor(id);
-    },
-  );
-
-  api.get(
-    '/move-ins/:id',
-    { schema: { summary: 'Read a move-in, with its resident', access, params: idParams, response } },
-    async ({ caller, params }) => {
-      const moveIn = await replyFor(params.id);
-      await assertJobVisible(db, caller, moveIn.jobId);
-      return moveIn;
-    },
-  );
+async function moveInReply(db: Db, id: string): Promise<MoveIn> {
+  const moveIn = await readMoveIn(db, id);
+  const projectCompleted = moveIn.projectStatus === 'completed';
+  return { ...moveIn, message: moveIn.refusal ?? moveIn.message, projectCompleted };
 }

@@ -11,7 +11,7 @@ import { platformUnit } from '../integration/units';
 import { watchPending } from '../integration/watch';
 import { lockJob } from '../jobs/access';
 import { saveJob } from '../jobs/save';
-import { readNames } from '../members/queries';
+import { readActor } from '../organizations/queries';
 import { orFault, PlatformError } from '../../platform/platform';
 
 export const RESEND_MS = 10_000;
@@ -43,9 +43,8 @@ export async function sendMoveIn(context: Context, id: string): Promise<void> {
     const job = await lockJob(tx, moveIn.jobId);
     if (job.moveIn?.id !== id || job.moveIn.state !== 'pending') return;
     await tx.db.updateTable('moveIns').set(outcome).where('id', '=', id).execute();
-    const memberId = moveIn.requestedBy;
-    const actor = { memberId, memberName: (await readNames(tx.db, [memberId]))(memberId), now: tx.now };
-    await saveJob(tx, job, outcome.state === 'done' ? completeMoveIn(job, actor) : { ...job });
+    const actor = await readActor(tx, moveIn.requestedBy);
+    await saveJob(tx, job, outcome.state === 'done' ? completeMoveIn(job, actor) : job);
   });
 }
 
@@ -59,7 +58,7 @@ async function askPlatform(context: Context, moveIn: Stored): Promise<Outcome> {
     ),
   );
   if (answer instanceof PlatformError) {
-    // Even a 401 is no refusal, because an earlier send may have got through.
+    // Any other fault, even a 401, leaves it pending, because an earlier send may have got through.
     if (answer.fault !== 'refused') return { state: 'pending', message: answer.whileRetrying, refusal: null };
   } else if (answer.state === 'done') {
     return { state: 'done', message: null, refusal: null };

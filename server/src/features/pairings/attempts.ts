@@ -1,6 +1,7 @@
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Db, Tables } from '../../db/schema';
 import type { Tx } from '../../db/write';
+import { errors } from '../../http/errors';
 import { saveJob } from '../jobs/save';
 
 /** A row of `pairings`: one try at pairing a task's device. */
@@ -8,6 +9,12 @@ export type Attempt = Tables['pairings'];
 
 export function findAttempt(db: Db, id: string): Promise<Attempt | undefined> {
   return db.selectFrom('pairings').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function readAttempt(db: Db, id: string): Promise<Attempt> {
+  const attempt = await findAttempt(db, id);
+  if (!attempt) throw errors.notFound('pairing');
+  return attempt;
 }
 
 export function latestAttempt(db: Db, taskId: string): Promise<Attempt | undefined> {
@@ -31,7 +38,7 @@ export async function changeTaskAttempts(tx: Tx, taskId: string, change: Partial
 
 /** Saves the locked job whose attempt changed, so that its version rises, and tells those who may see it. */
 export async function announce(tx: Tx, attempt: Attempt, before: JobDetail, after = before): Promise<void> {
-  await saveJob(tx, before, { ...after });
+  await saveJob(tx, before, after);
   const { id: pairingId, orgId, jobId, taskId, state } = attempt;
   tx.afterCommit(({ realtime }) =>
     realtime.to(orgId, before.assigneeId).emit('pairing:updated', { jobId, taskId, pairingId, state }),

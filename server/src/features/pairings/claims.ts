@@ -24,9 +24,9 @@ export async function lockDevices(tx: Tx, orgId: string): Promise<void> {
 }
 
 /**
- * A device satisfies one task. This frees it for the claimant where it was moved and may be, which reopens
- * the other task, or else says what stands in the way. That task may be in the claimant's own job, so
- * load the job afterwards.
+ * A device counts for one task only. If another task has it, this gives the conflict, unless the installer
+ * confirmed a move and that job is open: then the other task loses the device and reopens. That task may be
+ * in the claimant's own job, so load the job again afterwards.
  */
 export async function claimDevice(
   tx: Tx,
@@ -55,7 +55,7 @@ export async function claimDevice(
     return { message: `${message} That job is closed, so use another device.`, movable: false };
   if (!claimant.moved) return { message, movable: true };
 
-  // Every success of that task goes, or Done with a note would still pass there.
+  // All of that task's paired attempts are failed. One left would let it be marked done with only a note.
   await tx.db
     .updateTable('pairings')
     .set({

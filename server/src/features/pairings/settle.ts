@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { write } from '../../db/write';
 import { lockJob } from '../jobs/access';
 import { hideCodes } from '../labels/hideCodes';
-import { readNames } from '../members/queries';
+import { readActor } from '../organizations/queries';
 import type { PairingAnswer } from '../../platform/platform';
 import {
   announce,
@@ -16,7 +16,7 @@ import {
 } from './attempts';
 import { claimDevice, lockDevices } from './claims';
 
-/** The platform's words, fit to store. */
+/** The platform's words, without any setup code that they quote. */
 export function safeWords(attempt: Attempt, words: string): string {
   return attempt.hasSecret ? hideCodes(words) : words;
 }
@@ -45,7 +45,7 @@ export async function recordAnswer(context: Context, attempt: Attempt, answer: P
   }
 }
 
-/** A task's awaited attempts are all for one device, so whichever of them it answers, the latest is paired. */
+/** All of a task's awaited attempts are for the same device, so a success for any marks the latest as paired. */
 async function recordDevice(
   context: Context,
   answered: Attempt,
@@ -81,8 +81,7 @@ async function recordDevice(
       deviceName: safeWords(attempt, deviceName) || null,
       holdsDevice: 1,
     });
-    const memberId = attempt.requestedBy;
-    const actor = { memberId, memberName: (await readNames(tx.db, [memberId]))(memberId), now: tx.now };
+    const actor = await readActor(tx, attempt.requestedBy);
     await announce(tx, paired, job, completePairing(job, taskId, actor));
   });
 }

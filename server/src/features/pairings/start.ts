@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { assertCanWork, findTask, startJob } from '@smart-home/domain/rules/jobs';
+import type { Member } from '@smart-home/domain/schemas/account';
 import type { PairingInput } from '@smart-home/domain/schemas/pairing';
-import type { Caller } from '../auth/caller';
 import type { Context } from '../../context';
 import type { Tx } from '../../db/write';
 import { errors } from '../../http/errors';
@@ -24,12 +23,8 @@ export interface Scan extends Omit<PairingInput, 'serial'> {
   label: Label;
 }
 
-/** Stores a new attempt, or finds the one that this scan repeats. */
-export async function openAttempt(
-  tx: Tx,
-  caller: Caller,
-  scan: Scan,
-): Promise<{ id: string; isNew: boolean }> {
+/** Stores a new attempt under `newId`, or finds the one that this scan repeats, and gives its id. */
+export async function openAttempt(tx: Tx, caller: Member, newId: string, scan: Scan): Promise<string> {
   const { jobId, taskId, label, deviceCategory } = scan;
   await lockDevices(tx, caller.orgId);
   const found = await lockJobFor(tx, caller, jobId);
@@ -37,7 +32,7 @@ export async function openAttempt(
   const latest = await latestAttempt(tx.db, taskId);
   const repeats = latest !== undefined && isSameDevice(latest, label);
   if (repeats && (latest.state === 'pending' || (latest.state === 'paired' && task.status === 'done'))) {
-    return { id: latest.id, isNew: false };
+    return latest.id;
   }
   assertCanWork(found, task);
   if (latest?.state === 'pending')
@@ -45,7 +40,7 @@ export async function openAttempt(
   if (label.doubt && !scan.confirmed) throw errors.doubtfulLabel(label.doubt);
 
   const attempt: Attempt = {
-    id: randomUUID(),
+    id: newId,
     orgId: caller.orgId,
     jobId,
     taskId,
@@ -72,10 +67,10 @@ export async function openAttempt(
   await tx.db.insertInto('pairings').values(attempt).execute();
   const job = await lockJob(tx, jobId);
   await announce(tx, attempt, job, startJob(job));
-  return { id: attempt.id, isNew: true };
+  return newId;
 }
 
-/** The one moment at which the whole code leaves this server's memory. */
+/** Hands the whole setup code to the platform. It is never stored or logged. */
 export async function sendAttempt(
   context: Context,
   platform: Platform,
@@ -89,7 +84,8 @@ export async function sendAttempt(
   }
   const answer = await orFault(platform.startPairing(id, { ...unit, code, deviceCategory }));
   if (!(answer instanceof PlatformError)) return recordAnswer(context, attempt, answer);
-  // A slow platform has probably begun. After any other fault, Retry asks whether it did.
+  // After a timeout the platform has probably started, so the attempt stays pending. Any other fault fails it,
+  // and Retry first asks the platform whether it started after all.
   if (answer.fault === 'timeout') return;
   await changePending(context, attempt, { state: 'failed', message: safeWords(attempt, answer.message) });
 }

@@ -5,7 +5,7 @@ import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { LIMITS } from '@smart-home/domain/rules/limits';
-import { flush, PHOTOS_FOLDER } from '../../dataFolder';
+import { flush, PHOTOS_FOLDER } from '../../runtime/dataFolder';
 import { errors } from '../../http/errors';
 import { megabytes } from '../../http/limits';
 import { prepareJpeg } from './jpeg';

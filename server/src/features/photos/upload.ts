@@ -1,14 +1,14 @@
 import type { Readable } from 'node:stream';
-import { assertRound } from '@smart-home/domain/rules/edits';
-import { findTask, isWorkable, withTask } from '@smart-home/domain/rules/jobs';
+import { assertRound, findTask, isWorkable, withTask } from '@smart-home/domain/rules/jobs';
 import { Refusal } from '@smart-home/domain/rules/refusal';
 import type { Member } from '@smart-home/domain/schemas/account';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
-import type { Photo } from '@smart-home/domain/schemas/task';
+import type { Photo } from '@smart-home/domain/schemas/photo';
 import type { Context } from '../../context';
 import { type Tx, write } from '../../db/write';
 import { ApiError, errors } from '../../http/errors';
 import { assertMaySee, lockJobFor } from '../jobs/access';
+import { loadJob } from '../jobs/load';
 import { saveJob } from '../jobs/save';
 import { discardFiles, photoFolder, storeUpload } from './files';
 import { findPhoto } from './queries';
@@ -40,7 +40,7 @@ export async function receivePhoto(
       job,
     };
   } catch (error) {
-    // After any other failure the commit may yet have gone through.
+    // Only a refusal is sure to have rolled back. After any other failure the database may name this file.
     if (error instanceof ApiError || error instanceof Refusal) await discardFiles(folder, file);
     throw error;
   }
@@ -64,5 +64,6 @@ async function attach(
   const photos = task.photos.map((other): Photo =>
     other.id === id ? { ...other, uploadState: 'uploaded' } : other,
   );
-  return { job: await saveJob(tx, job, withTask(job, { ...task, photos })), unused: photo.file };
+  await saveJob(tx, job, withTask(job, { ...task, photos }));
+  return { job: await loadJob(tx.db, job.id), unused: photo.file };
 }

@@ -1,12 +1,20 @@
 import { isOverdue, percentComplete, projectStatus } from '@smart-home/domain/rules/projects';
 import type { List, PageQuery } from '@smart-home/domain/schemas/fields';
-import type { Project } from '@smart-home/domain/schemas/project';
+import type { Project, Property } from '@smart-home/domain/schemas/project';
 import { countRows, listed, offsetOf } from '../../db/rows';
 import type { Db, Tables } from '../../db/schema';
 import type { Tx } from '../../db/write';
 import { errors } from '../../http/errors';
 
 type ProjectRow = Tables['projects'];
+
+export function readProperty(db: Db, orgId: string, id: string): Promise<Property> {
+  return db
+    .selectFrom('properties')
+    .selectAll()
+    .where((eb) => eb.and({ id, orgId }))
+    .executeTakeFirstOrThrow(() => errors.notFound('property'));
+}
 
 const projectsOf = (db: Db, orgId: string) =>
   db

@@ -1,83 +1,36 @@
 import { randomUUID } from 'node:crypto';
 import { deadlineProblem } from '@smart-home/domain/rules/projects';
-import { listOf, pageQuery } from '@smart-home/domain/schemas/fields';
-import { type ProjectInput, projectInput, projectSchema } from '@smart-home/domain/schemas/project';
-import { todayFor } from '../auth/caller';
-import type { Context } from '../../context';
-import { type Tx, write } from '../../db/write';
-import { type Api, idParams } from '../../http/api';
 import { errors } from '../../http/errors';
-import { once } from '../../http/idempotency';
-import { readProperty } from './properties';
-import { listProjects, lockProject, readProject } from './queries';
+import type { Handlers } from '../../http/handler';
+import { transaction } from '../../http/transaction';
+import { listProjects, lockProject, readProject, readProperty } from './queries';
 
-const access = 'manager';
-const response = { 200: projectSchema };
+export const projectHandlers = {
+  'GET /projects': ({ db, caller, query, today }) => listProjects(db, caller.orgId, query, today),
 
-export function projectRoutes(api: Api, context: Context): void {
-  api.get(
-    '/projects',
-    {
-      schema: {
-        summary: 'List projects: active ones first, by deadline',
-        access,
-        querystring: pageQuery,
-        response: { 200: listOf(projectSchema) },
-      },
+  'GET /projects/:id': ({ db, caller, id, today }) => readProject(db, caller.orgId, id, today),
+
+  'POST /projects': transaction({
+    load: ({ db, caller, body }) => readProperty(db, caller.orgId, body.propertyId),
+    async act({ tx, body, today }, { orgId }) {
+      const problem = deadlineProblem(body.deadline, today);
+      if (problem) throw errors.invalidField('deadline', problem);
+      const id = randomUUID();
+      await tx.db
+        .insertInto('projects')
+        .values({ ...body, id, orgId, status: 'active', jobsTotal: 0, jobsCompleted: 0, createdAt: tx.now })
+        .execute();
+      return id;
     },
-    ({ caller, query }) => listProjects(context.db, caller.orgId, query, todayFor(context, caller)),
-  );
+    reply: ({ db, caller, today }, id) => readProject(db, caller.orgId, id, today),
+  }),
 
-  api.get(
-    '/projects/:id',
-    { schema: { summary: 'Read a project', access, params: idParams, response } },
-    ({ caller, params }) => readProject(context.db, caller.orgId, params.id, todayFor(context, caller)),
-  );
-
-  api.post(
-    '/projects',
-    { schema: { summary: 'Create a project', access, body: projectInput, response } },
-    (request) =>
-      write(context, async (tx) => {
-        const { caller, body } = request;
-        const today = todayFor(context, caller);
-        const id = await once(context, tx, request, () => createProject(tx, caller.orgId, body, today));
-        return readProject(tx.db, caller.orgId, id, today);
-      }),
-  );
-
-  api.patch(
-    '/projects/:id',
-    {
-      schema: {
-        summary: 'Change a project’s name or deadline',
-        access,
-        params: idParams,
-        body: projectInput.pick({ name: true, deadline: true }).partial(),
-        response,
-      },
+  'PATCH /projects/:id': transaction({
+    load: ({ tx, caller, id }) => lockProject(tx, caller.orgId, id),
+    async act({ db, id, body }, project) {
+      const { name = project.name, deadline = project.deadline } = body;
+      await db.updateTable('projects').set({ name, deadline }).where('id', '=', id).execute();
     },
-    (request) =>
-      write(context, async (tx) => {
-        const { caller, params, body } = request;
-        const project = await lockProject(tx, caller.orgId, params.id);
-        const { name = project.name, deadline = project.deadline } = body;
-        await once(context, tx, request, async () => {
-          await tx.db.updateTable('projects').set({ name, deadline }).where('id', '=', project.id).execute();
-        });
-        return readProject(tx.db, caller.orgId, project.id, todayFor(context, caller));
-      }),
-  );
-}
-
-async function createProject(tx: Tx, orgId: string, input: ProjectInput, today: string): Promise<string> {
-  await readProperty(tx.db, orgId, input.propertyId);
-  const problem = deadlineProblem(input.deadline, today);
-  if (problem) throw errors.invalidField('deadline', problem);
-  const id = randomUUID();
-  await tx.db
-    .insertInto('projects')
-    .values({ ...input, id, orgId, status: 'active', jobsTotal: 0, jobsCompleted: 0, createdAt: tx.now })
-    .execute();
-  return id;
-}
+    reply: ({ db, caller, id, today }) => readProject(db, caller.orgId, id, today),
+  }),
+} satisfies Handlers;

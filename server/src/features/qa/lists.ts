@@ -1,16 +1,12 @@
-import type { BlockedTask } from '@smart-home/domain/schemas/qa';
-import { id, type List, pageQuery } from '@smart-home/domain/schemas/fields';
-import { type Job } from '@smart-home/domain/schemas/job';
+import type { BlockedTask, QaQuery } from '@smart-home/domain/schemas/qa';
+import type { List } from '@smart-home/domain/schemas/fields';
+import type { Job } from '@smart-home/domain/schemas/job';
 import { sql } from 'kysely';
-import type * as z from 'zod';
 import { groupBy, listed, offsetOf, paged } from '../../db/rows';
 import type { Db } from '../../db/schema';
 import { readSelection } from '../jobs/access';
 import { selectJobs, toJob } from '../jobs/rows';
 import { readTotals } from '../jobs/tallies';
-
-export const qaQuery = pageQuery.extend({ propertyId: id.optional() });
-type QaQuery = z.infer<typeof qaQuery>;
 
 // Statuses are written into these queries, because a partial index is not chosen for a parameter.
 

@@ -8,7 +8,7 @@ import type { Db } from '../../db/schema';
 import type { Tx } from '../../db/write';
 import { toReview } from '../jobs/load';
 import { saveJob } from '../jobs/save';
-import { readNames } from '../members/queries';
+import { readNames } from '../organizations/queries';
 
 /** Decides on a locked job, and keeps the decision with the evidence that it judged. */
 export async function decide(tx: Tx, job: JobDetail, input: ReviewInput, actor: Actor): Promise<void> {

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { hasStarted } from '@smart-home/domain/rules/jobs';
 import { LIMITS } from '@smart-home/domain/rules/limits';
+import { newTask } from '@smart-home/domain/rules/taskList';
 import { unitName } from '@smart-home/domain/rules/wording';
 import type { AppliedTemplate, Template } from '@smart-home/domain/schemas/template';
 import { batches } from '../../db/rows';
@@ -8,7 +10,6 @@ import { errors } from '../../http/errors';
 import { lockSelection } from '../jobs/access';
 import { recordChanges } from '../jobs/changes';
 import { taskColumns } from '../jobs/rows';
-import { newTask } from '../jobs/taskList';
 
 /** Appends copies of the template's tasks to each job that has not started. */
 export async function applyTemplate(tx: Tx, template: Template, jobIds: string[]): Promise<AppliedTemplate> {
@@ -19,23 +20,17 @@ export async function applyTemplate(tx: Tx, template: Template, jobIds: string[]
   if (full)
     throw errors.invalid(`${unitName(full.unitLabel)} would have more than ${LIMITS.tasksPerJob} tasks`);
 
+  const maker = { now: tx.now, newId: randomUUID };
   for (const batch of batches(jobs, Math.ceil(500 / added))) {
     const tasks = batch.flatMap((job) =>
-      template.tasks.map((task, index) => taskColumns(newTask(job.id, job.tasksTotal + index, task, tx.now))),
+      template.tasks.map((task, index) => taskColumns(newTask(job.id, job.tasksTotal + index, task, maker))),
     );
-    const ids = batch.map(({ id }) => id);
     await tx.db.insertInto('tasks').values(tasks).execute();
-    await tx.db
-      .updateTable('jobs')
-      .set((eb) => ({
-        tasksTotal: eb('tasksTotal', '+', added),
-        version: eb('version', '+', 1),
-        updatedAt: tx.now,
-      }))
-      .where('id', 'in', ids)
-      .execute();
   }
-  const changes = jobs.map((before) => ({ before, after: { ...before, version: before.version + 1 } }));
+  const changes = jobs.map((before) => ({
+    before,
+    after: { ...before, tasksTotal: before.tasksTotal + added },
+  }));
   await recordChanges(tx, template.orgId, changes);
   return { applied: jobs.length, skipped: selected.length - jobs.length };
 }

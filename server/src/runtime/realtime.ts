@@ -7,7 +7,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 import { Server } from 'socket.io';
-import { ApiError } from './http/errors';
+import { ApiError } from '../http/errors';
 
 export interface Audience {
   emit<Name extends keyof ServerEvents>(name: Name, ...event: Parameters<ServerEvents[Name]>): unknown;

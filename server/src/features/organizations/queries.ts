@@ -1,9 +1,11 @@
 import { utcOffsetMinutes } from '@smart-home/domain/rules/dates';
 import { FORMER_MEMBER } from '@smart-home/domain/rules/wording';
+import type { Actor } from '@smart-home/domain/rules/tasks';
 import type { Member, Organization } from '@smart-home/domain/schemas/account';
 import type { Context } from '../../context';
 import type { Db } from '../../db/schema';
 import type { Tx } from '../../db/write';
+import { errors } from '../../http/errors';
 
 export async function readOrganization(context: Context, orgId: string): Promise<Organization> {
   const { id, name, timeZone, platformKey, platformDemo, createdAt } = await context.db
@@ -40,6 +42,12 @@ export async function readNames(db: Db, memberIds: (string | null)[]): Promise<N
   return (memberId) => names.get(memberId) ?? FORMER_MEMBER;
 }
 
+/** The actor for work that finishes after the member's request has ended. */
+export async function readActor(tx: Tx, memberId: string): Promise<Actor> {
+  const nameOf = await readNames(tx.db, [memberId]);
+  return { memberId, memberName: nameOf(memberId), now: tx.now };
+}
+
 export type Teammate = Pick<Member, 'id' | 'orgId' | 'userId' | 'role'>;
 
 export function readTeam(db: Db, orgId: string): Promise<Teammate[]> {
@@ -50,7 +58,12 @@ export function readTeam(db: Db, orgId: string): Promise<Teammate[]> {
     .execute();
 }
 
-/** The active members, of whom none can join or leave until the write ends. */
+export async function assertOnTeam(db: Db, orgId: string, memberId: string): Promise<void> {
+  const team = await readTeam(db, orgId);
+  if (!team.some(({ id }) => id === memberId)) throw errors.notFound('member');
+}
+
+/** Reads the active members, and keeps anyone from joining or leaving until the write ends. */
 export async function lockTeam(tx: Tx, orgId: string): Promise<Teammate[]> {
   await tx.db
     .updateTable('organizations')

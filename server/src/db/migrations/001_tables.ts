@@ -1,6 +1,6 @@
-import { type Migration, sql } from 'kysely';
+import { runSql, type Step } from './step';
 
-// Deleting an organization deletes all that it owns, but for its users.
+// Deleting an organization deletes all that it owns, except its users.
 const ownedBy = (table: string): string => `TEXT not null references ${table} (id) on delete cascade`;
 
 const ACCOUNTS = `
@@ -116,18 +116,13 @@ const SOCKET_ATTACHMENTS = `
   create table socket_io_attachments (
     id bigserial unique, created_at timestamptz default now(), payload bytea)`;
 
-export function migrations(engine: 'sqlite' | 'postgres'): Record<string, Migration> {
-  const postgres = engine === 'postgres';
-  const statements = [ACCOUNTS, PLANNING, JOBS, EVIDENCE, ...(postgres ? [SOCKET_ATTACHMENTS] : [])]
-    .join(';')
-    // Text sorts in byte order on both.
-    .replaceAll('TEXT', postgres ? 'text collate "C"' : 'text')
-    .split(';');
-  return {
-    '001_tables': {
-      async up(db) {
-        for (const statement of statements) await sql.raw(statement).execute(db);
-      },
-    },
-  };
-}
+export const tables: Step = (db, engine) =>
+  runSql(
+    db,
+    engine,
+    ACCOUNTS,
+    PLANNING,
+    JOBS,
+    EVIDENCE,
+    ...(engine === 'postgres' ? [SOCKET_ATTACHMENTS] : []),
+  );
