@@ -38,7 +38,7 @@ const phone = z
   .regex(/^\P{Nd}*(\p{Nd}\P{Nd}*){7,17}$/u, 'Enter the whole number, with its area code');
 
 /** Blank means left out. Contact apps wrap what they copy in invisible direction marks. */
-function optional(field: z.ZodString): z.ZodType<string | null, string | null | undefined> {
+function optional(field: z.ZodString) {
   return z
     .string()
     .nullish()
