@@ -126,7 +126,7 @@ test('a server killed between the platform’s answer and its commit finishes th
   await server.restart(async () => {
     const settings = { ...server.settings, port: Number(new URL(server.url).port) };
     const script = `
-      import { startServer } from '${new URL('../server.ts', import.meta.url)}';
+      import { startServer } from '${new URL('../../server.ts', import.meta.url)}';
       await startServer(${JSON.stringify(settings)}, { now: () => ${server.clock.now()} });
       process.send('ready');`;
     const doomed = spawn(process.execPath, ['--import', 'tsx', '--input-type=module', '-e', script], {
