@@ -7,7 +7,7 @@ import { GuardedRoutes } from '@/components/shell/GuardedRoutes';
 import { Shell } from '@/components/shell/Shell';
 import { paperTheme } from '@/constants/paperTheme';
 import { useAppFonts } from '@/hooks/useAppFonts';
-import { queryClient } from '@/services/queryClient';
+import { queryClient } from '@/queries/client';
 import { restoreSession, useSession } from '@/stores/session';
 
 void SplashScreen.preventAutoHideAsync();

@@ -1,4 +1,5 @@
-import type { Photo } from '@smart-home/domain/schemas/task';
+import { addressOf } from '@smart-home/domain/api/call';
+import type { Photo } from '@smart-home/domain/schemas/photo';
 import type { ImageSource } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { API_URL } from '@/services/config';
@@ -14,7 +15,10 @@ async function localSource(photoId: string): Promise<ImageSource | undefined> {
 }
 
 async function serverSource(photoId: string, size: Size): Promise<ImageSource> {
-  const uri = `${API_URL}/api/photos/${photoId}/${size === 'full' ? 'file' : 'thumbnail'}`;
+  const { path } = addressOf(size === 'full' ? 'GET /photos/:id/file' : 'GET /photos/:id/thumbnail', {
+    id: photoId,
+  });
+  const uri = `${API_URL}/api${path}`;
   // With no signal there may be no token, but the image cache can still answer.
   const token = await sync.accessToken().catch(() => '');
   return { uri, cacheKey: uri, headers: { Authorization: `Bearer ${token}` } };

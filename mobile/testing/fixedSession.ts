@@ -12,11 +12,11 @@ const session = {
   ...FIXED_ACCOUNT,
 };
 
-/** Signs the engine in without starting its timers. Every other call gets `reply`. */
+/** Signs in without starting the sync timers. Every other call gets `reply`. */
 export function signInWithFixedToken(reply: object = {}): Promise<void> {
   globalThis.fetch = jest.fn(async (url) => {
     const text = async () => JSON.stringify(String(url).startsWith('/api/auth/') ? session : reply);
     return { status: 200, headers: new Map(), text };
   }) as never;
-  return sync.signIn('/auth/login', {});
+  return sync.signIn('POST /auth/login', { body: { email: '', password: '' } });
 }

@@ -7,8 +7,8 @@ import { FormText } from '@/components/ui/FormText';
 import { Problem } from '@/components/ui/Notice';
 import { EMAIL_KEYS } from '@/components/ui/TextField';
 import { useSubmit } from '@/hooks/useSubmit';
+import { register } from '@/queries/auth';
 import { goBack } from '@/services/navigation';
-import { startSession } from '@/stores/session';
 import { AuthCard } from './AuthCard';
 import { NewPasswordField } from './NewPasswordField';
 
@@ -24,7 +24,7 @@ export function CreateOrganization(): ReactElement {
     },
   });
   const { control } = form;
-  const { submit, busy, problem } = useSubmit(form, (values) => startSession('/auth/register', values));
+  const { submit, busy, problem } = useSubmit(form, register);
   return (
     <AuthCard
       title="New organization"

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { acceptInviteInput, type InvitePreview } from '@smart-home/domain/schemas/account';
-import { useQuery } from '@tanstack/react-query';
+import { acceptInviteInput } from '@smart-home/domain/schemas/account';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
@@ -9,26 +8,21 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Problem } from '@/components/ui/Notice';
 import { ROLE_NAME } from '@/constants/statuses';
 import { useSubmit } from '@/hooks/useSubmit';
-import { api } from '@/services/http';
+import { acceptInvite, useInvitePreview } from '@/queries/auth';
 import { LinkPage } from './LinkPage';
 import { NewLinkForm } from './NewLinkForm';
 import { NewPasswordField } from './NewPasswordField';
 import { isSpent, useLink } from './useLink';
 
 export function Join(): ReactElement {
-  const { token, spent, spend } = useLink('/auth/invite/accept');
+  const { token, spent, spend } = useLink();
   const form = useForm({
     resolver: zodResolver(acceptInviteInput.omit({ token: true })),
     defaultValues: { displayName: '', password: '' },
   });
-  const { submit, busy, problem } = useSubmit(form, spend);
-  const preview = useQuery({
-    queryKey: ['invite', token],
-    queryFn: () => api.post<InvitePreview>('/auth/invite/preview', { token }),
-    // Joining clears the cache of whoever was signed in, and the spent invite must not be read again then.
-    enabled: !spent && !busy && !form.formState.isSubmitSuccessful,
-    staleTime: Infinity,
-  });
+  const { submit, busy, problem } = useSubmit(form, (values) => spend(acceptInvite({ ...values, token })));
+  // Joining clears the query cache, which must not lead to reading the spent invite again.
+  const preview = useInvitePreview(token, !spent && !busy && !form.formState.isSubmitSuccessful);
 
   if (spent || isSpent(preview.error)) {
     return (

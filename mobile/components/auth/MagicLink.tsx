@@ -1,14 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Notice';
+import { useAction } from '@/hooks/useAction';
+import { signInByLink } from '@/queries/auth';
 import { LinkPage } from './LinkPage';
 import { NewLinkForm } from './NewLinkForm';
 import { useLink } from './useLink';
 
 export function MagicLink(): ReactElement {
-  const { token, spent, spend } = useLink('/auth/magic-link/verify');
-  const signIn = useMutation({ mutationFn: () => spend() });
+  const { token, spent, spend } = useLink();
+  const { run, busy, problem } = useAction();
   if (spent) {
     return (
       <LinkPage
@@ -25,8 +26,8 @@ export function MagicLink(): ReactElement {
       subtitle="It works once, so use it where you want to work."
       unspent={`magic-link?token=${encodeURIComponent(token)}`}
     >
-      <Problem message={signIn.error?.message} />
-      <Button label="Sign in" busy={signIn.isPending} onPress={signIn.mutate} />
+      <Problem message={problem} />
+      <Button label="Sign in" busy={busy} onPress={() => run(() => spend(signInByLink(token)))} />
     </LinkPage>
   );
 }

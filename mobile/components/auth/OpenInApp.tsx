@@ -1,4 +1,4 @@
 import type { FC } from 'react';
 
-/** A link that has reached the app needs no such offer. */
+/** Only the web offers to open a link in the app. */
 export const OpenInApp: FC<{ path: string }> = () => null;

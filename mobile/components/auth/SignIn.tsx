@@ -7,16 +7,15 @@ import { Button } from '@/components/ui/Button';
 import { FormText } from '@/components/ui/FormText';
 import { Problem } from '@/components/ui/Notice';
 import { EMAIL_KEYS } from '@/components/ui/TextField';
-import { useHealth } from '@/hooks/useHealth';
 import { useSubmit } from '@/hooks/useSubmit';
-import { startSession } from '@/stores/session';
+import { signIn, useHealth } from '@/queries/auth';
 import { AuthCard } from './AuthCard';
 import { LinkRequest } from './LinkRequest';
 
 export function SignIn(): ReactElement {
   const health = useHealth();
   const form = useForm({ resolver: zodResolver(loginInput), defaultValues: { email: '', password: '' } });
-  const { submit, busy, problem } = useSubmit(form, (values) => startSession('/auth/login', values));
+  const { submit, busy, problem } = useSubmit(form, signIn);
   return (
     <AuthCard
       title="Welcome"

@@ -1,34 +1,33 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { RequestError } from '@/services/http';
-import { startSession } from '@/stores/session';
+import { RequestError } from '@/services/sync/requestError';
 
 interface Link {
   token: string;
   /** The server has refused it for good. */
   spent: boolean;
-  /** Signs in by the link and goes to Today. Any failure but a spent link is thrown. */
-  spend: (fields?: object) => Promise<void>;
+  /** Waits for a sign-in by this link, then goes to Today. Any failure but a spent link is thrown. */
+  spend: (signingIn: Promise<void>) => Promise<void>;
 }
 
 export function isSpent(error: unknown): boolean {
   return error instanceof RequestError && (error.code === 'link_spent' || error.fields?.token !== undefined);
 }
 
-/** The token in the address, which only `spend` uses up: mail scanners load links, scripts and all. */
-export function useLink(path: string): Link {
+/** The token in the address. Opening the page must not use it up, because mail scanners open links too. */
+export function useLink(): Link {
   const token = String(useLocalSearchParams().token ?? '');
   // A second link can open while this screen still shows the first.
   const [spentToken, setSpentToken] = useState('');
   const [signedIn, setSignedIn] = useState(false);
-  // After the render in which the route guards open Today.
+  // An effect, because the route guards allow Today only after the next render.
   useEffect(() => {
     if (signedIn) router.dismissTo('/');
   }, [signedIn]);
 
-  async function spend(fields?: object): Promise<void> {
+  async function spend(signingIn: Promise<void>): Promise<void> {
     try {
-      await startSession(path, { ...fields, token });
+      await signingIn;
       setSignedIn(true);
     } catch (error) {
       if (!isSpent(error)) throw error;

@@ -1,26 +1,21 @@
-import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { api } from '@/services/http';
+import { useAction } from '@/hooks/useAction';
 import { useRequestKey } from './useRequestKey';
 
 interface Props {
   label: string;
   question: string;
   consequence: string;
-  path: string;
-  onDeleted: () => Promise<void>;
+  onDelete: (idempotencyKey: string) => Promise<void>;
 }
 
-export function DeleteButton({ label, question, consequence, path, onDeleted }: Props): ReactElement {
+export function DeleteButton({ label, question, consequence, onDelete }: Props): ReactElement {
   const [asking, setAsking] = useState(false);
-  const once = useRequestKey();
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => api.delete(path, undefined, once),
-    onSuccess: onDeleted,
-  });
+  const key = useRequestKey();
+  const { run, busy, problem } = useAction();
   return (
     <>
       <Button variant="link" icon={Trash} label={label} onPress={() => setAsking(true)} />
@@ -30,9 +25,9 @@ export function DeleteButton({ label, question, consequence, path, onDeleted }: 
           title={question}
           message={consequence}
           confirmLabel="Delete"
-          busy={isPending}
-          problem={error?.message}
-          onConfirm={mutate}
+          busy={busy}
+          problem={problem}
+          onConfirm={() => run(() => onDelete(key))}
           onClose={() => setAsking(false)}
         />
       )}

@@ -10,7 +10,7 @@ interface Props {
   problem: string | undefined;
 }
 
-/** The foot of a form that only the server can save. It sits where the button that opened the form was. */
+/** The footer of a form that needs a connection. Guarded, as it appears where the form was just opened. */
 export function SaveButton({ label, submit, busy, problem }: Props): ReactElement {
   const online = useOnline();
   return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { newId } from '@/services/ids';
 
-/** One key for as long as a form is open, so that sending it again after a lost reply does nothing twice. */
-export function useRequestKey(): { idempotencyKey: string } {
-  return useState(() => ({ idempotencyKey: newId() }))[0];
+/** An idempotency key that lasts while a form is open, so that saving again after a lost reply is safe. */
+export function useRequestKey(): string {
+  return useState(newId)[0];
 }

@@ -8,8 +8,7 @@ import { Problem } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useOnline } from '@/hooks/useSync';
-import { api } from '@/services/http';
-import { syncNow } from '@/services/edits';
+import { linkPlatform } from '@/queries/integration';
 import { useOrganization } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import { LinkStatus } from './LinkStatus';
@@ -19,8 +18,7 @@ export function IntegrationScreen(): ReactElement {
   const online = useOnline();
   const form = useForm({ resolver: zodResolver(integrationInput), defaultValues: { apiKey: '' } });
   const { submit, busy, problem } = useSubmit(form, async (values) => {
-    await api.put('/integration', values);
-    await syncNow();
+    await linkPlatform(values);
     form.reset();
     // A first link shows in the card, which a toast would cover.
     if (platformLinked) showToast('The key was replaced');
@@ -37,7 +35,7 @@ export function IntegrationScreen(): ReactElement {
         />
       }
     >
-      {/* A test's result is about the key of its time. */}
+      {/* Remounted on each save, so that an old key's test result goes. */}
       <LinkStatus key={String(busy)} />
       <FormText
         control={form.control}

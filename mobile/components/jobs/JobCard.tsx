@@ -10,7 +10,7 @@ import { JobTag } from './JobTag';
 
 interface Props {
   job: Job;
-  /** The right of the footer: a date, an installer. */
+  /** Text at the right of the footer, such as a date or an installer. */
   aside?: string;
 }
 

@@ -23,7 +23,7 @@ export function JobDetailScreen(): ReactElement {
   );
 }
 
-// Job Detail stays mounted beneath the Task Runner. Deferred, it is redrawn after a tap shows, not before.
+// Job Detail stays mounted beneath the Task Runner. Deferring lets a tap there draw first.
 function DeferredPane({ job }: { job: JobDetail }): ReactElement {
   return <JobPane job={useDeferredValue(job)} />;
 }

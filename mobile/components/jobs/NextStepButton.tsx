@@ -10,7 +10,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Notice';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useAction } from '@/hooks/useAction';
 import { useOnline, useSubmitUnsent } from '@/hooks/useSync';
 import { buzz } from '@/services/haptics';
 import { openTask } from '@/services/navigation';
@@ -19,7 +19,7 @@ import { useMember } from '@/stores/session';
 
 /** The one pinned button: always the job's next step, or what stands in its way. */
 export function NextStepButton({ job, guarded }: { job: JobDetail; guarded?: boolean }): ReactElement {
-  const { problem, attempt } = useAttempt();
+  const { run, problem } = useAction();
   const online = useOnline();
   const unsent = useSubmitUnsent(job.id);
   const reviews = hasRole(useMember().role, 'manager');
@@ -34,7 +34,7 @@ export function NextStepButton({ job, guarded }: { job: JobDetail; guarded?: boo
             ? { label: 'Start job', icon: Play }
             : { label: 'Continue', icon: ArrowRight }),
           onPress: () =>
-            attempt(() => {
+            run(() => {
               if (step.kind === 'start') startJob(job.id);
               openTask(step.task);
             }),
@@ -44,7 +44,7 @@ export function NextStepButton({ job, guarded }: { job: JobDetail; guarded?: boo
           label: 'Submit for QA',
           icon: Send,
           onPress: () =>
-            attempt(() => {
+            run(() => {
               submitJob(job.id);
               buzz('success');
             }),

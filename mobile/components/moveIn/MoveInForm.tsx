@@ -18,10 +18,11 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice, Problem } from '@/components/ui/Notice';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useToday } from '@/hooks/useSync';
+import { sendMoveIn } from '@/queries/moveIns';
+import { buzz } from '@/services/haptics';
 import { residentDrafts } from '@/stores/memoryOnly';
 import { ResidentFacts } from './ResidentFacts';
 import { ResidentFields } from './ResidentFields';
-import { sendMoveIn } from './useMoveIn';
 
 /** `refused` is the earlier move-in, once it has loaded. */
 export function MoveInForm({
@@ -36,9 +37,11 @@ export function MoveInForm({
     defaultValues: residentDrafts.get(job.id) ?? blank,
   });
   const [confirming, setConfirming] = useState<Resident>();
-  const { submit, busy, problem } = useSubmit(form, (resident) =>
-    sendMoveIn(job.id, resident).finally(() => setConfirming(undefined)),
-  );
+  const { submit, busy, problem, setProblem } = useSubmit(form, async (resident) => {
+    const { state } = await sendMoveIn(job.id, resident).finally(() => setConfirming(undefined));
+    if (state === 'done') residentDrafts.delete(job.id);
+    if (state !== 'pending') buzz(state === 'done' ? 'success' : 'error');
+  });
 
   useEffect(
     () =>
@@ -55,6 +58,7 @@ export function MoveInForm({
 
   const review = form.handleSubmit((resident) => {
     Keyboard.dismiss();
+    setProblem(undefined);
     setConfirming(resident);
   });
   const footer = (
@@ -64,7 +68,7 @@ export function MoveInForm({
     </>
   );
   return (
-    // The key scrolls each new refusal into view.
+    // Remounted for each new refusal, which scrolls back up to it.
     <TaskFrame key={job.moveIn?.id} job={job} task={task} footer={footer}>
       {job.moveIn && (
         <Notice role="alert" tone="failed" title="Move-in refused" message={(refused ?? job.moveIn).message}>

@@ -14,10 +14,10 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { useMoveIn } from '@/queries/moveIns';
 import { openSection } from '@/services/navigation';
 import { MoveInForm } from './MoveInForm';
 import { ResidentFacts } from './ResidentFacts';
-import { useMoveIn } from './useMoveIn';
 
 export function MoveInTask({ job, task }: TaskProps): ReactElement {
   const moveIn = useMoveIn(job);

@@ -13,7 +13,7 @@ export function ResidentFields({
 }): ReactElement {
   const { control } = form;
   const date = useController({ control, name: 'moveInDate' });
-  // A number also answers the complaint under the email field.
+  // Either contact is enough, so typing a phone number clears the email field's error.
   const phone = useWatch({ control, name: 'phone' });
   useEffect(() => {
     if (form.getFieldState('email').invalid) void form.trigger('email');

@@ -1,6 +1,6 @@
-import { PAIRING_POLL_MS, PAIRING_TIMEOUT_MS } from '@smart-home/domain/rules/pairing';
+import { PAIRING_TIMEOUT_MS } from '@smart-home/domain/rules/pairing';
 import type { Pairing } from '@smart-home/domain/schemas/pairing';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -8,31 +8,16 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressLine } from '@/components/ui/ProgressLine';
 import { tones } from '@/constants/theme';
+import { useServerNow } from '@/hooks/useServerNow';
 import { useOnline } from '@/hooks/useSync';
-import { api } from '@/services/http';
-import { refreshJob, serverNow } from '@/services/edits';
+import { usePairingPoll } from '@/queries/pairings';
 import { pairingHint } from './hints';
 
-/** A pending pairing. It polls while it shows; the server's event usually brings the result sooner. */
 export function PairingProgress({ jobId, pairing }: { jobId: string; pairing: Pairing }): ReactElement {
-  const { id, message, serial, deviceCategory, requestedAt } = pairing;
+  const { message, serial, deviceCategory, requestedAt } = pairing;
   const online = useOnline();
-  // By the clock, because a sleeping phone skips timers.
-  const [now, setNow] = useState(serverNow);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(serverNow()), 500);
-    return () => clearInterval(timer);
-  }, []);
-
-  useEffect(() => {
-    if (!online) return;
-    const poll = async (): Promise<void> => {
-      const fresh = await api.get<Pairing>(`/pairings/${id}`).catch(() => undefined);
-      if (fresh?.state !== 'pending' || fresh.message !== message) await refreshJob(jobId);
-    };
-    const timer = setInterval(poll, PAIRING_POLL_MS);
-    return () => clearInterval(timer);
-  }, [id, jobId, message, online]);
+  const now = useServerNow(500);
+  usePairingPoll(jobId, pairing);
 
   const elapsed = Math.min(Math.max(now - Date.parse(requestedAt), 0), PAIRING_TIMEOUT_MS);
   const trouble = online ? message : 'Pairing goes on without this phone. Reconnect to see the result.';

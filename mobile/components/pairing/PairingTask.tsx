@@ -12,7 +12,7 @@ import { ReworkStep } from './ReworkStep';
 import { ScanStep } from './ScanStep';
 import { usePairing } from './usePairing';
 
-export function PairingTask({ job, task }: TaskProps): ReactElement {
+export function PairingTask({ job, task }: TaskProps<'pairing'>): ReactElement {
   const pairing = usePairing(task);
   const latest = task.pairings.at(-1);
   const device = pairedDevice(task);

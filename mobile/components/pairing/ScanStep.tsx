@@ -16,13 +16,17 @@ import type { PairingControls } from './usePairing';
 import { usePlatformObstacle } from './usePlatformObstacle';
 
 /** Opens with the camera running, so pairing a device takes no tap at all. */
-export function ScanStep({ job, task, pairing }: TaskProps & { pairing: PairingControls }): ReactElement {
+export function ScanStep({
+  job,
+  task,
+  pairing,
+}: TaskProps<'pairing'> & { pairing: PairingControls }): ReactElement {
   const obstacle = usePlatformObstacle();
   const advance = useAdvance();
   const online = useOnline();
   // Under Troubleshoot this screen stays mounted, and must not go on scanning.
   const focused = useIsFocused();
-  const category = task.config.deviceCategory ?? 'device';
+  const category = task.config.deviceCategory;
   return (
     <TaskFrame job={job} task={task} footer={<CodeEntry pairing={pairing} obstacle={obstacle} />}>
       <AppText ink="muted">

@@ -14,7 +14,7 @@ import { useCamera } from './useCamera';
 const BARCODES: BarcodeSettings = {
   barcodeTypes: ['qr', 'datamatrix', 'code128', 'code39', 'code93', 'ean13', 'ean8', 'upc_a'],
 };
-/** `around` is the header, the task's heading and the footer, so the torch shows without scrolling. */
+/** `around` is the height kept for the header, heading and footer, so the torch shows without scrolling. */
 const HEIGHT = { around: 404, least: 160, most: 360 };
 
 interface Props {
@@ -28,7 +28,7 @@ export function Scanner({ caption, onRead }: Props): ReactElement {
   const { state, onBroken } = useCamera();
   const [torch, setTorch] = useState(false);
   const height = Math.min(Math.max(useWindowDimensions().height - HEIGHT.around, HEIGHT.least), HEIGHT.most);
-  // On the web the camera keeps the first handler that it is given, even past its last frame.
+  // On the web the camera keeps calling its first handler, even after it unmounts.
   const handler = useRef<Props['onRead']>(undefined);
   useEffect(() => {
     handler.current = onRead;

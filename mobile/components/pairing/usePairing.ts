@@ -1,14 +1,12 @@
 import type { Pairing } from '@smart-home/domain/schemas/pairing';
-import type { Task } from '@smart-home/domain/schemas/task';
+import type { TaskOf } from '@smart-home/domain/schemas/task';
 import { useRef, useState } from 'react';
+import { useAction } from '@/hooks/useAction';
+import { recheckPairing, startPairing } from '@/queries/pairings';
 import { messageOf } from '@/services/format';
 import { buzz } from '@/services/haptics';
-import { api, RequestError } from '@/services/http';
-import { refreshJob } from '@/services/edits';
+import { RequestError } from '@/services/sync/requestError';
 import { type Scan, sentScans } from '@/stores/memoryOnly';
-
-/** The server may make three slow calls to the platform before it replies. */
-const REQUEST_TIMEOUT_MS = 30_000;
 
 /** The server will take this scan once the installer says yes. */
 export interface Question {
@@ -21,9 +19,9 @@ export interface PairingControls {
   busy: boolean;
   problem: string | undefined;
   question: Question | undefined;
-  /** The installer has put the last result aside, to scan again. */
+  /** The installer chose to scan again, so the last result is hidden. */
   rescanning: boolean;
-  /** A label that the camera read came to nothing, and is ignored until `scanAgain`. */
+  /** A label that the camera read was refused, and is ignored until `scanAgain`. */
   skipsLabels: boolean;
   /** Does nothing while a request or a question is open. */
   send: (scan: Scan) => void;
@@ -34,46 +32,39 @@ export interface PairingControls {
   scanAgain: () => void;
 }
 
-export function usePairing(task: Task): PairingControls {
+export function usePairing(task: TaskOf<'pairing'>): PairingControls {
   const latest = task.pairings.at(-1);
-  const [busy, setBusy] = useState(false);
-  const [problem, setProblem] = useState<string>();
+  const { run, busy, problem, setProblem } = useAction({ allowOverlap: true });
   const [question, setQuestion] = useState<Question>();
   const [putAside, setPutAside] = useState<Pairing['id']>();
   const [hasRead, setHasRead] = useState(false);
-  // Refs, because the next read can arrive before the next render.
+  // Refs, because the next read can arrive before the next render. `engaged` also covers an open question.
   const engaged = useRef(false);
   const seen = useRef(new Set<string>());
 
-  async function request(work: () => Promise<Question | void>): Promise<void> {
+  function request(call: () => Promise<Question | void>): void {
     if (engaged.current) return;
     engaged.current = true;
-    setBusy(true);
-    setProblem(undefined);
-    const asked = await work().catch((error: unknown) => {
-      buzz('error');
-      setProblem(messageOf(error));
+    void run(async () => {
+      const asked = await call().catch((error: unknown) => {
+        engaged.current = false;
+        buzz('error');
+        throw error;
+      });
+      engaged.current = Boolean(asked);
+      setQuestion(asked ?? undefined);
     });
-    engaged.current = Boolean(asked);
-    setQuestion(asked ?? undefined);
-    setBusy(false);
   }
 
   const send = (scan: Scan): void =>
-    void request(async () => {
-      const body = { ...scan, taskId: task.id, deviceCategory: task.config.deviceCategory };
+    request(async () => {
       try {
-        await api.post('/pairings', body, { timeoutMs: REQUEST_TIMEOUT_MS });
-        sentScans.set(task.id, scan);
+        await startPairing(task, scan);
       } catch (error) {
         const about = questionIn(error);
         if (about) return { about, message: messageOf(error), scan };
-        if (error instanceof RequestError && error.status === 0) sentScans.set(task.id, scan);
-        // With no reply the pairing may have started, and a 409 means that the task has moved on.
-        void refreshJob(task.jobId);
         throw error;
       }
-      await refreshJob(task.jobId);
       setPutAside(undefined);
     });
 
@@ -105,10 +96,10 @@ export function usePairing(task: Task): PairingControls {
     if (scan && latest?.platformDeviceId)
       return setQuestion({ about: 'moved', message: latest.message ?? '', scan });
     if (scan) return send(scan);
-    // The code went when the app closed. Reading the attempt adopts a device that has joined since.
-    void request(async () => {
-      const { state } = await api.get<Pairing>(`/pairings/${latest?.id}`);
-      await refreshJob(task.jobId);
+    if (!latest) return;
+    // Codes are not kept across a restart, but the device may have joined since.
+    request(async () => {
+      const { state } = await recheckPairing(task.jobId, latest.id);
       if (state === 'paired') return;
       scanAgain();
       setProblem('Scan or type the label again. This phone does not keep codes.');

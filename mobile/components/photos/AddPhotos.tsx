@@ -9,19 +9,15 @@ import { CameraDenied } from '@/components/ui/CameraDenied';
 import { Problem } from '@/components/ui/Notice';
 import { Touch } from '@/components/ui/Touch';
 import { color, radius, space, tones } from '@/constants/theme';
-import { messageOf } from '@/services/format';
+import { useAction } from '@/hooks/useAction';
 import { addPhotos } from '@/services/photos/capture';
 
 export function AddPhotos({ task, full }: { task: Task; full: boolean }): ReactElement {
   const [denied, setDenied] = useState(false);
-  const [problem, setProblem] = useState<string>();
-  const add = (source: 'camera' | 'library'): void => {
-    setProblem(undefined);
-    addPhotos(task.jobId, task.id, source).then(
-      (outcome) => setDenied(outcome === 'denied'),
-      (error: unknown) => setProblem(messageOf(error)),
-    );
-  };
+  // The next photo can be taken while the last is still being saved.
+  const { run, problem } = useAction({ allowOverlap: true });
+  const add = (source: 'camera' | 'library'): Promise<void> =>
+    run(async () => setDenied((await addPhotos(task.jobId, task.id, source)) === 'denied'));
   return (
     <>
       <Problem message={problem} />

@@ -1,4 +1,4 @@
-import type { Photo } from '@smart-home/domain/schemas/task';
+import type { Photo } from '@smart-home/domain/schemas/photo';
 import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';

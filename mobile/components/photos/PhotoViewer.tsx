@@ -1,4 +1,4 @@
-import type { Photo } from '@smart-home/domain/schemas/task';
+import type { Photo } from '@smart-home/domain/schemas/photo';
 import { Image } from 'expo-image';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

@@ -1,6 +1,4 @@
 import { countOf, FORMER_MEMBER } from '@smart-home/domain/rules/wording';
-import type { DeletionOutcome } from '@smart-home/domain/schemas/account';
-import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -8,8 +6,9 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { NotLoaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { useAction } from '@/hooks/useAction';
 import { useUnsentCount } from '@/hooks/useSync';
-import { api } from '@/services/http';
+import { requestDeletion, useDeletionOutcome } from '@/queries/me';
 import { openSection } from '@/services/navigation';
 import { signOut, useOrganization } from '@/stores/session';
 import { showToast } from '@/stores/toast';
@@ -18,19 +17,8 @@ import { showToast } from '@/stores/toast';
 export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { name } = useOrganization();
   const unsent = useUnsentCount();
-  const preview = useQuery({
-    queryKey: ['deletionOutcome'],
-    queryFn: () => api.get<{ outcome: DeletionOutcome }>('/me/deletion-outcome'),
-    gcTime: 0,
-  });
-  const deletion = useMutation({
-    mutationFn: (outcome: DeletionOutcome) => api.post('/me/deletion-requests', { outcome }),
-    onError: () => void preview.refetch(),
-    onSuccess: async (_reply, outcome) => {
-      await signOut();
-      showToast(`Your ${outcome} is closed, and its data is being deleted`);
-    },
-  });
+  const preview = useDeletionOutcome();
+  const { run, busy, problem } = useAction();
 
   const outcome = preview.data?.outcome;
   if (!outcome) {
@@ -72,13 +60,18 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElemen
       confirmLabel: 'Delete the organization',
     },
   }[outcome];
+  const confirm = async (): Promise<void> => {
+    await requestDeletion(outcome);
+    await signOut();
+    showToast(`Your ${outcome} is closed, and its data is being deleted`);
+  };
   return (
     <ConfirmSheet
       danger
       {...wording}
-      busy={deletion.isPending}
-      problem={deletion.error?.message}
-      onConfirm={() => deletion.mutate(outcome)}
+      busy={busy}
+      problem={problem}
+      onConfirm={() => run(confirm)}
       onClose={onClose}
     >
       <AppText variant="strong">You are signed out at once. This cannot be undone.</AppText>

@@ -8,13 +8,13 @@ import { Button } from '@/components/ui/Button';
 import { Problem } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSubmit } from '@/hooks/useSubmit';
-import { api } from '@/services/http';
+import { setPassword } from '@/queries/me';
 import { showToast } from '@/stores/toast';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
   const form = useForm({ resolver: zodResolver(passwordInput), defaultValues: { password: '' } });
   const { submit, busy, problem } = useSubmit(form, async (values) => {
-    await api.put('/me/password', values);
+    await setPassword(values);
     showToast('Password saved');
     onClose();
   });

@@ -19,7 +19,7 @@ import { FormText } from '@/components/ui/FormText';
 import { Column, Row } from '@/components/ui/Layout';
 import { Segments } from '@/components/ui/Segments';
 import { useSubmit } from '@/hooks/useSubmit';
-import { api } from '@/services/http';
+import { addUnits } from '@/queries/jobs';
 import type { BulkSheetProps } from './OutcomeLine';
 import { UnitsPreview } from './UnitsPreview';
 
@@ -50,7 +50,7 @@ export function AddUnitsSheet({
   const [dropped, setDropped] = useState<string[]>([]);
   const form = useForm({ defaultValues: BLANK });
   const { control, formState } = form;
-  const once = useRequestKey();
+  const key = useRequestKey();
 
   const reading = read(mode, { ...BLANK, ...useWatch({ control }) });
   const leftOut = dropped.filter((label) => mode !== 'one' && reading.labels.includes(label));
@@ -66,8 +66,8 @@ export function AddUnitsSheet({
 
   const saving = useSubmit(form, async () => {
     if (fault) return;
-    await api.post(`/projects/${projectId}/jobs`, { unitLabels: fresh }, once);
-    await onDone({ done: `Added ${countOf(fresh.length, 'unit')}` });
+    await addUnits(projectId, fresh, key);
+    onDone({ done: `Added ${countOf(fresh.length, 'unit')}` });
   });
 
   return (

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { hasStarted } from '@smart-home/domain/rules/jobs';
 import { countOf } from '@smart-home/domain/rules/wording';
 import type { Job } from '@smart-home/domain/schemas/job';
-import type { AppliedTemplate } from '@smart-home/domain/schemas/template';
 import { router } from 'expo-router';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -20,7 +19,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useTemplates } from '@/hooks/useSync';
-import { api } from '@/services/http';
+import { applyTemplate } from '@/queries/jobs';
 import { syncNow } from '@/services/edits';
 import type { BulkSheetProps } from './OutcomeLine';
 
@@ -36,17 +35,13 @@ export function ApplyTemplateSheet({
   const templates = useTemplates();
   const form = useForm({ resolver: zodResolver(choiceInput), defaultValues: { templateId: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'templateId' });
-  const once = useRequestKey();
+  const key = useRequestKey();
   useEffect(() => void syncNow(), []);
 
   const saving = useSubmit(form, async ({ templateId }) => {
     const jobIds = jobs.map(({ id }) => id);
-    const { applied, skipped } = await api.post<AppliedTemplate>(
-      `/templates/${templateId}/apply`,
-      { jobIds },
-      once,
-    );
-    await onDone({ done: `Applied to ${countOf(applied, 'job')}`, skipped });
+    const { applied, skipped } = await applyTemplate(templateId, jobIds, key);
+    onDone({ done: `Applied to ${countOf(applied, 'job')}`, skipped });
   });
 
   if (templates.length === 0) {

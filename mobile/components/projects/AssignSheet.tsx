@@ -13,9 +13,9 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSubmit } from '@/hooks/useSubmit';
-import { api } from '@/services/http';
+import { assignJobs } from '@/queries/jobs';
+import { useAssignees } from '@/queries/members';
 import type { BulkSheetProps } from './OutcomeLine';
-import { useAssignees } from './queries';
 
 const planInput = assignInput
   .pick({ scheduledDate: true })
@@ -26,7 +26,7 @@ export function AssignSheet({
   onDone,
   onClose,
 }: BulkSheetProps & { jobs: Job[] }): ReactElement {
-  // The server refuses the whole action over one completed job, and "Select all" takes those in too.
+  // "Select all" includes completed jobs, and one of those would make the server refuse them all.
   const [jobs] = useState(() => selected.filter(({ status }) => status !== 'completed'));
   const skipped = selected.length - jobs.length;
   const started = jobs.filter(hasStarted).length;
@@ -35,11 +35,11 @@ export function AssignSheet({
     resolver: zodResolver(planInput),
     defaultValues: { assigneeId: '', scheduledDate: '' },
   });
-  const once = useRequestKey();
+  const key = useRequestKey();
 
   const saving = useSubmit(form, async (plan) => {
-    await api.post('/jobs/assign', { ...plan, jobIds: jobs.map(({ id }) => id) }, once);
-    await onDone({ done: `Assigned ${countOf(jobs.length, 'job')}`, skipped });
+    await assignJobs({ ...plan, jobIds: jobs.map(({ id }) => id) }, key);
+    onDone({ done: `Assigned ${countOf(jobs.length, 'job')}`, skipped });
   });
 
   return (

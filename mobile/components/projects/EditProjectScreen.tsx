@@ -10,9 +10,8 @@ import { FormText } from '@/components/ui/FormText';
 import { Loaded } from '@/components/ui/Loaded';
 import { Frame, Pane } from '@/components/ui/Screen';
 import { useSubmit } from '@/hooks/useSubmit';
-import { api } from '@/services/http';
+import { updateProject, useProject } from '@/queries/projects';
 import { goBack } from '@/services/navigation';
-import { refreshPlans, rememberProject, useProject } from './queries';
 
 const changeInput = projectInput.pick({ name: true, deadline: true });
 
@@ -29,8 +28,7 @@ function EditProjectForm({ project: { id, name, deadline } }: { project: Project
   const form = useForm({ resolver: zodResolver(changeInput), defaultValues: { name, deadline } });
   const { question, release } = useLeaveGuard(form.formState.isDirty);
   const saving = useSubmit(form, async (values) => {
-    rememberProject(await api.patch<Project>(`/projects/${id}`, values));
-    void refreshPlans();
+    await updateProject(id, values);
     release();
     goBack(`/projects/${id}`);
   });

@@ -23,10 +23,10 @@ import { FormText } from '@/components/ui/FormText';
 import { Row, SectionTitle } from '@/components/ui/Layout';
 import { Pane } from '@/components/ui/Screen';
 import { useSubmit } from '@/hooks/useSubmit';
-import { api, RequestError } from '@/services/http';
+import { deleteJob, updateJob } from '@/queries/jobs';
 import { goBack, openJob } from '@/services/navigation';
+import { RequestError } from '@/services/sync/requestError';
 import { showToast } from '@/stores/toast';
-import { refreshPlans } from './queries';
 
 /** Only what the manager changed is sent, so a colleague's change to another field survives. */
 function changesFrom(before: JobInput, after: JobInput): JobInput {
@@ -51,9 +51,8 @@ export function JobForm({ job, assignees }: { job: JobDetail; assignees: Option<
   const scrollRef = useAnimatedRef<ScrollView>();
   const [warning, setWarning] = useState<string>();
 
-  const finish = async (message: string): Promise<void> => {
+  const finish = (message: string): void => {
     release();
-    await refreshPlans();
     showToast(message);
     goBack(`/projects/${job.projectId}`);
   };
@@ -61,13 +60,13 @@ export function JobForm({ job, assignees }: { job: JobDetail; assignees: Option<
     const changes = changesFrom(jobInput.parse(defaultValues), values);
     setWarning(undefined);
     try {
-      await api.patch(`/jobs/${job.id}`, { ...changes, confirmed: warning !== undefined });
+      await updateJob(job.id, { ...changes, confirmed: warning !== undefined });
     } catch (error) {
       if (error instanceof RequestError && error.code === 'needs_confirmation')
         return setWarning(error.message);
       throw error;
     }
-    await finish('Job saved');
+    finish('Job saved');
   });
 
   const hasLeft = assigneeId !== null && assignees.every(({ value }) => value !== assigneeId);
@@ -115,8 +114,7 @@ export function JobForm({ job, assignees }: { job: JobDetail; assignees: Option<
           label="Delete job"
           question={`Delete ${unitName(unitLabel)}?`}
           consequence="The job and its tasks leave this project for good."
-          path={`/jobs/${job.id}`}
-          onDeleted={() => finish('Job deleted')}
+          onDelete={(key) => deleteJob(job.id, key).then(() => finish('Job deleted'))}
         />
       )}
       {warning !== undefined && (

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { deadlineProblem } from '@smart-home/domain/rules/projects';
-import { type Project, projectInput, type Property, propertyInput } from '@smart-home/domain/schemas/project';
+import { projectInput, type Property, propertyInput } from '@smart-home/domain/schemas/project';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -15,12 +15,9 @@ import { SectionTitle } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Frame, Pane } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
-import { useProperties } from '@/hooks/useProperties';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useToday } from '@/hooks/useSync';
-import { api } from '@/services/http';
-import { queryClient } from '@/services/queryClient';
-import { refreshPlans, rememberProject } from './queries';
+import { createProject, createProperty, useProperties } from '@/queries/projects';
 
 const typedProperty = propertyInput.extend({
   unitCount: z.string().transform(wholeNumber).pipe(propertyInput.shape.unitCount),
@@ -57,22 +54,17 @@ function NewProjectForm({ properties }: { properties: Property[] }): ReactElemen
   const { control } = form;
   const source = useController({ control, name: 'source' }).field;
   const { question, release } = useLeaveGuard(form.formState.isDirty);
-  const propertyOnce = useRequestKey();
-  const projectOnce = useRequestKey();
+  const propertyKey = useRequestKey();
+  const projectKey = useRequestKey();
 
   const saving = useSubmit(form, async (values) => {
     const { name, deadline } = values;
     // Checked here too, so that a refused project leaves no property behind.
     const late = deadlineProblem(deadline, today);
     if (late) return form.setError('deadline', { message: late });
-    let { propertyId } = values;
-    if (values.source === 'new') {
-      propertyId = (await api.post<Property>('/properties', values.property, propertyOnce)).id;
-      void queryClient.invalidateQueries({ queryKey: ['properties'] });
-    }
-    const project = await api.post<Project>('/projects', { name, deadline, propertyId }, projectOnce);
-    rememberProject(project);
-    void refreshPlans();
+    const propertyId =
+      values.source === 'new' ? (await createProperty(values.property, propertyKey)).id : values.propertyId;
+    const project = await createProject({ name, deadline, propertyId }, projectKey);
     release();
     router.replace(`/projects/${project.id}`);
   });

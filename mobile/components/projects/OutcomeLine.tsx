@@ -9,7 +9,7 @@ export interface Outcome {
 }
 
 export interface BulkSheetProps {
-  onDone: (outcome: Outcome) => Promise<void>;
+  onDone: (outcome: Outcome) => void;
   onClose: () => void;
 }
 

@@ -11,13 +11,14 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Frame, Pane } from '@/components/ui/Screen';
 import { useOnline } from '@/hooks/useSync';
+import { useProjectJobs } from '@/queries/jobs';
+import { useProject } from '@/queries/projects';
 import { AddUnitsSheet } from './AddUnitsSheet';
 import { ApplyTemplateSheet } from './ApplyTemplateSheet';
 import { AssignSheet } from './AssignSheet';
 import { type Outcome, OutcomeLine } from './OutcomeLine';
 import { ProjectJobs } from './ProjectJobs';
 import { ProjectSummary } from './ProjectSummary';
-import { refreshPlans, useProject, useProjectJobs } from './queries';
 import { SelectionBar } from './SelectionBar';
 
 const NONE: ReadonlySet<string> = new Set();
@@ -52,8 +53,7 @@ function ProjectPane({ project, jobs }: { project: Project; jobs: Job[] }): Reac
     });
   }, []);
   const close = (): void => setSheet(undefined);
-  const finish = async (result: Outcome): Promise<void> => {
-    await refreshPlans();
+  const finish = (result: Outcome): void => {
     // Jobs that were given tasks stay selected, as assigning them comes next.
     if (sheet === 'assign') setTicked(NONE);
     setOutcome(result);

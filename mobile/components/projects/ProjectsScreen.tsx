@@ -9,10 +9,9 @@ import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
-import { usePagedList } from '@/hooks/usePagedList';
 import { useOnline } from '@/hooks/useSync';
+import { rememberProject, useProjects } from '@/queries/projects';
 import { ProjectSummary } from './ProjectSummary';
-import { rememberProject } from './queries';
 
 function openProject(project: Project): void {
   rememberProject(project);
@@ -20,7 +19,7 @@ function openProject(project: Project): void {
 }
 
 export function ProjectsScreen(): ReactElement {
-  const list = usePagedList<Project>('projects', '/projects');
+  const list = useProjects();
   const online = useOnline();
   return (
     <Screen

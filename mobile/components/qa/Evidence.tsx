@@ -1,6 +1,6 @@
 import { pairedDevice, ticks } from '@smart-home/domain/rules/tasks';
 import type { Pairing } from '@smart-home/domain/schemas/pairing';
-import type { Task } from '@smart-home/domain/schemas/task';
+import type { Task, TaskOf } from '@smart-home/domain/schemas/task';
 import type { TroubleshootLog } from '@smart-home/domain/schemas/troubleshoot';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
@@ -14,26 +14,41 @@ import { tones } from '@/constants/theme';
 import { dateTime } from '@/services/format';
 import { useOrganization } from '@/stores/session';
 
-/** All that a task holds: ticks, photos, pairings and text. */
+/** What the installer did on a task. */
 export function Evidence({ task }: { task: Task }): ReactElement {
-  const checked = ticks(task);
   return (
     <Column gap="sm">
-      {task.config.items?.map((item, index) => (
-        <Row key={index}>
-          {checked[index] ? (
-            <Check role="img" aria-label="Ticked" size={18} color={tones.done} />
-          ) : (
-            <Minus role="img" aria-label="Not ticked" size={18} color={tones.waiting} />
-          )}
-          <AppText>{item}</AppText>
-        </Row>
-      ))}
-      <PhotoGrid photos={task.photos} title={task.title} />
-      <Pairings task={task} />
+      {evidenceOfType(task)}
       {task.result?.text ? <AppText selectable>{task.result.text}</AppText> : null}
     </Column>
   );
+}
+
+function evidenceOfType(task: Task): ReactElement | null {
+  switch (task.type) {
+    case 'checklist':
+      return <Ticks task={task} />;
+    case 'photo':
+      return <PhotoGrid photos={task.photos} title={task.title} />;
+    case 'pairing':
+      return <Pairings task={task} />;
+    case 'note':
+    case 'move_in':
+      return null;
+  }
+}
+
+function Ticks({ task }: { task: TaskOf<'checklist'> }): ReactElement[] {
+  return ticks(task).map((ticked, index) => (
+    <Row key={index}>
+      {ticked ? (
+        <Check role="img" aria-label="Ticked" size={18} color={tones.done} />
+      ) : (
+        <Minus role="img" aria-label="Not ticked" size={18} color={tones.waiting} />
+      )}
+      <AppText>{task.config.items[index]}</AppText>
+    </Row>
+  ));
 }
 
 function Pairings({ task }: { task: Task }): ReactElement {

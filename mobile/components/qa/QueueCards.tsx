@@ -2,14 +2,14 @@ import { unitName } from '@smart-home/domain/rules/wording';
 import type { Job } from '@smart-home/domain/schemas/job';
 import type { BlockedTask } from '@smart-home/domain/schemas/qa';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Hairline, Row } from '@/components/ui/Layout';
 import { Tag } from '@/components/ui/Tag';
 import { JOB_STATUS, type StatusLook, TASK_STATUS } from '@/constants/statuses';
+import { useServerNow } from '@/hooks/useServerNow';
 import { openJob } from '@/services/navigation';
-import { serverNow } from '@/services/edits';
 
 const MINUTE_MS = 60_000;
 
@@ -54,11 +54,7 @@ interface Props {
 }
 
 function Waiting({ job, look, since, children }: Props): ReactElement {
-  const [now, setNow] = useState(serverNow);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(serverNow()), MINUTE_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useServerNow(MINUTE_MS);
   const waited =
     now - Date.parse(since) < MINUTE_MS ? 'Just now' : `Waiting ${formatDistanceStrict(since, now)}`;
   return (

@@ -1,8 +1,7 @@
 import type { Job } from '@smart-home/domain/schemas/job';
 import type { BlockedTask } from '@smart-home/domain/schemas/qa';
-import { useQueryClient } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PropertyChips } from '@/components/jobs/PropertyChips';
 import { CardList } from '@/components/ui/CardList';
@@ -12,9 +11,10 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Pane } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { space } from '@/constants/theme';
-import { useProperties } from '@/hooks/useProperties';
+import { usePreloadedJob } from '@/queries/jobs';
+import { useProperties } from '@/queries/projects';
+import { useBlockedTasks, useQaQueue } from '@/queries/qa';
 import { useQaProperty } from '@/stores/qa';
-import { reviewQuery, useBlocked, useQueue } from './queries';
 import { BlockedCard, QueueCard } from './QueueCards';
 
 interface Props {
@@ -28,16 +28,12 @@ export function QueuePane({ openId, onOpen }: Props): ReactElement {
   const [tab, setTab] = useState<'queue' | 'blocked'>('queue');
   const { propertyId } = useQaProperty();
   const properties = useProperties().data;
-  const queue = useQueue();
-  const blocked = useBlocked();
+  const queue = useQaQueue();
+  const blocked = useBlockedTasks();
   const list = tab === 'queue' ? queue : blocked;
 
-  // The longest wait is nearly always opened first, so that tap need not wait for the network.
-  const client = useQueryClient();
-  const firstId = queue.data?.[0]?.id;
-  useEffect(() => {
-    if (firstId) void client.prefetchQuery(reviewQuery(firstId));
-  }, [client, firstId]);
+  // The first job is nearly always the one that is opened.
+  usePreloadedJob(queue.data?.[0]);
 
   return (
     <Pane scroll={false}>

@@ -12,7 +12,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Notice, Problem } from '@/components/ui/Notice';
 import { Pane } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
-import { useEarlierReview } from './queries';
+import { useEarlierReview } from '@/queries/qa';
 import { submissionLook } from './QueueCards';
 import { TaskReview } from './TaskReview';
 import { useDecision } from './useDecision';
@@ -62,7 +62,7 @@ export function ReviewForm({ job }: { job: JobDetail }): ReactElement {
           onToggle={() => setUnfolded(!unfolded)}
         />
       )}
-      {/* A task that is about to be sent back is never out of sight. */}
+      {/* A task marked Reject stays in view when the rest are folded. */}
       {approved.filter(({ id }) => unfolded || marks[id]?.verdict === 'rejected').map(card)}
       <ReviewHistory reviews={job.reviews} />
     </Pane>

@@ -1,8 +1,9 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { NotLoaded } from '@/components/ui/Loaded';
 import { Pane } from '@/components/ui/Screen';
-import { reviewQuery, useQueue } from './queries';
+import { useOpenJob } from '@/hooks/useSync';
+import { usePreloadedJob } from '@/queries/jobs';
+import { useQaQueue } from '@/queries/qa';
 import { ReviewForm } from './ReviewForm';
 import { ReviewResult } from './ReviewResult';
 
@@ -14,22 +15,20 @@ export function ReviewPane({
   jobId: string;
   onOpen: (jobId: string) => void;
 }): ReactElement {
-  const { data: job, error, refetch } = useQuery(reviewQuery(jobId));
-  const nextId = useQueue().data?.find(({ id }) => id !== jobId)?.id;
-
-  // Fetched while this one is being judged, so that "Next job" opens at once.
-  const client = useQueryClient();
-  useEffect(() => {
-    if (nextId) void client.prefetchQuery(reviewQuery(nextId));
-  }, [client, nextId]);
+  const { job, error, retry } = useOpenJob(jobId);
+  const queue = useQaQueue().data;
+  const next = queue?.find(({ id }) => id !== jobId);
+  // The queue may know of a submission that the phone's copy does not show yet.
+  usePreloadedJob(job && queue?.find(({ id }) => id === jobId));
+  usePreloadedJob(next);
 
   if (!job) {
     return (
       <Pane>
-        <NotLoaded error={error} refetch={refetch} />
+        <NotLoaded error={error} refetch={retry} />
       </Pane>
     );
   }
   if (job.status === 'submitted') return <ReviewForm key={job.reviewRound} job={job} />;
-  return <ReviewResult job={job} onNext={nextId ? () => onOpen(nextId) : undefined} />;
+  return <ReviewResult job={job} onNext={next && (() => onOpen(next.id))} />;
 }

@@ -1,20 +1,17 @@
 import { installTasks } from '@smart-home/domain/rules/jobs';
 import { commentProblem } from '@smart-home/domain/rules/review';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
 import type { ButtonProps } from '@/components/ui/Button';
+import { useAction } from '@/hooks/useAction';
 import { useOnline } from '@/hooks/useSync';
+import { reviewJob } from '@/queries/qa';
 import { buzz } from '@/services/haptics';
-import { api } from '@/services/http';
-import { storeJob } from '@/services/edits';
 import { draftKey, type Marks, setDraft, useDrafts } from '@/stores/qa';
 import { useMember } from '@/stores/session';
-import { reviewQuery } from './queries';
 
 interface Decision {
   marks: Marks;
-  /** Where marks are kept. */
+  /** The key under which the marks are stored. */
   draft: string;
   /** The pinned button, which says what it will do. */
   button: ButtonProps;
@@ -30,7 +27,7 @@ function labelFor(approved: number, rejected: number): string {
 
 /** A job's verdicts in progress, and sending them. Unmarked tasks count as approved. */
 export function useDecision(job: JobDetail): Decision {
-  const client = useQueryClient();
+  const { run, busy, problem } = useAction();
   const online = useOnline();
   const key = draftKey(useMember().id, job);
   const marks = useDrafts(({ drafts }) => drafts[key] ?? NO_MARKS);
@@ -40,38 +37,24 @@ export function useDecision(job: JobDetail): Decision {
   });
   const rejected = verdicts.filter(({ verdict }) => verdict === 'rejected').length;
 
-  const sending = useRef(false);
-  const decision = useMutation({
-    mutationFn: () =>
-      api.post<JobDetail>(`/jobs/${job.id}/review`, { reviewRound: job.reviewRound, verdicts }),
-    onSuccess: (decided) => {
-      buzz('success');
-      client.setQueryData(reviewQuery(job.id).queryKey, decided);
-      storeJob(decided);
-      setDraft(key);
-    },
-    // After a refusal or a lost reply too: the job then shows who decided, and what.
-    onSettled: () => {
-      sending.current = false;
-      void client.invalidateQueries({ queryKey: ['qa'] });
-    },
-  });
+  const send = async (): Promise<void> => {
+    await reviewJob(job.id, { reviewRound: job.reviewRound, verdicts });
+    buzz('success');
+    setDraft(key);
+  };
 
   return {
     marks,
     draft: key,
-    problem: decision.error?.message,
+    problem,
     button: {
       label: labelFor(verdicts.length - rejected, rejected),
       variant: rejected > 0 ? 'danger' : 'primary',
-      busy: decision.isPending,
+      busy,
       disabledBecause: online
         ? commentProblem(job, verdicts)
         : 'Connect to send your decision. Your verdicts are kept.',
-      onPress: () => {
-        if (!sending.current) decision.mutate();
-        sending.current = true;
-      },
+      onPress: () => run(send),
     },
   };
 }

@@ -1,9 +1,10 @@
 import { jobsInView } from '@smart-home/domain/rules/views';
 import type { Job, JobStatus } from '@smart-home/domain/schemas/job';
 import { useMemo } from 'react';
-import { type PagedList, usePagedList } from '@/hooks/usePagedList';
-import { useProperties } from '@/hooks/useProperties';
 import { useMyJobs, useOnline, useToday } from '@/hooks/useSync';
+import { useJobs } from '@/queries/jobs';
+import type { PagedList } from '@/queries/paging';
+import { useProperties } from '@/queries/projects';
 
 export interface ScheduleFilter {
   view: 'upcoming' | 'past';
@@ -13,7 +14,7 @@ export interface ScheduleFilter {
 
 /** The server's pages, with the phone's own copies on top. Offline it is whatever the phone holds. */
 export function useSchedule({ view, propertyId, status }: ScheduleFilter): PagedList<Job> {
-  const list = usePagedList<Job>('jobs', '/jobs', { view, propertyId, status });
+  const list = useJobs({ view, propertyId, status });
   const mine = useMyJobs();
   const online = useOnline();
   const today = useToday();

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type TaskDefinition, taskTypeSchema } from '@smart-home/domain/schemas/taskDefinition';
+import type { TaskDefinition, TaskType } from '@smart-home/domain/schemas/taskDefinition';
 import type { ReactElement } from 'react';
 import { type FieldError, useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -16,6 +16,8 @@ import { useGuides } from '@/hooks/useSync';
 import { capitalized } from '@/services/format';
 import { fieldsOf, taskFieldsInput } from './drafts';
 
+const TYPES = Object.keys(TASK_TYPE) as TaskType[];
+
 interface Props {
   /** Left out, the sheet makes a new task. */
   task?: TaskDefinition;
@@ -23,7 +25,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** The checklist is one field, so a fault in one of its items is told by the item's number. */
+/** The checklist is one field, so an error names the item by its number. */
 function itemsProblem(error: FieldError | (FieldError | undefined)[] | undefined): string | undefined {
   if (!Array.isArray(error)) return error?.message;
   const index = error.findIndex(Boolean);
@@ -38,6 +40,49 @@ export function TaskSheet({ task, onSave, onClose }: Props): ReactElement {
   const category = useController({ control, name: 'config.deviceCategory' }).field;
   const knownCategories = new Set(useGuides().flatMap(({ deviceCategory }) => deviceCategory ?? []));
 
+  const settings: Record<TaskType, ReactElement> = {
+    checklist: (
+      <FormText
+        control={control}
+        name="config.items"
+        label="Items"
+        hint="One on each line."
+        error={itemsProblem(formState.errors.config?.items)}
+        multiline
+      />
+    ),
+    photo: (
+      <Row gap="md" style={styles.pair}>
+        <Column grow>
+          <FormText control={control} name="config.minPhotos" label="Fewest photos" inputMode="numeric" />
+        </Column>
+        <Column grow>
+          <FormText control={control} name="config.maxPhotos" label="Most photos" inputMode="numeric" />
+        </Column>
+      </Row>
+    ),
+    pairing: (
+      <Column gap="xs">
+        <FormText
+          control={control}
+          name="config.deviceCategory"
+          label="Device category"
+          autoCapitalize="none"
+        />
+        <Chips
+          label="Categories with a troubleshooting guide"
+          options={[...knownCategories].map((value) => ({ value, label: capitalized(value) }))}
+          value={category.value.trim().toLowerCase()}
+          onChange={category.onChange}
+        />
+      </Column>
+    ),
+    note: <AppText ink="muted">The installer writes a note in their own words.</AppText>,
+    move_in: (
+      <AppText ink="muted">Unlocks once QA approves the job. Moving the resident in completes it.</AppText>
+    ),
+  };
+
   return (
     <FormSheet
       title={task ? 'Edit task' : 'New task'}
@@ -48,7 +93,7 @@ export function TaskSheet({ task, onSave, onClose }: Props): ReactElement {
       <FormText control={control} name="title" label="Title" />
       <Field label="Type">
         <Row wrap role="radiogroup" aria-label="Type" style={styles.types}>
-          {taskTypeSchema.options.map((option) => (
+          {TYPES.map((option) => (
             <Chip
               key={option}
               label={TASK_TYPE[option].label}
@@ -58,52 +103,7 @@ export function TaskSheet({ task, onSave, onClose }: Props): ReactElement {
           ))}
         </Row>
       </Field>
-      <Column style={styles.settings}>
-        {type.value === 'checklist' && (
-          <FormText
-            control={control}
-            name="config.items"
-            label="Items"
-            hint="One on each line."
-            error={itemsProblem(formState.errors.config?.items)}
-            multiline
-          />
-        )}
-        {type.value === 'photo' && (
-          <Row gap="md" style={styles.pair}>
-            <Column grow>
-              <FormText control={control} name="config.minPhotos" label="Fewest photos" inputMode="numeric" />
-            </Column>
-            <Column grow>
-              <FormText control={control} name="config.maxPhotos" label="Most photos" inputMode="numeric" />
-            </Column>
-          </Row>
-        )}
-        {type.value === 'pairing' && (
-          <Column gap="xs">
-            <FormText
-              control={control}
-              name="config.deviceCategory"
-              label="Device category"
-              autoCapitalize="none"
-            />
-            <Chips
-              label="Categories with a troubleshooting guide"
-              options={[...knownCategories].map((value) => ({ value, label: capitalized(value) }))}
-              value={category.value.trim().toLowerCase()}
-              onChange={category.onChange}
-            />
-          </Column>
-        )}
-        {type.value === 'note' && (
-          <AppText ink="muted">The installer writes a note in their own words.</AppText>
-        )}
-        {type.value === 'move_in' && (
-          <AppText ink="muted">
-            Unlocks once QA approves the job. Moving the resident in completes it.
-          </AppText>
-        )}
-      </Column>
+      <Column style={styles.settings}>{settings[type.value]}</Column>
     </FormSheet>
   );
 }

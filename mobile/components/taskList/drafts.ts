@@ -1,49 +1,63 @@
-import { photoRange } from '@smart-home/domain/rules/tasks';
+import { DEFAULT_MAX_PHOTOS, DEFAULT_MIN_PHOTOS } from '@smart-home/domain/rules/limits';
 import { countOf } from '@smart-home/domain/rules/wording';
-import type { Task } from '@smart-home/domain/schemas/task';
-import { type TaskDefinition, taskDefinitionInput } from '@smart-home/domain/schemas/taskDefinition';
+import {
+  type TaskDefinition,
+  taskDefinitionInput,
+  type TaskType,
+} from '@smart-home/domain/schemas/taskDefinition';
 import * as z from 'zod';
 import { wholeNumber } from '@/components/editing/wholeNumber';
 import { TASK_TYPE } from '@/constants/taskTypes';
 import { capitalized } from '@/services/format';
 
-type Definition = Pick<Task, 'title' | 'type' | 'config'>;
-
 /** A task in an editor. `key` follows it through reordering; only a job's saved tasks have an `id`. */
 export type TaskDraft = TaskDefinition & { key: string };
 
-export function draftOf(task: Definition & { id: string }): TaskDraft {
+export function draftOf(task: TaskDefinition & { id: string }): TaskDraft {
   return { ...taskDefinitionInput.parse(task), key: task.id };
 }
 
-export function taskSummary({ type, config }: Definition): string {
+export function taskSummary({ type, config }: TaskDefinition): string {
   const { label } = TASK_TYPE[type];
-  if (type === 'checklist') return `${label} · ${countOf(config.items?.length ?? 0, 'item')}`;
-  if (type === 'pairing') return `${label} · ${capitalized(config.deviceCategory ?? '')}`;
-  if (type !== 'photo') return label;
-  const { min, max } = photoRange({ config });
-  return `${label} · ${min === max ? min : `${min} to ${max}`}`;
+  switch (type) {
+    case 'checklist':
+      return `${label} · ${countOf(config.items.length, 'item')}`;
+    case 'photo': {
+      const { minPhotos: min, maxPhotos: max } = config;
+      return `${label} · ${min === max ? min : `${min} to ${max}`}`;
+    }
+    case 'pairing':
+      return `${label} · ${capitalized(config.deviceCategory)}`;
+    case 'note':
+    case 'move_in':
+      return label;
+  }
 }
 
 /** The task sheet's fields. It keeps those of every type, so trying another type loses nothing. */
 export interface TaskFields {
   title: string;
-  type: Task['type'];
+  type: TaskType;
   config: Record<'items' | 'minPhotos' | 'maxPhotos' | 'deviceCategory', string>;
 }
 
-export function fieldsOf(
-  { title, type, config }: Definition = { title: '', type: 'checklist', config: {} },
-): TaskFields {
-  const { min, max } = photoRange({ config });
+const BLANK_CONFIG = {
+  items: [],
+  minPhotos: DEFAULT_MIN_PHOTOS,
+  maxPhotos: DEFAULT_MAX_PHOTOS,
+  deviceCategory: '',
+};
+
+export function fieldsOf(task: TaskDefinition | undefined): TaskFields {
+  const { items, minPhotos, maxPhotos, deviceCategory } = { ...BLANK_CONFIG, ...task?.config };
   return {
-    title,
-    type,
+    title: task?.title ?? '',
+    type: task?.type ?? 'checklist',
     config: {
-      items: config.items?.join('\n') ?? '',
-      minPhotos: String(min),
-      maxPhotos: String(max),
-      deviceCategory: config.deviceCategory ?? '',
+      items: items.join('\n'),
+      minPhotos: String(minPhotos),
+      maxPhotos: String(maxPhotos),
+      deviceCategory,
     },
   };
 }

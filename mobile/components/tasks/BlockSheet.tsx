@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useAction } from '@/hooks/useAction';
 import { editTask } from '@/services/edits';
 
 interface Props {
@@ -18,9 +18,9 @@ interface Props {
 export function BlockSheet({ jobId, taskId, draft = '', onClose, onBlocked }: Props): ReactElement {
   const [reason, setReason] = useState(draft);
   const [refused, setRefused] = useState<string>();
-  const { problem, attempt } = useAttempt();
-  const block = (): void =>
-    attempt(() => {
+  const { run, problem } = useAction();
+  const block = (): Promise<void> =>
+    run(() => {
       setRefused(reason);
       editTask(jobId, taskId, { status: 'blocked', blockReason: reason.trim() });
       onClose();

@@ -9,13 +9,13 @@ import { DoneButton } from './DoneButton';
 import type { TaskProps } from './runner';
 import { TaskFrame } from './TaskFrame';
 
-export function ChecklistTask({ job, task }: TaskProps): ReactElement {
+export function ChecklistTask({ job, task }: TaskProps<'checklist'>): ReactElement {
   const open = canWork(job, task);
   const checked = ticks(task);
   return (
     <TaskFrame job={job} task={task} footer={open ? <DoneButton task={task} /> : undefined}>
       <Column gap="sm">
-        {task.config.items?.map((item, index) => (
+        {task.config.items.map((item, index) => (
           <Item
             key={index}
             jobId={job.id}
@@ -44,7 +44,7 @@ interface ItemProps {
 const Item = memo(function Item({ jobId, taskId, index, label, checked, open }: ItemProps): ReactElement {
   const toggle = (): void => {
     const task = currentJob(jobId)?.tasks.find(({ id }) => id === taskId);
-    if (!task) return;
+    if (task?.type !== 'checklist') return;
     editTask(jobId, taskId, {
       result: { checked: ticks(task).map((tick, at) => (at === index ? !tick : tick)) },
     });

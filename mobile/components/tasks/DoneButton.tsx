@@ -1,11 +1,11 @@
-import { doneProblem } from '@smart-home/domain/rules/tasks';
+import { doneProblem } from '@smart-home/domain/rules/taskTypes';
 import type { Task } from '@smart-home/domain/schemas/task';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Problem } from '@/components/ui/Notice';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useAction } from '@/hooks/useAction';
 import { buzz } from '@/services/haptics';
 import { editTask } from '@/services/edits';
 import { useAdvance } from './runner';
@@ -20,21 +20,21 @@ interface Props {
 export function DoneButton({ task, caveat }: Props): ReactElement {
   const { jobId, id } = task;
   const advance = useAdvance();
-  const { problem, attempt } = useAttempt();
+  const { run, problem } = useAction();
   const [asking, setAsking] = useState(false);
   const missing = doneProblem(task);
   const ready = missing === null;
   const asksFirst = ready && caveat !== undefined;
   const finish = useCallback(() => {
     setAsking(false);
-    attempt(() => {
+    void run(() => {
       editTask(jobId, id, { status: 'done' });
       buzz('success');
       advance();
     });
-  }, [attempt, advance, jobId, id]);
-  // Kept between ticks and keystrokes. It is guarded because a rejected task can open ready to finish,
-  // under the thumb that just finished the last one.
+  }, [run, advance, jobId, id]);
+  // Memoized, so ticks and keystrokes do not redraw it. Guarded, because a rejected task can open
+  // ready to finish, and a double tap on the previous task's Done would finish it too.
   const button = useMemo(
     () => (
       <Button

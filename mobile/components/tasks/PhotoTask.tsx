@@ -1,5 +1,5 @@
 import { canWork } from '@smart-home/domain/rules/jobs';
-import { hasFile, photoRange } from '@smart-home/domain/rules/tasks';
+import { hasFile } from '@smart-home/domain/rules/tasks';
 import { countOf } from '@smart-home/domain/rules/wording';
 import type { ReactElement } from 'react';
 import { AddPhotos } from '@/components/photos/AddPhotos';
@@ -12,10 +12,10 @@ import { DoneButton } from './DoneButton';
 import type { TaskProps } from './runner';
 import { TaskFrame } from './TaskFrame';
 
-export function PhotoTask({ job, task }: TaskProps): ReactElement {
+export function PhotoTask({ job, task }: TaskProps<'photo'>): ReactElement {
   const online = useOnline();
   const open = canWork(job, task);
-  const { min, max } = photoRange(task);
+  const { minPhotos: min, maxPhotos: max } = task.config;
   const held = task.photos.filter(hasFile);
   const unsent = held.filter(({ uploadState }) => uploadState !== 'uploaded');
   const queued = unsent.length > 0 && !online;

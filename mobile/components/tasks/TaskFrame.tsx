@@ -1,5 +1,6 @@
 import { workRefusal } from '@smart-home/domain/rules/jobs';
 import { nextOpenTask } from '@smart-home/domain/rules/nextStep';
+import { isMoveIn } from '@smart-home/domain/rules/taskTypes';
 import type { Task } from '@smart-home/domain/schemas/task';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { memo, type ReactElement, type ReactNode } from 'react';
@@ -55,7 +56,7 @@ export function TaskFrame({ job, task, children, footer }: Props): ReactElement 
         {task.blockReason !== null && (
           <Notice tone="pending" title="Why it is blocked" message={task.blockReason} />
         )}
-        {refusal && task.status !== 'done' && task.type !== 'move_in' && (
+        {refusal && task.status !== 'done' && !isMoveIn(task) && (
           <Notice tone="waiting" message={refusal.message} />
         )}
         {children}

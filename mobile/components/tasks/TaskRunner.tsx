@@ -1,8 +1,7 @@
 import { nextOpenTask } from '@smart-home/domain/rules/nextStep';
-import type { TaskType } from '@smart-home/domain/schemas/taskDefinition';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { type ComponentType, type ReactElement, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { OpenJob } from '@/components/jobs/OpenJob';
 import { MoveInTask } from '@/components/moveIn/MoveInTask';
 import { PairingTask } from '@/components/pairing/PairingTask';
@@ -17,14 +16,20 @@ import { RunnerEnd } from './RunnerEnd';
 const END = 'end';
 const ADDRESS_DELAY_MS = 150;
 
-// Functions, so that a type's code runs only when a task of that type opens.
-const BODIES: Record<TaskType, () => ComponentType<TaskProps>> = {
-  checklist: () => ChecklistTask,
-  photo: () => PhotoTask,
-  pairing: () => PairingTask,
-  note: () => NoteTask,
-  move_in: () => MoveInTask,
-};
+function TaskBody({ job, task }: TaskProps): ReactElement {
+  switch (task.type) {
+    case 'checklist':
+      return <ChecklistTask job={job} task={task} />;
+    case 'photo':
+      return <PhotoTask job={job} task={task} />;
+    case 'pairing':
+      return <PairingTask job={job} task={task} />;
+    case 'note':
+      return <NoteTask job={job} task={task} />;
+    case 'move_in':
+      return <MoveInTask job={job} task={task} />;
+  }
+}
 
 export function TaskRunner(): ReactElement {
   const { jobId, taskId: addressed } = useLocalSearchParams<{ jobId: string; taskId: string }>();
@@ -47,8 +52,7 @@ export function TaskRunner(): ReactElement {
   const body = (job: JobDetail): ReactElement => {
     const task = job.tasks.find(({ id }) => id === taskId);
     if (!task) return <RunnerEnd job={job} removed={taskId !== END} />;
-    const Body = BODIES[task.type]();
-    return <Body key={task.id} job={job} task={task} />;
+    return <TaskBody key={task.id} job={job} task={task} />;
   };
 
   return (

@@ -1,10 +1,11 @@
 import type { JobDetail } from '@smart-home/domain/schemas/job';
-import type { Task } from '@smart-home/domain/schemas/task';
+import type { TaskOf } from '@smart-home/domain/schemas/task';
+import type { TaskType } from '@smart-home/domain/schemas/taskDefinition';
 import { createContext, useContext } from 'react';
 
-export interface TaskProps {
+export interface TaskProps<Type extends TaskType = TaskType> {
   job: JobDetail;
-  task: Task;
+  task: TaskOf<Type>;
 }
 
 export const Advance = createContext<() => void>(() => undefined);

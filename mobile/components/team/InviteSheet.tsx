@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { EMAIL_KEYS } from '@/components/ui/TextField';
 import { ROLE_NAME } from '@/constants/statuses';
 import { useSubmit } from '@/hooks/useSubmit';
-import { api } from '@/services/http';
+import { inviteMember } from '@/queries/members';
 import { InviteResult } from './InviteResult';
 
 const OPTIONS = ROLES.map((value) => ({ value, label: ROLE_NAME[value] }));
@@ -21,8 +21,6 @@ const DUTIES: Record<Role, string> = {
   manager: 'Plans, assigns and reviews every job.',
   admin: 'A manager who also runs the team and the platform link.',
 };
-/** The reply waits for the mail server. */
-const TIMEOUT_MS = 30_000;
 
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [made, setMade] = useState<{ invite: Invite; email: string }>();
@@ -32,8 +30,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
   });
   const { field: role } = useController({ control: form.control, name: 'role' });
   const { submit, busy, problem } = useSubmit(form, async (values) => {
-    const invite = await api.post<Invite>('/invites', values, { timeoutMs: TIMEOUT_MS });
-    setMade({ invite, email: values.email });
+    setMade({ invite: await inviteMember(values), email: values.email });
   });
   const dirty = form.formState.isDirty;
   if (made) return <InviteResult {...made} onClose={onClose} />;

@@ -13,8 +13,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
 import { ROLE_NAME } from '@/constants/statuses';
 import type { Tone } from '@/constants/theme';
-import { usePagedList } from '@/hooks/usePagedList';
 import { useOnline } from '@/hooks/useSync';
+import { useMembers } from '@/queries/members';
 import { useMember } from '@/stores/session';
 import { InviteSheet } from './InviteSheet';
 import { MemberLine } from './MemberLine';
@@ -25,7 +25,7 @@ const ROLE_TONE: Record<Role, Tone> = { installer: 'progress', manager: 'submitt
 export function TeamScreen(): ReactElement {
   const me = useMember();
   const online = useOnline();
-  const team = usePagedList<Member>('members', '/members');
+  const team = useMembers();
   const [inviting, setInviting] = useState(false);
   const [leaver, setLeaver] = useState<Member>();
   const isAdmin = me.role === 'admin';

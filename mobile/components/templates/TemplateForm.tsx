@@ -13,9 +13,8 @@ import { TaskListEditor } from '@/components/taskList/TaskListEditor';
 import { FormText } from '@/components/ui/FormText';
 import { Pane } from '@/components/ui/Screen';
 import { useSubmit } from '@/hooks/useSubmit';
-import { api } from '@/services/http';
+import { createTemplate, deleteTemplate, updateTemplate } from '@/queries/templates';
 import { goBack } from '@/services/navigation';
-import { syncNow } from '@/services/edits';
 
 export function TemplateForm({ template }: { template?: Template }): ReactElement {
   const [defaultValues] = useState(() => ({
@@ -25,17 +24,15 @@ export function TemplateForm({ template }: { template?: Template }): ReactElemen
   const form = useForm({ resolver: zodResolver(templateInput), defaultValues });
   const { question, release } = useLeaveGuard(form.formState.isDirty);
   const scrollRef = useAnimatedRef<ScrollView>();
-  const once = useRequestKey();
+  const key = useRequestKey();
 
-  const finish = async (): Promise<void> => {
+  const finish = (): void => {
     release();
-    await syncNow();
     goBack('/templates');
   };
-  const saving = useSubmit(form, async (values) => {
-    await (template ? api.put(`/templates/${template.id}`, values) : api.post('/templates', values, once));
-    await finish();
-  });
+  const saving = useSubmit(form, (values) =>
+    (template ? updateTemplate(template.id, values) : createTemplate(values, key)).then(finish),
+  );
 
   return (
     <Pane scrollRef={scrollRef} footer={<SaveButton label="Save template" {...saving} />}>
@@ -51,8 +48,7 @@ export function TemplateForm({ template }: { template?: Template }): ReactElemen
           label="Delete template"
           question={`Delete “${template.name}”?`}
           consequence="Jobs keep the tasks that it gave them."
-          path={`/templates/${template.id}`}
-          onDeleted={finish}
+          onDelete={(deleteKey) => deleteTemplate(template.id, deleteKey).then(finish)}
         />
       )}
       {question}

@@ -24,14 +24,14 @@ interface Props {
   firstSync: ReturnType<typeof useFirstSync>;
 }
 
-/** A usual day is drawn in one pass, which starts sooner than a list that measures itself first. */
+/** Up to this many rows are drawn directly, which is sooner than a virtual list that must measure itself. */
 const MOST_DRAWN_AT_ONCE = 16;
 const keyOf = (item: Item): string => (typeof item === 'string' ? item : item.id);
 
 const NO_REPLY = { message: 'The server did not answer, so your jobs are not on this phone yet.' };
 
 export function Today(): ReactElement {
-  // Today stays mounted beneath the Task Runner. Deferred, it is redrawn after a tap shows, not before.
+  // Today stays mounted beneath the Task Runner. Deferring lets a tap there draw first.
   return <TodayList jobs={useDeferredValue(useMyJobs())} firstSync={useDeferredValue(useFirstSync())} />;
 }
 

@@ -13,7 +13,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Notice, Problem } from '@/components/ui/Notice';
 import { Pane } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useAction } from '@/hooks/useAction';
 import { capitalized } from '@/services/format';
 import { goBack } from '@/services/navigation';
 import { showToast } from '@/stores/toast';
@@ -21,15 +21,15 @@ import { useTroubleshooting } from './useTroubleshooting';
 
 export function GuideSteps({ job, task }: TaskProps): ReactElement {
   const { guides, guide, openGuide, tried, toggle, record } = useTroubleshooting(task);
-  const { problem, attempt } = useAttempt();
+  const { run, problem } = useAction();
   const [note, setNote] = useState('');
   const [blocking, setBlocking] = useState(false);
   const recorded = useRef(false);
   const taskPath = `/jobs/${job.id}/tasks/${task.id}` as const;
   const lastPairing = task.pairings.at(-1);
 
-  const finish = (outcome: TroubleshootLog['outcome']): void =>
-    attempt(() => {
+  const finish = (outcome: TroubleshootLog['outcome']): Promise<void> =>
+    run(() => {
       if (recorded.current) return;
       record(outcome, note);
       recorded.current = true;

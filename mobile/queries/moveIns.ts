@@ -2,14 +2,12 @@ import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { MoveIn, Resident } from '@smart-home/domain/schemas/moveIn';
 import { useQuery } from '@tanstack/react-query';
 import { useOnline } from '@/hooks/useSync';
-import { buzz } from '@/services/haptics';
-import { api } from '@/services/http';
-import { queryClient } from '@/services/queryClient';
 import { refreshJob } from '@/services/edits';
-import { residentDrafts } from '@/stores/memoryOnly';
+import { api } from '@/services/http';
+import { queryClient } from './client';
 
 /** The server may make two slow calls to the platform before it replies. */
-const REQUEST_TIMEOUT_MS = 25_000;
+const timeoutMs = 25_000;
 
 const keyOf = (moveIn: JobDetail['moveIn']): unknown[] => ['moveIns', moveIn?.id, moveIn?.state];
 
@@ -18,22 +16,17 @@ export function useMoveIn({ moveIn }: JobDetail): MoveIn | undefined {
   const online = useOnline();
   return useQuery({
     queryKey: keyOf(moveIn),
-    queryFn: () => api.get<MoveIn>(`/move-ins/${moveIn?.id}`),
+    queryFn: () => api('GET /move-ins/:id', { id: moveIn?.id ?? '' }),
     enabled: online && moveIn !== null,
   }).data;
 }
 
 /** Safe to repeat after a lost reply: the server takes the same details for the same move-in. */
-export async function sendMoveIn(jobId: string, resident: Resident): Promise<void> {
+export async function sendMoveIn(jobId: string, resident: Resident): Promise<MoveIn> {
   try {
-    const moveIn = await api.post<MoveIn>(
-      '/move-ins',
-      { ...resident, jobId },
-      { timeoutMs: REQUEST_TIMEOUT_MS },
-    );
+    const moveIn = await api('POST /move-ins', { body: { ...resident, jobId }, timeoutMs });
     queryClient.setQueryData(keyOf(moveIn), moveIn);
-    if (moveIn.state === 'done') residentDrafts.delete(jobId);
-    if (moveIn.state !== 'pending') buzz(moveIn.state === 'done' ? 'success' : 'error');
+    return moveIn;
   } finally {
     await refreshJob(jobId);
   }

@@ -1,9 +1,13 @@
+import type { Input, RouteName } from '@smart-home/domain/api/call';
 import { type Query, QueryClient } from '@tanstack/react-query';
-import { sync } from './device';
-import { RequestError } from './sync/requestError';
-import { staleLists } from './staleLists';
+import { sync } from '@/services/device';
+import { staleLists } from '@/services/staleLists';
+import { RequestError } from '@/services/sync/requestError';
 
-const LIVE_KEYS = ['jobs', 'projects', 'qa'];
+export type Body<Name extends RouteName> = Input<Name> extends { body: infer Fields } ? Fields : never;
+
+/** The `meta` of a query that is fetched again when the server announces a change. */
+export const LIVE = { live: true };
 
 /** Holds the online-only lists. Calls always run, so that with no signal they fail visibly and do not hang. */
 export const queryClient: QueryClient = new QueryClient({
@@ -17,11 +21,15 @@ export const queryClient: QueryClient = new QueryClient({
   },
 });
 
-const isLive = ({ queryKey, state }: Query): boolean =>
-  LIVE_KEYS.includes(String(queryKey[0])) || state.status === 'error';
+/** Resolves once the queries on screen whose keys begin with these names are fetched again. */
+export async function invalidate(...names: string[]): Promise<void> {
+  await Promise.all(names.map((name) => queryClient.invalidateQueries({ queryKey: [name] })));
+}
 
-// Cancelling would starve a slow link under steady events. But a fetch that is under way may have
-// read before the change, so it is followed by another.
+const isLive = ({ meta, state }: Query): boolean => meta === LIVE || state.status === 'error';
+
+// A fetch under way is not cancelled, or steady events would keep a slow link from ever finishing one.
+// It may have read before the change, so another follows it.
 async function refreshLists(): Promise<void> {
   const underWay = queryClient.isFetching({ predicate: isLive }) > 0;
   await queryClient.invalidateQueries({ predicate: isLive }, { cancelRefetch: false });

@@ -1,0 +1,28 @@
+import type { Template, TemplateInput } from '@smart-home/domain/schemas/template';
+import { useQuery } from '@tanstack/react-query';
+import type { Loadable } from '@/components/ui/Loaded';
+import { useTemplates } from '@/hooks/useSync';
+import { syncNow } from '@/services/edits';
+import { api } from '@/services/http';
+
+// The list of templates lives in the sync cache, so each write ends with a sync.
+
+/** Saving replaces the whole template, so the editor starts from the server's copy, or offline from the phone's. */
+export function useTemplateToEdit(id: string): Loadable<Template> {
+  const cached = useTemplates().find((template) => template.id === id);
+  const { data, error, refetch, isFetched } = useQuery({
+    queryKey: ['template', id],
+    queryFn: () => api('GET /templates/:id', { id }),
+    gcTime: 0,
+  });
+  return { data: data ?? (isFetched ? cached : undefined), error, refetch };
+}
+
+export const createTemplate = (body: TemplateInput, idempotencyKey: string): Promise<void> =>
+  api('POST /templates', { body, idempotencyKey }).then(syncNow);
+
+export const updateTemplate = (id: string, body: TemplateInput): Promise<void> =>
+  api('PUT /templates/:id', { id, body }).then(syncNow);
+
+export const deleteTemplate = (id: string, idempotencyKey: string): Promise<void> =>
+  api('DELETE /templates/:id', { id, idempotencyKey }).then(syncNow);
