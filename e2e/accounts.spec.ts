@@ -2,6 +2,8 @@ import { createOrganization, invite, linkPlatform } from './support/accounts';
 import { button, field, heading, openSection, signIn, text } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expect, FAILED_REQUESTS, test } from './support/fixtures';
+import { goOffline, reload, skipAhead } from './support/network';
+import { expectToast } from './support/toast';
 
 test.use({ expectedErrors: FAILED_REQUESTS });
 
@@ -21,7 +23,7 @@ test.describe('on an empty server', () => {
     await expectAccessible(page, 'create-organization');
     await button(page, 'Back to sign-in').click();
     await createOrganization(page);
-    expect((await server.api.get('/health')).signupOpen).toBe(false);
+    expect((await server.api.call('GET /health')).signupOpen).toBe(false);
 
     await openSection(page, 'Integration');
     await field(page, 'API key').fill('a-wrong-key');
@@ -43,13 +45,13 @@ test.describe('on an empty server', () => {
     await expectAccessible(page, 'delete-organization');
     await button(page, 'Delete the organization').click();
     await expect(button(page, 'Sign in')).toBeVisible();
-    await expect.poll(async () => (await server.api.get('/health')).signupOpen).toBe(true);
+    await expect.poll(async () => (await server.api.call('GET /health')).signupOpen).toBe(true);
   });
 });
 
 test('a removed member leaves the team and is signed out', async ({ crew, phone }) => {
   await crew.addMember('installer', 'Maximiliana Featherstonehaugh-Cholmondeley');
-  const installer = await phone(crew.installer);
+  const installer = await phone(crew.installer, { movableClock: true });
   const admin = await phone(crew.admin);
   await openSection(admin, 'Team');
   await expect(text(admin, /^4 members/)).toBeVisible();
@@ -60,7 +62,8 @@ test('a removed member leaves the team and is signed out', async ({ crew, phone 
   await button(admin, 'Remove member').click();
   await expect(text(admin, /^3 members/)).toBeVisible();
   await expect(text(admin, 'Ian Installer')).toHaveCount(0);
-  await expect(button(installer, 'Sign in')).toBeVisible({ timeout: 30_000 });
+  await skipAhead(installer, 15_000);
+  await expect(button(installer, 'Sign in')).toBeVisible();
 });
 
 test('a new password keeps this phone signed in and signs the other out', async ({ crew, phone }) => {
@@ -76,11 +79,11 @@ test('a new password keeps this phone signed in and signs the other out', async 
   await expectAccessible(page, 'new-password');
   await field(page, 'New password').fill('a longer password');
   await button(page, 'Save password').click();
-  await expect(text(page, 'Password saved')).toBeVisible();
+  await expectToast(page, 'Password saved');
 
-  await other.reload();
+  await reload(other);
   await signIn(other, crew.installer.email, 'a longer password');
-  await page.reload();
+  await reload(page);
   await button(page, 'Request data deletion').click();
   await expect(heading(page, 'Delete your account?')).toBeVisible();
 });
@@ -95,7 +98,7 @@ test('a member deletes their account, and the last admin is told to invite anoth
   await expect(text(page, /stays with Test Installs, under “Former member”/)).toBeVisible();
   await expectAccessible(page, 'delete-account');
   await button(page, 'Delete my account').click();
-  await expect(text(page, 'Your account is closed, and its data is being deleted')).toBeVisible();
+  await expectToast(page, 'Your account is closed, and its data is being deleted');
   await expectAccessible(page, 'deleted');
 
   await signIn(page, crew.admin.email);
@@ -111,8 +114,8 @@ test('offline, the account screens say that they need a connection, and sign-out
   crew,
   phone,
 }) => {
-  const page = await phone(crew.admin, { serviceWorkers: 'block' });
-  await page.context().setOffline(true);
+  const page = await phone(crew.admin);
+  await goOffline(page);
   await openSection(page, 'Team');
   await expect(text(page, 'This screen needs a connection')).toBeVisible();
   await openSection(page, 'Integration');

@@ -3,6 +3,7 @@ import { PASSWORD, TASKS, testJpeg } from '../server/src/testing/crew';
 import { addPhoto, button, field, heading, jobCard, signIn, taskRow, text } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expect, FAILED_REQUESTS, test } from './support/fixtures';
+import { reload, visit } from './support/network';
 
 test('Acceptance check 5: Photo minimum', async ({ crew, phone }) => {
   const job = await crew.addJob({ tasks: [{ ...TASKS.photo, config: { minPhotos: 2, maxPhotos: 3 } }] });
@@ -15,7 +16,7 @@ test('Acceptance check 5: Photo minimum', async ({ crew, phone }) => {
 
   await expect(page.getByRole('alert')).toHaveText('Add at least 2 photos: 1 more needed');
   await expect(text(page, 'To do')).toBeVisible();
-  expect((await crew.installer.get(`/jobs/${job.id}`)).tasks[0].status).toBe('todo');
+  expect((await crew.installer.call('GET /jobs/:id', { id: job.id })).tasks[0].status).toBe('todo');
   await expectAccessible(page, 'photo-task');
 });
 
@@ -34,7 +35,7 @@ test('Acceptance check 12: Installer visibility', async ({ crew, phone }) => {
   await expectAccessible(page, 'drawer');
 
   for (const path of ['/qa', '/projects', '/templates', '/no-such-page']) {
-    await page.goto(path);
+    await visit(page, path);
     await expect(heading(page, 'Today')).toBeVisible();
   }
 });
@@ -90,9 +91,9 @@ test('a blocked task keeps its ticks, stops submission, and can be finished late
   await field(page, 'Note').fill('Hub is in the hall closet');
   await expect(text(page, 'Saved')).toBeVisible();
   await expect(page).toHaveURL(
-    new RegExp(`${(await crew.installer.post('/sync', {})).jobs[0].tasks[1].id}$`),
+    new RegExp(`${(await crew.installer.call('POST /sync', { body: {} })).jobs[0].tasks[1].id}$`),
   );
-  await page.reload();
+  await reload(page);
   await expect(field(page, 'Note')).toHaveValue('Hub is in the hall closet');
   await expectAccessible(page, 'note-task');
   await button(page, 'Done').click();
@@ -141,10 +142,12 @@ test('photos shrink to a 2048 px long edge, are never enlarged, and can be viewe
   await button(page, 'Remove photo').click();
   await expect(button(page, 'Take photo')).toBeVisible();
 
-  const photos = async () => (await crew.installer.get(`/jobs/${job.id}`)).tasks[0].photos;
+  const photos = async () => (await crew.installer.call('GET /jobs/:id', { id: job.id })).tasks[0].photos;
   await expect.poll(photos).toHaveLength(2);
   const stored = await Promise.all(
-    (await photos()).map(async ({ id }) => sharp(await crew.installer.get(`/photos/${id}/file`)).metadata()),
+    (await photos()).map(async ({ id }) =>
+      sharp(await crew.installer.call('GET /photos/:id/file', { id })).metadata(),
+    ),
   );
   expect(stored.map(({ width, height }) => `${width}×${height}`)).toEqual(['1536×2048', '640×480']);
 });

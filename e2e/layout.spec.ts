@@ -2,6 +2,7 @@ import { editTask } from '../server/src/client/actions';
 import { TASKS } from '../server/src/testing/crew';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
+import { visit } from './support/network';
 
 const LONG = 'The Residences at Northumberland-Featherstonehaugh Waterfront';
 
@@ -29,7 +30,7 @@ for (const [view, { textScale, ...viewport }] of Object.entries(VIEWS)) {
       ...task,
       title: `${task.title} behind the second bedroom’s walk-in closet`,
     }));
-    const template = await admin.post('/templates', { name: LONG, tasks });
+    const template = await admin.call('POST /templates', { body: { name: LONG, tasks } });
     const addJob = (unitLabel, more = {}) =>
       crew.addJob({ project, tasks, unitLabel, assignee: admin, notes: LONG, ...more });
     const open = await addJob('Penthouse-North-Tower-2301');
@@ -67,7 +68,7 @@ for (const [view, { textScale, ...viewport }] of Object.entries(VIEWS)) {
     };
     const page = await phone(admin, { viewport });
     for (const [name, path] of Object.entries(screens)) {
-      await page.goto(path);
+      await visit(page, path);
       await page.addStyleTag({
         content: `div[dir=auto], :is(h1, h2, h3)[dir=auto], input, textarea { zoom: ${textScale} }`,
       });

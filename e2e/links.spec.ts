@@ -3,6 +3,7 @@ import { invite, join } from './support/accounts';
 import { button, field, heading, openSection, text } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expect, FAILED_REQUESTS, test as base } from './support/fixtures';
+import { visit } from './support/network';
 
 const test = base.extend<{ mailbox: Mailbox }>({
   mailbox: async ({}, use) => {
@@ -36,23 +37,23 @@ test('a link that a mail scanner has loaded still works, and a second use offers
   const link = await signInLink(mailbox, email);
 
   const scanner = await phone(undefined, { hasTouch: false });
-  await scanner.goto(link);
+  await visit(scanner, link);
   await expect(button(scanner, 'Sign in')).toBeVisible();
   await expect(button(scanner, /Have the app/)).toBeHidden();
 
-  await owner.goto(link);
+  await visit(owner, link);
   await expect(button(owner, /Have the app/)).toBeVisible();
   await expectAccessible(owner, 'magic-link');
   await button(owner, 'Sign in').dblclick();
   await expect(heading(owner, 'Today')).toBeVisible();
-  expect(owner.url()).not.toContain('token');
+  await expect(owner).not.toHaveURL(/token/);
 
   await button(scanner, 'Sign in').click();
   await expect(heading(scanner, 'This link no longer works')).toBeVisible();
   await expectAccessible(scanner, 'magic-link-spent');
   await field(scanner, 'Email').fill(email);
   await button(scanner, 'Send me a new link').click();
-  await scanner.goto(await signInLink(mailbox, email, 1));
+  await visit(scanner, await signInLink(mailbox, email, 1));
   await button(scanner, 'Sign in').click();
   await expect(heading(scanner, 'Today')).toBeVisible();
 });
@@ -76,7 +77,7 @@ test('an invite is emailed, can be copied, and lets one person join', async ({ c
   expect(mailbox.to('nina@example.com').map((delivery) => delivery.link)).toEqual([link]);
 
   const nina = await phone();
-  await nina.goto(link);
+  await visit(nina, link);
   await expect(heading(nina, 'Join Test Installs')).toBeVisible();
   await expectAccessible(nina, 'join');
   await join(nina, link, 'Nina Novak');
@@ -85,7 +86,7 @@ test('an invite is emailed, can be copied, and lets one person join', async ({ c
   await expect(button(nina, /Invite|Remove/)).toHaveCount(0);
   await expectAccessible(nina, 'team-as-manager');
 
-  await nina.goto(link);
+  await visit(nina, link);
   await expect(heading(nina, 'This invite no longer works')).toBeVisible();
   await expectAccessible(nina, 'join-spent');
   await button(nina, 'Stay signed in as Nina Novak').click();
@@ -100,7 +101,7 @@ test('a link opened while someone else is signed in says so, then changes the ac
 }) => {
   const page = await phone(crew.admin);
   const link = await invite(page, 'omar@example.com');
-  await page.goto(link);
+  await visit(page, link);
   await expect(text(page, /Ada Admin is signed in here/)).toBeVisible();
   await expect(heading(page, 'Join Test Installs')).toBeVisible();
   await expectAccessible(page, 'join-signed-in');
@@ -108,8 +109,8 @@ test('a link opened while someone else is signed in says so, then changes the ac
   await openSection(page, 'Profile');
   await expect(text(page, 'omar@example.com')).toBeVisible();
 
-  await server.api.post('/auth/magic-link', { email: crew.manager.email });
-  await page.goto(await signInLink(mailbox, crew.manager.email));
+  await server.api.call('POST /auth/magic-link', { body: { email: crew.manager.email } });
+  await visit(page, await signInLink(mailbox, crew.manager.email));
   await expect(text(page, /Omar Ortiz is signed in here/)).toBeVisible();
   await button(page, 'Sign in').click();
   await openSection(page, 'Profile');
@@ -117,12 +118,14 @@ test('a link opened while someone else is signed in says so, then changes the ac
 });
 
 test('an expired invite and a link cut short say what to do next', async ({ crew, server, phone }) => {
-  const { link } = await crew.admin.post('/invites', { email: 'late@example.com', role: 'installer' });
+  const { link } = await crew.admin.call('POST /invites', {
+    body: { email: 'late@example.com', role: 'installer' },
+  });
   server.clock.advance(7 * 86_400_000);
   const page = await phone();
-  await page.goto(link);
+  await visit(page, link);
   await expect(text(page, /Ask your admin for a new one/)).toBeVisible();
-  await page.goto('/magic-link');
+  await visit(page, '/magic-link');
   await expect(button(page, 'Send me a new link')).toBeVisible();
   await button(page, 'Back to sign-in').click();
   await expect(field(page, 'Password')).toBeVisible();

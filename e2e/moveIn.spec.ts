@@ -2,6 +2,7 @@ import { TASKS } from '../server/src/testing/crew';
 import { button, field, text } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
+import { reload, settle } from './support/network';
 import { openTask } from './support/tasks';
 
 async function approvedJob(crew) {
@@ -40,8 +41,8 @@ test('Acceptance check 10: Move-in lock', async ({ server, crew, phone }) => {
   await expect(text(page, 'Unit 101 is complete.')).toBeVisible();
   await expect(text(page, 'Project complete')).toBeVisible();
   await expectAccessible(page, 'moved-in');
-  expect((await crew.installer.get(`/jobs/${job.id}`)).status).toBe('completed');
-  expect((await crew.manager.get(`/projects/${job.projectId}`)).status).toBe('completed');
+  expect((await crew.installer.call('GET /jobs/:id', { id: job.id })).status).toBe('completed');
+  expect((await crew.manager.call('GET /projects/:id', { id: job.projectId })).status).toBe('completed');
   expect([...server.standIn.residents.values()]).toMatchObject([
     { email: 'mei@example.com', moveInDate: crew.date() },
   ]);
@@ -69,10 +70,10 @@ test('a refused move-in keeps the form filled, also after a restart, and can be 
   await send(page);
   await expect(text(page, 'The lease for this unit is under another name')).toBeVisible();
   await expect(field(page, 'Phone')).toHaveValue('(206) 555-0142');
-  expect((await crew.installer.get(`/jobs/${job.id}`)).status).toBe('approved');
+  expect((await crew.installer.call('GET /jobs/:id', { id: job.id })).status).toBe('approved');
   await expectAccessible(page, 'move-in-refused');
 
-  await page.reload();
+  await reload(page);
   await expect(field(page, 'First name')).toHaveValue('Noor');
   await fill(page, { 'Last name': 'Haddad' });
   await send(page);
@@ -93,6 +94,7 @@ test('a move-in that the platform has not answered waits, then completes by itse
   await expect(text(page, 'Waiting for the platform')).toBeVisible();
   await expectAccessible(page, 'move-in-pending');
 
+  await settle(page);
   server.standIn.intercept(null);
   server.clock.advance(60_000);
   await expect(text(page, 'Resident moved in')).toBeVisible();

@@ -2,9 +2,10 @@ import { TASKS } from '../server/src/testing/crew';
 import { button, field, text } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expect, FAILED_REQUESTS, test } from './support/fixtures';
+import { goOffline, goOnline, reload, settle } from './support/network';
 import { openTask } from './support/tasks';
 
-const firstTask = async (crew, job) => (await crew.installer.get(`/jobs/${job.id}`)).tasks[0];
+const firstTask = async (crew, job) => (await crew.installer.call('GET /jobs/:id', { id: job.id })).tasks[0];
 
 async function pair(page, serial) {
   await field(page, 'Serial or code').fill(serial);
@@ -40,11 +41,13 @@ test('Acceptance check 8: Pairing timeout', async ({ server, crew, phone }) => {
   await expect(text(page, 'Waiting for the device')).toBeVisible();
   await expectAccessible(page, 'pairing-pending');
 
+  await settle(page);
   server.clock.advance(120_000);
   await expect(text(page, 'No response from hub')).toBeVisible();
   await expectAccessible(page, 'pairing-failed');
   await button(page, 'Retry').click();
   await expect(text(page, 'Waiting for the device')).toBeVisible();
+  await settle(page);
   expect((await firstTask(crew, job)).pairings.map(({ state }) => state)).toEqual(['failed', 'pending']);
 });
 
@@ -58,11 +61,13 @@ test('a pairing outlives the app, and Retry adopts a device that joined late', a
   await openTask(page, job, TASKS.pairing.title);
   await pair(page, 'LATE-1');
   await expect(text(page, 'Waiting for the device')).toBeVisible();
-  await page.reload();
+  await reload(page);
   await expect(text(page, 'Waiting for the device')).toBeVisible();
 
   const [{ requestedAt }] = (await firstTask(crew, job)).pairings;
   server.clock.set(Date.parse(requestedAt) + 120_000);
+  // At once, because the clock runs on and the device joins ten seconds later.
+  await server.context.background.runAll();
   await expect(text(page, 'No response from hub')).toBeVisible();
   server.clock.advance(10_000);
   await button(page, 'Retry').click();
@@ -96,7 +101,7 @@ test('offline, pairing is disabled and troubleshooting still works', async ({ cr
   const page = await phone(crew.installer);
   await openTask(page, job, TASKS.pairing.title);
   await expect(button(page, 'Pair device')).toBeEnabled();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(text(page, 'Connect to pair')).toBeVisible();
   await expect(button(page, 'Pair device')).toBeDisabled();
   await expectAccessible(page, 'pairing-offline');
@@ -116,7 +121,7 @@ test('offline, pairing is disabled and troubleshooting still works', async ({ cr
   await button(page, 'Save blocker').click();
   await expect(button(page, 'Resume')).toBeVisible();
 
-  await page.context().setOffline(false);
+  await goOnline(page);
   await expect
     .poll(() => firstTask(crew, job))
     .toMatchObject({
@@ -145,5 +150,7 @@ test('a rejected pairing is finished with a note, or paired again', async ({ cre
   await button(page, 'Pair again').click();
   await pair(page, 'LK-SPARE');
   await expect(text(page, 'Paired')).toBeVisible();
-  await expect.poll(() => crew.installer.get(`/jobs/${job.id}`)).toMatchObject({ tasksDone: 2 });
+  await expect
+    .poll(() => crew.installer.call('GET /jobs/:id', { id: job.id }))
+    .toMatchObject({ tasksDone: 2 });
 });

@@ -1,5 +1,3 @@
-import type { List } from '@smart-home/domain/schemas/fields';
-import type { Job, JobDetail } from '@smart-home/domain/schemas/job';
 import { type Crew, PASSWORD, TASKS } from '../server/src/testing/crew';
 import { registerAdmin } from '../server/src/client/actions';
 import { button, field, jobCard, openSection, text } from './support/app';
@@ -19,8 +17,8 @@ import {
   selectJobs,
 } from './support/planning';
 
-const jobsOf = (crew: Crew, query = '') =>
-  crew.manager.get<List<Job>>(`/jobs?projectId=${crew.project.id}${query}`);
+const jobsOf = (crew: Crew, filters = {}) =>
+  crew.manager.call('GET /jobs', { query: { projectId: crew.project.id, ...filters } });
 
 test('Acceptance check 2: Project creation', async ({ server, phone }) => {
   const founder = {
@@ -152,7 +150,7 @@ test('a project of over 500 jobs draws only those in view, keeps its place, and 
   await assignJobs(page, 'Ian Installer', crew.date(1));
   await expect(checkbox(page, 'Scheduled (502)')).toBeVisible();
   await expect(text(page, '1 jobs skipped')).toBeVisible();
-  expect((await jobsOf(crew, '&status=scheduled&view=upcoming')).total).toBe(502);
+  expect((await jobsOf(crew, { status: 'scheduled', view: 'upcoming' })).total).toBe(502);
 });
 
 test.describe(() => {
@@ -179,7 +177,7 @@ test.describe(() => {
     await button(page, 'Save job').click();
 
     await expect(checkbox(page, 'Scheduled (2)')).toBeVisible();
-    expect(await crew.manager.get(`/jobs/${job.id}`)).toMatchObject({
+    expect(await crew.manager.call('GET /jobs/:id', { id: job.id })).toMatchObject({
       unitLabel: '3',
       assigneeId: crew.installer.id,
       scheduledDate: crew.date(2),
@@ -200,7 +198,7 @@ test.describe(() => {
 
   test('deleting a task that has work on it takes a confirmation', async ({ crew, phone }) => {
     const job = await crew.finishTasks(await crew.addJob({ tasks: [TASKS.note, TASKS.checklist] }));
-    const tasksNow = async () => (await crew.manager.get<JobDetail>(`/jobs/${job.id}`)).tasks;
+    const tasksNow = async () => (await crew.manager.call('GET /jobs/:id', { id: job.id })).tasks;
     const page = await phone(crew.manager);
     await openProject(page, crew.project.name);
     await jobCard(page, job.unitLabel).click();
@@ -221,7 +219,7 @@ test('a job whose installer has left is flagged until it is handed on', async ({
   const leaver = await crew.addMember('installer');
   await crew.finishTasks(await crew.addJob({ unitLabel: '1', assignee: leaver }), leaver);
   await crew.addJob({ unitLabel: '2' });
-  await crew.admin.delete(`/members/${leaver.id}`);
+  await crew.admin.call('DELETE /members/:id', { id: leaver.id });
   const page = await phone(crew.manager);
   await openProject(page, crew.project.name);
   await expect(jobCard(page, '1')).toContainText('Needs reassigning');

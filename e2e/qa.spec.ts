@@ -3,6 +3,7 @@ import { TASKS } from '../server/src/testing/crew';
 import { addPhoto, button, field, heading, jobCard, openSection, taskRow, text } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expect, FAILED_REQUESTS, test } from './support/fixtures';
+import { reload } from './support/network';
 import { rejectTask, reviewed, verdict } from './support/qa';
 
 const [CHECKLIST, PHOTO, NOTE] = [TASKS.checklist.title, TASKS.photo.title, TASKS.note.title];
@@ -20,7 +21,7 @@ test('Acceptance check 9: QA rejection', async ({ crew, phone }) => {
   await button(manager, 'Approve 1, send back 1').click();
   await expect(text(manager, 'Unit 101 sent back')).toBeVisible();
 
-  const { status, tasks } = await crew.manager.get(`/jobs/${job.id}`);
+  const { status, tasks } = await crew.manager.call('GET /jobs/:id', { id: job.id });
   expect([status, ...tasks.map((task) => task.status)]).toEqual(['rejected', 'done', 'rejected']);
   const installer = await phone(crew.installer);
   await jobCard(installer, '101').click();
@@ -145,10 +146,21 @@ test('the queue is oldest first, filters by property, lists blockers apart, and 
   await expect(heading(page, 'Unit 9')).toBeVisible();
   await expect(jobCard(page, '1')).toBeVisible();
   await expectAccessible(page, 'qa-side-by-side');
-  await button(page, 'Approve job').dblclick({ delay: 60 });
+  // The second tap lands the moment that "Next job" appears, however long that takes.
+  await page.evaluate(() => {
+    const observer = new MutationObserver(() => {
+      const next = [...document.querySelectorAll('button')].find((each) => each.textContent === 'Next job');
+      if (!next) return;
+      observer.disconnect();
+      next.click();
+    });
+    observer.observe(document.body, { childList: true, subtree: true });
+  });
+  await button(page, 'Approve job').dblclick();
+  await expect(text(page, 'Unit 9 approved')).toBeVisible();
   await button(page, 'Next job').click();
   await expect(heading(page, 'Unit 1')).toBeVisible();
-  expect((await crew.manager.get(`/jobs/${second.id}`)).status).toBe('submitted');
+  expect((await crew.manager.call('GET /jobs/:id', { id: second.id })).status).toBe('submitted');
 
   await page.getByRole('tab', { name: 'Blocked (1)' }).click();
   await expect(jobCard(page, '5')).toContainText('No key');
@@ -180,11 +192,11 @@ test('a review of 30 photos loads thumbnails only, until one is opened', async (
   await page.mouse.move(20, 420, { steps: 8 });
   await page.mouse.up();
   await expect(text(page, '6 of 30')).toBeVisible();
-  const width = async () => (await page.getByRole('img', { name: 'Photo 6' }).boundingBox()).width;
-  await expect(async () => {
-    if ((await width()) < 400) await page.mouse.dblclick(195, 420);
-    await expect.poll(width, { timeout: 2000 }).toBeGreaterThan(600);
-  }).toPass();
+  const box = () => page.getByRole('img', { name: 'Photo 6' }).boundingBox();
+  // The viewer takes no tap until the photo has slid into place.
+  await expect.poll(box).toMatchObject({ x: 0, width: 390 });
+  await page.mouse.dblclick(195, 420);
+  await expect.poll(async () => (await box()).width).toBeGreaterThan(600);
 });
 
 test.describe(() => {
@@ -195,12 +207,13 @@ test.describe(() => {
     phone,
   }) => {
     const job = await crew.submit(await crew.addJob({ tasks: [TASKS.checklist, TASKS.note] }));
-    const page = await phone(crew.admin, { serviceWorkers: 'block' });
+    const page = await phone(crew.admin);
     await openSection(page, 'QA Queue');
     await jobCard(page, '101').click();
     await rejectTask(page, NOTE, 'Too short');
     await button(page, 'Back').click();
-    await page.reload();
+    await expect(page).toHaveURL('/qa');
+    await reload(page);
     await jobCard(page, '101').click();
     await expect(field(page, 'Comment')).toHaveValue('Too short');
 
@@ -212,6 +225,6 @@ test.describe(() => {
     await page.route('**/review', (route) => crew.review(job).then(() => route.continue()));
     await button(page, 'Approve 1, send back 1').click();
     await expect(text(page, 'Mia Manager already approved Unit 101')).toBeVisible();
-    expect((await crew.manager.get(`/jobs/${job.id}`)).reviews).toHaveLength(1);
+    expect((await crew.manager.call('GET /jobs/:id', { id: job.id })).reviews).toHaveLength(1);
   });
 });

@@ -1,11 +1,9 @@
-import type { List } from '@smart-home/domain/schemas/fields';
-import type { Job } from '@smart-home/domain/schemas/job';
 import type { Page } from '@playwright/test';
 import { button, jobCard, openSection, text } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expect, FAILED_REQUESTS, test } from './support/fixtures';
+import { goOffline } from './support/network';
 import { radio } from './support/planning';
-import { goOffline } from './sync/steps';
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
@@ -39,12 +37,17 @@ test('Past loads in pages of 30, latest first, with units in counting order acro
   phone,
 }) => {
   const schedule = async (unitLabels: string[], days: number) => {
-    const { items } = await crew.manager.post<List<Job>>(`/projects/${crew.project.id}/jobs`, { unitLabels });
+    const { items } = await crew.manager.call('POST /projects/:id/jobs', {
+      id: crew.project.id,
+      body: { unitLabels },
+    });
     const jobIds = items.map(({ id }) => id);
-    await crew.manager.post('/jobs/assign', {
-      jobIds,
-      assigneeId: crew.installer.id,
-      scheduledDate: crew.date(days),
+    await crew.manager.call('POST /jobs/assign', {
+      body: {
+        jobIds,
+        assigneeId: crew.installer.id,
+        scheduledDate: crew.date(days),
+      },
     });
   };
   await schedule(['10', '2', '23B', '1', '23A', 'B-10', 'B-2'], -2);
@@ -53,20 +56,28 @@ test('Past loads in pages of 30, latest first, with units in counting order acro
     -1,
   );
   const page = await phone(crew.manager, { viewport: { width: 390, height: 1300 } });
-  const pages: Promise<List<Job>>[] = [];
-  page.on('response', (response) => response.url().includes('view=past') && pages.push(response.json()));
+  const addresses = new Set<string>();
+  page.on('request', (request) => request.url().includes('view=past') && addresses.add(request.url()));
+  const pageSizes = () =>
+    Promise.all(
+      [...addresses].map(async (address) => {
+        const query = Object.fromEntries(new URL(address).searchParams);
+        return (await crew.manager.call('GET /jobs', { query })).items.length;
+      }),
+    );
 
   await openSection(page, 'Schedule');
   await tab(page, 'Past').click();
   await expect(jobCard(page, '301')).toContainText('Ian Installer · Yesterday');
-  expect((await pages[0]!).items).toHaveLength(30);
+  expect((await pageSizes())[0]).toBe(30);
 
   await jobCard(page, '301').hover();
-  await expect(async () => {
+  const scrollOn = async () => {
     await page.mouse.wheel(0, 2000);
-    expect((await unitsShown(page)).slice(-8)).toEqual(['327', '1', '2', '10', '23A', '23B', 'B-2', 'B-10']);
-  }).toPass();
-  expect((await pages.at(-1)!).items).toHaveLength(4);
+    return (await unitsShown(page)).slice(-8);
+  };
+  await expect.poll(scrollOn).toEqual(['327', '1', '2', '10', '23A', '23B', 'B-2', 'B-10']);
+  expect(await pageSizes()).toEqual([30, 4]);
 });
 
 test.describe(() => {
@@ -78,9 +89,9 @@ test.describe(() => {
       await crew.addJob({ unitLabel: '1', scheduledDate: crew.date(3) });
       await crew.addJob({ unitLabel: '2', scheduledDate: crew.date(2), project });
       const started = await crew.addJob({ unitLabel: '3', scheduledDate: crew.date(1), project });
-      await crew.installer.post(`/jobs/${started.id}/start`, { reviewRound: 0 });
+      await crew.installer.call('POST /jobs/:id/start', { id: started.id, body: { reviewRound: 0 } });
       await crew.addJob({ unitLabel: '4', scheduledDate: crew.date(-1) });
-      const page = await phone(crew.installer, { serviceWorkers: 'block' });
+      const page = await phone(crew.installer);
       await expect(jobCard(page, '4')).toBeVisible();
       if (connection === 'offline') await goOffline(page);
 

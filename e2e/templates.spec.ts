@@ -1,4 +1,3 @@
-import type { List } from '@smart-home/domain/schemas/fields';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Template } from '@smart-home/domain/schemas/template';
 import type { Page } from '@playwright/test';
@@ -6,13 +5,14 @@ import { type Crew, TASKS } from '../server/src/testing/crew';
 import { button, field, heading, openSection, taskRow, text } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expect, FAILED_REQUESTS, test } from './support/fixtures';
+import { goOffline, goOnline } from './support/network';
 import { applyTemplate, makeTemplate, openProject, radio, selectJobs, sheet } from './support/planning';
-import { goOffline } from './sync/steps';
 
 const tasks = [TASKS.pairing, TASKS.checklist, TASKS.photo, TASKS.moveIn];
 const titles = tasks.map(({ title }) => title);
-const addTemplate = (crew: Crew) => crew.manager.post<Template>('/templates', { name: 'Standard', tasks });
-const reread = (crew: Crew, { id }: JobDetail) => crew.manager.get<JobDetail>(`/jobs/${id}`);
+const addTemplate = (crew: Crew) =>
+  crew.manager.call('POST /templates', { body: { name: 'Standard', tasks } });
+const reread = (crew: Crew, { id }: JobDetail) => crew.manager.call('GET /jobs/:id', { id });
 const threeJobs = (crew: Crew) => Promise.all([1, 2, 3].map(() => crew.addJob({ tasks: [] })));
 
 async function openTemplate(page: Page) {
@@ -38,8 +38,14 @@ test('Acceptance check 3: Template application', async ({ crew, phone }) => {
 
 test('Acceptance check 4: Skipped jobs', async ({ crew, phone }) => {
   const [jobs, template] = await Promise.all([threeJobs(crew), addTemplate(crew)]);
-  await crew.manager.post(`/templates/${template.id}/apply`, { jobIds: jobs.map(({ id }) => id) });
-  const started = await crew.installer.post<JobDetail>(`/jobs/${jobs[0]!.id}/start`, { reviewRound: 0 });
+  await crew.manager.call('POST /templates/:id/apply', {
+    id: template.id,
+    body: { jobIds: jobs.map(({ id }) => id) },
+  });
+  const started = await crew.installer.call('POST /jobs/:id/start', {
+    id: jobs[0]!.id,
+    body: { reviewRound: 0 },
+  });
   const page = await phone(crew.manager);
 
   await openProject(page, crew.project.name);
@@ -89,7 +95,7 @@ test('tasks are reordered by drag or by button, configured and deleted', async (
   await button(page, 'Save template').click();
 
   await expect(button(page, /^Standard/)).toContainText('3 tasks');
-  expect((await crew.manager.get<Template>(`/templates/${id}`)).tasks).toMatchObject([
+  expect((await crew.manager.call('GET /templates/:id', { id })).tasks).toMatchObject([
     TASKS.checklist,
     TASKS.pairing,
     { ...TASKS.photo, config: { minPhotos: 5, maxPhotos: 6 } },
@@ -151,7 +157,7 @@ test('on a wide screen, the drawer also asks before it leaves an editor', async 
   await button(page, 'Delete template').click();
   await button(page, 'Delete').click();
   await expect(text(page, 'No templates yet')).toBeVisible();
-  expect((await crew.manager.get<List<Template>>('/templates')).total).toBe(0);
+  expect((await crew.manager.call('GET /templates')).total).toBe(0);
 });
 
 test.describe(() => {
@@ -162,7 +168,7 @@ test.describe(() => {
     phone,
   }) => {
     await addTemplate(crew);
-    const page = await phone(crew.manager, { serviceWorkers: 'block' });
+    const page = await phone(crew.manager);
     await expect(text(page, 'No jobs scheduled today')).toBeVisible();
     await goOffline(page);
     await openSection(page, 'Projects');
@@ -173,14 +179,14 @@ test.describe(() => {
     await expect(page.getByTestId('task-draft')).toContainText(titles);
     await field(page, 'Template name').fill('Renamed');
     await expect(text(page, 'Saving needs a connection')).toBeVisible();
-    await page.context().setOffline(false);
+    await goOnline(page);
     await button(page, 'Save template').click();
     await expect(button(page, /^Renamed/)).toBeVisible();
   });
 
   test('a template is applied once, after a lost reply and a double tap', async ({ crew, phone }) => {
     const [job] = await Promise.all([crew.addJob({ tasks: [] }), addTemplate(crew)]);
-    const page = await phone(crew.manager, { serviceWorkers: 'block' });
+    const page = await phone(crew.manager);
     await page.route(
       '**/apply',
       async (route) => {

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { STAND_IN_KEY } from '../../server/src/platform/standIn';
 import { PASSWORD } from '../../server/src/testing/crew';
 import { button, field, heading, openSection, text } from './app';
+import { visit } from './network';
 
 /** From Sign-in to Today, as the new organization's admin. */
 export async function createOrganization(
@@ -44,7 +45,7 @@ export async function invite(admin: Page, email: string, role = 'Installer') {
 
 /** From an invite's link to Today. */
 export async function join(page: Page, link: string, name: string) {
-  await page.goto(link);
+  await visit(page, link);
   await field(page, 'Your name').fill(name);
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Join').click();

@@ -26,13 +26,15 @@ export async function signIn(page: Page, email: string, password = PASSWORD) {
 
 /** Opens a drawer row from any screen, without reloading. */
 export async function openSection(page: Page, label: string) {
-  if (page.viewportSize()!.width < 768) {
-    await expect(async () => {
-      if (await button(page, 'Back').isVisible()) await button(page, 'Back').click({ timeout: 1000 });
-      await button(page, 'Open menu').click({ timeout: 500 });
-    }).toPass({ intervals: [0] });
+  const menu = page.getByRole('navigation');
+  // A narrow screen has one of the two buttons, and each tap either goes back a screen or opens the menu.
+  while (page.viewportSize()!.width < 768 && !(await menu.isVisible())) {
+    const address = page.url();
+    await button(page, /^(Back|Open menu)$/).click();
+    const hasMoved = async () => page.url() !== address || (await menu.isVisible());
+    await expect.poll(hasMoved, { intervals: [25] }).toBe(true);
   }
-  await button(page.getByRole('navigation'), new RegExp(`^${label}`)).click();
+  await button(menu, new RegExp(`^${label}`)).click();
 }
 
 export async function addPhoto(page: Page, jpeg?: Buffer) {

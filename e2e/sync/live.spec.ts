@@ -1,14 +1,11 @@
 import { signIn, text } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { reload, skipAhead, socketConnected, stopClock } from '../support/network';
 import { openFirstTask, unitRow } from './steps';
 
 test('a new assignment and a rejection appear without a refresh', async ({ phone, crew }) => {
   const page = await phone();
-  const connected = page
-    .waitForEvent('websocket')
-    .then((socket) =>
-      socket.waitForEvent('framereceived', ({ payload }) => String(payload).startsWith('40')),
-    );
+  const connected = socketConnected(page);
   await signIn(page, crew.installer.email);
   await connected;
   const job = await crew.addJob();
@@ -19,19 +16,20 @@ test('a new assignment and a rejection appear without a refresh', async ({ phone
 });
 
 test('with the socket down, polling and focus bring changes in', async ({ phone, crew }) => {
-  const page = await phone();
+  const page = await phone(undefined, { movableClock: true });
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
-  await page.clock.install();
-  await page.reload();
+  await reload(page);
   const first = await crew.addJob();
   await signIn(page, crew.installer.email);
   await expect(unitRow(page, first)).toBeVisible();
 
+  // With the clock stopped, no poll can bring the next job in.
+  await stopClock(page);
   const seenOnFocus = await crew.addJob();
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(unitRow(page, seenOnFocus)).toBeVisible();
 
   const seenByPolling = await crew.addJob();
-  await page.clock.runFor(15_000);
+  await skipAhead(page, 15_000);
   await expect(unitRow(page, seenByPolling)).toBeVisible();
 });

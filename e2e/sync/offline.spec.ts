@@ -1,31 +1,22 @@
 import { TASKS } from '../../server/src/testing/crew';
 import { button, text } from '../support/app';
 import { expect, FAILED_REQUESTS, test } from '../support/fixtures';
-import {
-  finishWithQueuedPhotos,
-  goOffline,
-  onServer,
-  openFirstTask,
-  queuePhoto,
-  unitRow,
-  waitForServiceWorker,
-  writeNote,
-} from './steps';
+import { goOffline, goOnline, reload, visit } from '../support/network';
+import { finishWithQueuedPhotos, onServer, openFirstTask, queuePhoto, unitRow, writeNote } from './steps';
 
 test.use({ expectedErrors: FAILED_REQUESTS });
 
 test('Acceptance check 6: Offline photo', async ({ phone, crew }) => {
   const job = await crew.addJob({ tasks: [TASKS.photo] });
-  const page = await phone(crew.installer);
-  await waitForServiceWorker(page);
+  const page = await phone(crew.installer, { installed: true });
   await openFirstTask(page, job);
   await goOffline(page);
   await queuePhoto(page);
   await finishWithQueuedPhotos(page);
-  await page.goto(`/jobs/${job.id}/tasks/${job.tasks[0]!.id}`);
+  await visit(page, `/jobs/${job.id}/tasks/${job.tasks[0]!.id}`);
   await expect(text(page, 'Pending')).toBeVisible();
 
-  await page.context().setOffline(false);
+  await goOnline(page);
   await expect(text(page, 'Uploaded')).toBeVisible();
   await expect(button(page, 'Synced')).toBeVisible();
   expect((await onServer(crew, job)).tasks).toMatchObject([
@@ -39,8 +30,7 @@ test('three jobs worked offline, with reloads between them, reach the server onc
 }) => {
   const tasks = [TASKS.checklist, TASKS.note, TASKS.photo];
   const jobs = [await crew.addJob({ tasks }), await crew.addJob({ tasks }), await crew.addJob({ tasks })];
-  const page = await phone(crew.installer);
-  await waitForServiceWorker(page);
+  const page = await phone(crew.installer, { installed: true });
   await goOffline(page);
   for (const job of jobs) {
     await openFirstTask(page, job);
@@ -48,17 +38,17 @@ test('three jobs worked offline, with reloads between them, reach the server onc
     await button(page, 'Done').click();
     await writeNote(page, `Fitted in ${job.unitLabel}`);
     await expect(page).toHaveURL(new RegExp(job.tasks[1]!.id));
-    await page.reload();
+    await reload(page);
     await button(page, 'Done').click();
     await queuePhoto(page);
     await finishWithQueuedPhotos(page);
     await button(page, 'Submit for QA').click();
     await expect(text(page, 'Waiting to send')).toBeVisible();
-    await page.goto('/');
+    await visit(page, '/');
   }
   await expect(button(page, /^\d+ waiting$/)).toBeVisible();
 
-  await page.context().setOffline(false);
+  await goOnline(page);
   await expect(button(page, 'Synced')).toBeVisible();
   for (const job of jobs) {
     expect(await onServer(crew, job)).toMatchObject({
@@ -76,13 +66,13 @@ test('with no server and an expired token the app opens on Today, and recovers b
   phone,
   crew,
   server,
+  restartServer,
 }) => {
   const job = await crew.addJob();
-  const page = await phone(crew.installer);
-  await waitForServiceWorker(page);
-  await server.restart(async () => {
+  const page = await phone(crew.installer, { installed: true });
+  await restartServer(async () => {
     server.clock.advance(20 * 60_000);
-    await page.reload();
+    await reload(page);
     await expect(unitRow(page, job)).toBeVisible();
     await expect(text(page, /You’re offline/)).toBeVisible();
   });

@@ -4,16 +4,7 @@ import type { Crew } from '../../server/src/testing/crew';
 import { addPhoto, button, jobCard, taskRow, text } from '../support/app';
 
 export const unitRow = (page: Page, { unitLabel }: JobDetail) => jobCard(page, unitLabel);
-export const onServer = (crew: Crew, { id }: JobDetail) => crew.manager.get<JobDetail>(`/jobs/${id}`);
-
-export async function waitForServiceWorker(page: Page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
-}
-
-export async function goOffline(page: Page) {
-  await page.context().setOffline(true);
-  await expect(text(page, /You’re offline/)).toBeVisible();
-}
+export const onServer = (crew: Crew, { id }: JobDetail) => crew.manager.call('GET /jobs/:id', { id });
 
 /** From Today. */
 export async function openFirstTask(page: Page, job: JobDetail) {
