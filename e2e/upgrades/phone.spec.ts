@@ -4,7 +4,7 @@ import { TASKS } from '../../server/src/testing/crew';
 import type { TestServer } from '../../server/src/testing/server';
 import { button, field, jobCard, openSection, taskRow, text } from '../support/app';
 import { expect, FAILED_REQUESTS, test } from '../support/fixtures';
-import { goOnline, visit } from '../support/network';
+import { visit } from '../support/network';
 import { reviewed, verdict } from '../support/qa';
 import { loadStored, readStored } from './storage';
 
@@ -16,9 +16,10 @@ const asManager =
 test.describe(() => {
   test.use({ expectedErrors: FAILED_REQUESTS });
 
-  test('work left unsent on 0.1.0 shows with no signal, and then reaches the server', async ({
+  test('work left unsent on 0.1.0 shows with no connection, and then reaches the server', async ({
     server,
     phone,
+    restartServer,
   }) => {
     const was = await upgrade(server, 'sqlite');
     const call = asManager(server, was);
@@ -27,18 +28,18 @@ test.describe(() => {
     const page = await phone(undefined, { installed: true });
     await loadStored(page, stored);
 
-    await test.step('the app opens signed in, with the edits on top of its jobs', async () => {
-      await page.context().setOffline(true);
-      await visit(page, '/');
-      await jobCard(page, '202').click();
-      await expect(taskRow(page, TASKS.pairing.title)).toContainText('The keypad stays dark');
-      await taskRow(page, TASKS.photo.title).click();
-      await expect(text(page, 'Pending')).toBeVisible();
-      await expect(button(page, /^Remove photo \d/)).toHaveCount(1);
-    });
+    await test.step('the app opens signed in, with the edits on top of its jobs', () =>
+      restartServer(async () => {
+        await visit(page, '/');
+        await jobCard(page, '202').click();
+        await expect(taskRow(page, TASKS.pairing.title)).toContainText('The keypad stays dark');
+        await taskRow(page, TASKS.photo.title).click();
+        await expect(text(page, 'Pending')).toBeVisible();
+        await expect(button(page, /^Remove photo \d/)).toHaveCount(1);
+      }));
 
     await test.step('every kind of edit arrives, and one whose reply was lost is not refused', async () => {
-      await goOnline(page);
+      await visit(page, '/');
       await expect
         .poll(() => onServer('workedOffline'))
         .toMatchObject({
@@ -68,7 +69,6 @@ test.describe(() => {
     });
 
     await test.step('set-aside work waits for Retry, and then arrives too', async () => {
-      await visit(page, '/');
       await button(page, 'Needs a look').click();
       await expect(text(page, 'The strike plate needed filing')).toBeVisible();
       await expect(page.getByRole('img', { name: `Photo for ${TASKS.photo.title}` })).toBeVisible();
