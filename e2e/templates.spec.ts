@@ -1,5 +1,4 @@
 import type { JobDetail } from '@smart-home/domain/schemas/job';
-import type { Template } from '@smart-home/domain/schemas/template';
 import type { Page } from '@playwright/test';
 import { type Crew, TASKS } from '../server/src/testing/crew';
 import { button, field, heading, openSection, taskRow, text } from './support/app';
