@@ -12,6 +12,7 @@ import { projectRoutes } from './projects';
 import { qaRoutes } from './qa';
 import { syncRoutes } from './sync';
 import { templateRoutes } from './templates';
+import { wayForwardRoutes } from './waysForward';
 
 /** The whole API. The app imports only its type, through `call.ts`, so that zod stays out of start-up. */
 export const ROUTES = {
@@ -28,5 +29,6 @@ export const ROUTES = {
   ...guideRoutes,
   ...moveInRoutes,
   ...qaRoutes,
+  ...wayForwardRoutes,
   ...syncRoutes,
 };

@@ -1,5 +1,6 @@
-import { assertCanWork, assertRound, findTask, startJob, withTask } from '../rules/jobs';
+import { assertCanWork, findTask, startJob, withTask } from '../rules/jobs';
 import { Refusal } from '../rules/refusal';
+import { assertRound } from '../rules/rounds';
 import { countOf } from '../rules/wording';
 import type { JobDetail } from '../schemas/job';
 import type { Photo } from '../schemas/photo';
@@ -18,7 +19,7 @@ export const addPhoto: EditKind<AddPhotoEdit, typeof input> = {
     const task = findTask(job, edit.taskId);
     const known = task.photos.find(({ id }) => id === edit.id);
     if (known?.uploadState === 'uploaded') return job;
-    assertRound(job, edit.reviewRound);
+    assertRound(job, edit.reviewRound, edit.taskId);
     if (known) assertCanWork(job, task);
     else roomForPhotos(job, task);
 

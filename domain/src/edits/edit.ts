@@ -1,6 +1,8 @@
 import type { Actor } from '../rules/tasks';
 import type { JobDetail } from '../schemas/job';
 import { addPhoto } from './addPhoto';
+import { askRedo } from './askRedo';
+import { hold } from './hold';
 import type { EditKind, Unstamped } from './kind';
 import { removePhoto } from './removePhoto';
 import { start } from './start';
@@ -8,7 +10,7 @@ import { submit } from './submit';
 import { task } from './task';
 import { troubleshoot } from './troubleshoot';
 
-const KINDS = { start, submit, task, addPhoto, removePhoto, troubleshoot };
+const KINDS = { start, submit, task, addPhoto, removePhoto, troubleshoot, hold, askRedo };
 
 /** Everything that an installer can do to a job with no connection. */
 export type Edit = Parameters<(typeof KINDS)[keyof typeof KINDS]['apply']>[1];

@@ -1,4 +1,5 @@
-import { assertCanWork, assertRound, findTask, taskIn, withTask } from '../rules/jobs';
+import { assertCanWork, findTask, startJob, taskIn, withTask } from '../rules/jobs';
+import { assertRound } from '../rules/rounds';
 import { type EditKind, type Fields, withRound } from './kind';
 
 /** A query, since DELETE has no body. With no round, the current one is meant. */
@@ -12,9 +13,9 @@ export const removePhoto: EditKind<RemovePhotoEdit, typeof input> = {
     const task = findTask(job, edit.taskId);
     const photos = task.photos.filter(({ id }) => id !== edit.id);
     if (photos.length === task.photos.length) return job;
-    assertRound(job, edit.reviewRound);
+    assertRound(job, edit.reviewRound, edit.taskId);
     assertCanWork(job, task);
-    return withTask(job, { ...task, photos });
+    return withTask(startJob(job), { ...task, photos });
   },
   send: async ({ id, reviewRound }, { call }) =>
     (await call('DELETE /photos/:id', { id, query: { reviewRound } })).job,

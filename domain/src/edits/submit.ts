@@ -1,4 +1,5 @@
-import { assertRound, hasStarted, isWorkable, submitRefusal, withTasks } from '../rules/jobs';
+import { hasStarted, isWorkable, submitRefusal, withTasks } from '../rules/jobs';
+import { assertRound } from '../rules/rounds';
 import { hasFile } from '../rules/tasks';
 import type { Task } from '../schemas/task';
 import { type EditKind, type Fields, type InputOf, withRound } from './kind';
@@ -14,7 +15,7 @@ export const submit: EditKind<SubmitEdit, typeof input> = {
     const refusal = submitRefusal(job);
     if (refusal) throw refusal;
     const tasks = job.tasks.map(withoutMissingPhotos);
-    return { ...withTasks(job, tasks), status: 'submitted', submittedAt: actor.now };
+    return { ...withTasks(job, tasks), status: 'submitted', hold: null, submittedAt: actor.now };
   },
   send: ({ kind, ...body }, { call, jobId }) => call('POST /jobs/:id/submit', { id: jobId, body }),
   isAlreadySo: (job) => hasStarted(job) && !isWorkable(job),

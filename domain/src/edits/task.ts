@@ -1,11 +1,13 @@
 import isEqual from 'fast-deep-equal';
-import { assertCanWork, assertRound, findTask, isWorkable, startJob, taskIn, withTask } from '../rules/jobs';
+import { withHistory } from '../rules/history';
+import { assertCanWork, findTask, isWorkable, startJob, taskIn, withTask } from '../rules/jobs';
 import { LIMITS } from '../rules/limits';
 import { Refusal } from '../rules/refusal';
-import { type Actor, markDone, openStatus, pairedDevice } from '../rules/tasks';
+import { assertRound } from '../rules/rounds';
+import { type Actor, carriedTicks, markDone, notAfter, openStatus, pairedDevice } from '../rules/tasks';
 import { doneProblem, rulesOf } from '../rules/taskTypes';
 import type { JobDetail } from '../schemas/job';
-import type { Task } from '../schemas/task';
+import type { Task, TaskResult } from '../schemas/task';
 import type { Edit } from './edit';
 import type { EditKind, Fields, InputOf } from './kind';
 
@@ -19,6 +21,8 @@ const input = ({ z, round, stamp, text, blockReason }: Fields) =>
       .object({ checked: z.array(z.boolean()).max(LIMITS.checklistItems), text: text(LIMITS.note) })
       .partial()
       .optional(),
+    /** The checklist items that `checked` was ticked against. Left out, they are the current ones. */
+    items: z.array(text(LIMITS.checklistItem)).max(LIMITS.checklistItems).optional(),
     blockReason: blockReason.nullish(),
   });
 export type TaskEditInput = InputOf<typeof input>;
@@ -29,11 +33,11 @@ const STATUS_WORDS = { done: 'Done', blocked: 'Blocked', todo: 'Resumed' };
 /** A change to a task's ticks, text or status. */
 export const task: EditKind<TaskEdit, typeof input> = {
   input,
-  stamp: (intent, job, now) => ({
-    ...intent,
-    reviewRound: job.reviewRound,
-    updatedAt: nextStamp(findTask(job, intent.taskId), now),
-  }),
+  stamp(intent, job, now) {
+    const seen = findTask(job, intent.taskId);
+    const items = seen.type === 'checklist' && intent.result ? { items: seen.config.items } : {};
+    return { ...items, ...intent, reviewRound: job.reviewRound, updatedAt: nextStamp(seen, now) };
+  },
   apply,
   send: async ({ kind, taskId, ...body }, { call }) =>
     (await call('PATCH /tasks/:id', { id: taskId, body })).job,
@@ -68,11 +72,12 @@ export function nextStamp({ updatedAt }: Pick<Task, 'updatedAt'>, now: number): 
 
 function apply(job: JobDetail, edit: TaskEdit, actor: Actor): JobDetail {
   const before = findTask(job, edit.taskId);
-  assertRound(job, edit.reviewRound);
+  assertRound(job, edit.reviewRound, edit.taskId);
   if (edit.updatedAt < before.updatedAt) {
     throw new Refusal('stale_write', 'Someone changed this task after this change was made');
   }
-  const result = edit.result ? rulesOf(before).resultFrom(edit.result, before) : before.result;
+  const given = resultIn(before, edit);
+  const result = given ? rulesOf(before).resultFrom(given, before) : before.result;
   const sameResult = isEqual(result, before.result);
   if (before.status === 'done' && edit.status === 'done' && sameResult && isWorkable(job)) return job;
   assertCanWork(job, before);
@@ -81,9 +86,9 @@ function apply(job: JobDetail, edit: TaskEdit, actor: Actor): JobDetail {
   const blockReason = status === 'blocked' ? (edit.blockReason ?? before.blockReason) : null;
   if (status === 'blocked' && !blockReason) throw new Refusal('invalid_input', 'Say why the task is blocked');
 
-  // A stamp from the future counts as now, so a wrong clock cannot lock others out.
-  const stamp = edit.updatedAt < actor.now ? edit.updatedAt : actor.now;
-  const moved = (!sameResult || status !== before.status) && stamp > before.updatedAt;
+  const stamp = notAfter(edit.updatedAt, actor.now);
+  const sameReason = blockReason === before.blockReason;
+  const moved = (!sameResult || !sameReason || status !== before.status) && stamp > before.updatedAt;
   const changed: Task = {
     ...before,
     result,
@@ -91,6 +96,10 @@ function apply(job: JobDetail, edit: TaskEdit, actor: Actor): JobDetail {
     blockReason,
     updatedAt: moved ? stamp : before.updatedAt,
   };
+  if (blockReason && !sameReason) {
+    const blocked = withTask(startJob(job), changed);
+    return withHistory(blocked, { kind: 'blocked', task: before, reason: blockReason, at: stamp }, actor);
+  }
   if (status !== 'done') return withTask(startJob(job), changed);
 
   const problem = doneProblem(changed);
@@ -98,7 +107,15 @@ function apply(job: JobDetail, edit: TaskEdit, actor: Actor): JobDetail {
   return withTask(startJob(job), markDone(changed, actor, changed.updatedAt));
 }
 
-function holds(current: Task, { status, result, blockReason }: TaskEdit): boolean {
+/** The edit's ticks or text, fitted to a checklist that a manager has changed since. */
+export function resultIn(current: Task, { result, items }: TaskEdit): TaskResult | undefined {
+  if (current.type !== 'checklist' || !items || !result?.checked) return result;
+  return { checked: carriedTicks(result.checked, items, current.config.items) };
+}
+
+function holds(current: Task, edit: TaskEdit): boolean {
+  const { status, blockReason } = edit;
+  const result = resultIn(current, edit);
   return (
     (!status || current.status === (status === 'todo' ? openStatus(current) : status)) &&
     (!result || isEqual(current.result, result)) &&

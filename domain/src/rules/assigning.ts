@@ -18,5 +18,6 @@ export function assigned<Item extends Job>(job: Item, to: Assignment): Item {
     );
   }
   const planned = to.assigneeId !== null && to.scheduledDate !== null ? 'scheduled' : 'unassigned';
-  return { ...job, ...to, status: hasStarted(job) ? job.status : planned };
+  const hold = job.scheduledDate === to.scheduledDate ? job.hold : null;
+  return { ...job, ...to, hold, status: hasStarted(job) ? job.status : planned };
 }

@@ -1,5 +1,5 @@
 import type { Job, JobDetail, JobStatus } from '../schemas/job';
-import type { Task } from '../schemas/task';
+import type { Task, TaskStatus } from '../schemas/task';
 import { Refusal } from './refusal';
 import { isMoveIn } from './taskTypes';
 import { countOf } from './wording';
@@ -64,8 +64,14 @@ export function findTask(job: JobDetail, taskId: string): Task {
 
 /** Replaces the task list and keeps the counts true. Unchanged tasks keep their identity. */
 export function withTasks(job: JobDetail, tasks: Task[]): JobDetail {
-  const tasksDone = tasks.filter(({ status }) => status === 'done').length;
-  return { ...job, tasks, tasksDone, tasksTotal: tasks.length };
+  const count = (wanted: TaskStatus): number => tasks.filter(({ status }) => status === wanted).length;
+  return {
+    ...job,
+    tasks,
+    tasksDone: count('done'),
+    tasksBlocked: count('blocked'),
+    tasksTotal: tasks.length,
+  };
 }
 
 export function withTask(job: JobDetail, task: Task): JobDetail {
@@ -75,10 +81,31 @@ export function withTask(job: JobDetail, task: Task): JobDetail {
   );
 }
 
-/** Start, and any first task action. A later start changes nothing. */
+/** Start, and any task action. Either shows that the unit can be done after all. */
 export function startJob(job: JobDetail): JobDetail {
   if (job.status === 'unassigned') throw new Refusal('wrong_state', NOT_WORKABLE.unassigned ?? '');
-  return job.status === 'scheduled' ? { ...job, status: 'in_progress' } : job;
+  if (job.status === 'scheduled') return { ...job, status: 'in_progress', hold: null };
+  return job.hold ? { ...job, hold: null } : job;
+}
+
+export function completed(job: JobDetail, now: string): JobDetail {
+  return { ...job, status: 'completed', completedAt: now, hold: null };
+}
+
+/** Whether the installer has yet to get into the unit, to work or to move the resident in. */
+export function canHold(job: HasStatus): boolean {
+  return isWorkable(job) || job.status === 'approved';
+}
+
+/** Once the platform may have the resident, the install is no longer ours to reopen. */
+export function residentRefusal({ moveIn }: Pick<JobDetail, 'moveIn'>): Refusal | null {
+  if (moveIn?.state === 'done') return new Refusal('wrong_state', 'The resident has moved in');
+  return moveIn?.state === 'pending' ? new Refusal('wrong_state', 'A move-in is being sent') : null;
+}
+
+/** A unit has one move-in, so its move-in tasks go together. */
+export function tasksLike(job: JobDetail, task: Task): Task[] {
+  return isMoveIn(task) ? job.tasks.filter(isMoveIn) : [task];
 }
 
 /** The tasks that QA judges: all but move-in. */
@@ -101,14 +128,7 @@ export function submitRefusal(job: JobDetail): Refusal | null {
   return new Refusal(
     'tasks_open',
     blocked
-      ? `“${blocked.title}” is blocked. Finish it, or ask a manager to remove it.`
+      ? `“${blocked.title}” is blocked. Finish it, or a manager can waive it.`
       : `Finish ${countOf(open.length, 'task')} first, starting with “${first.title}”`,
   );
-}
-
-/** QA wins over the installer: work done before seeing the latest decision is refused. */
-export function assertRound(job: Pick<Job, 'reviewRound'>, seen: number): void {
-  if (seen !== job.reviewRound) {
-    throw new Refusal('stale_round', 'A manager reviewed this job after this change was made');
-  }
 }

@@ -1,5 +1,5 @@
 import type { JobDetail } from '../schemas/job';
-import { openTasks, withTasks } from './jobs';
+import { completed, openTasks, withTasks } from './jobs';
 import { Refusal } from './refusal';
 import { type Actor, markDone } from './tasks';
 import { isMoveIn } from './taskTypes';
@@ -26,5 +26,5 @@ export function assertMoveInUnlocked(job: JobDetail): void {
 export function completeMoveIn(job: JobDetail, actor: Actor): JobDetail {
   assertMoveInUnlocked(job);
   const tasks = job.tasks.map((task) => (isMoveIn(task) ? markDone(task, actor) : task));
-  return { ...withTasks(job, tasks), status: 'completed', completedAt: actor.now };
+  return completed(withTasks(job, tasks), actor.now);
 }

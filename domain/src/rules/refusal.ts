@@ -12,6 +12,9 @@ export const REFUSAL_CODES = [
   'already_reviewed',
   'move_in_locked',
   'needs_confirmation',
+  'edit_conflict',
+  'verdict_needed',
+  'not_supported',
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 

@@ -3,8 +3,8 @@ import type { Review, ReviewInput, Verdict } from '../schemas/review';
 import type { Task } from '../schemas/task';
 import { findTask, installTasks, withTasks } from './jobs';
 import { Refusal } from './refusal';
+import { assertRound } from './rounds';
 import { type Actor, reopen } from './tasks';
-import { isMoveIn } from './taskTypes';
 
 /**
  * One QA decision. Tasks with no verdict count as approved; one rejected task rejects the job.
@@ -27,7 +27,7 @@ export function reviewJob(job: JobDetail, input: ReviewInput, actor: Actor): Job
     const given = verdicts.find(({ taskId }) => taskId === task.id);
     return given ? judge(task, given, actor.now) : task;
   });
-  const completes = outcome === 'approved' && !tasks.some(isMoveIn);
+  const completes = outcome === 'approved' && tasks.every(({ status }) => status === 'done');
   return {
     ...withTasks(job, tasks),
     status: completes ? 'completed' : outcome,
@@ -38,11 +38,12 @@ export function reviewJob(job: JobDetail, input: ReviewInput, actor: Actor): Job
 }
 
 function assertUndecided(job: JobDetail, seenRound: number): void {
-  const decided = job.reviews.find(({ round }) => round === seenRound + 1);
+  const decided = job.reviews.find(({ round }) => round > seenRound);
   if (decided) {
     throw new Refusal('already_reviewed', `${decided.reviewerName} already ${decided.outcome} this job`);
   }
-  if (seenRound !== job.reviewRound) throw new Refusal('stale_round', 'This job has not reached that round');
+  if (seenRound > job.reviewRound) throw new Refusal('stale_round', 'This job has not reached that round');
+  assertRound(job, seenRound);
   if (job.status !== 'submitted') throw new Refusal('wrong_state', 'This job is not waiting for QA');
 }
 

@@ -1,7 +1,7 @@
 import type { Task, TaskOf, TaskResult } from '../schemas/task';
 import type { TaskType } from '../schemas/taskDefinition';
 import { Refusal } from './refusal';
-import { hasFile, pairedDevice, ticks } from './tasks';
+import { carriedTicks, hasFile, pairedDevice, ticks } from './tasks';
 import { countOf } from './wording';
 
 interface TaskRules<Own> {
@@ -12,6 +12,8 @@ interface TaskRules<Own> {
   resultFrom(given: TaskResult, task: Own): TaskResult;
   /** What keeps the installer's Done from being accepted, or null when nothing does. */
   doneProblem(task: Own): string | null;
+  /** A task whose config a manager changed: its ticks or text now, and whether its work still meets it. */
+  reconfigured(task: Own, old: Own): { result: TaskResult | null; isMet: boolean };
 }
 
 const RULES: { [Type in TaskType]: TaskRules<TaskOf<Type>> } = {
@@ -29,6 +31,10 @@ const RULES: { [Type in TaskType]: TaskRules<TaskOf<Type>> } = {
       const left = ticks(task).filter((ticked) => !ticked).length;
       return left === 0 ? null : `Tick every item first: ${left} left`;
     },
+    reconfigured({ config }, old) {
+      const checked = carriedTicks(ticks(old), old.config.items, config.items);
+      return { result: old.result && { checked }, isMet: checked.every(Boolean) };
+    },
   },
   photo: {
     stage: 'install',
@@ -38,6 +44,7 @@ const RULES: { [Type in TaskType]: TaskRules<TaskOf<Type>> } = {
       const missing = minPhotos - photos.filter(hasFile).length;
       return missing > 0 ? `Add at least ${countOf(minPhotos, 'photo')}: ${missing} more needed` : null;
     },
+    reconfigured: (task) => ({ result: null, isMet: doneProblem(task) === null }),
   },
   pairing: {
     stage: 'install',
@@ -47,18 +54,24 @@ const RULES: { [Type in TaskType]: TaskRules<TaskOf<Type>> } = {
       if (!pairedDevice(task)) return 'Pair the device first';
       return hasText(task) ? null : 'Say what you fixed, or pair the device again';
     },
+    reconfigured: (task) => ({
+      result: task.result,
+      isMet: pairedDevice(task)?.deviceCategory === task.config.deviceCategory,
+    }),
   },
   note: {
     stage: 'install',
     needsConnection: false,
     resultFrom: textResult,
     doneProblem: (task) => (hasText(task) ? null : 'Write the note first'),
+    reconfigured: unaffected,
   },
   move_in: {
     stage: 'moveIn',
     needsConnection: true,
     resultFrom: noResult,
     doneProblem: () => 'Move the resident in to finish this task',
+    reconfigured: unaffected,
   },
 };
 
@@ -72,6 +85,10 @@ export function doneProblem(task: Task): string | null {
 
 export function isMoveIn(task: Pick<Task, 'type'>): boolean {
   return rulesOf(task).stage === 'moveIn';
+}
+
+function unaffected({ result }: Task): { result: TaskResult | null; isMet: boolean } {
+  return { result, isMet: true };
 }
 
 function hasText(task: Task): boolean {

@@ -12,6 +12,15 @@ export function ticks(task: Pick<TaskOf<'checklist'>, 'config' | 'result'>): boo
   return task.config.items.map((_, index) => task.result?.checked?.[index] === true);
 }
 
+/** Ticks made against one list of items, as they stand in another. A tick stays with its item's text. */
+export function carriedTicks(checked: boolean[], from: string[], to: string[]): boolean[] {
+  const unused = from.map((item, index) => ({ item, ticked: checked[index] === true }));
+  return to.map((item) => {
+    const index = unused.findIndex((each) => each.item === item);
+    return index >= 0 && unused.splice(index, 1)[0]?.ticked === true;
+  });
+}
+
 export function pairedDevice(task: Pick<Task, 'pairings'>): Pairing | undefined {
   return task.pairings.filter((pairing) => pairing.state === 'paired').at(-1);
 }
@@ -36,6 +45,11 @@ export interface Actor {
   now: string;
 }
 
+/** A stamp from the future counts as now, so that a wrong clock cannot lock others out. */
+export function notAfter(stamp: string, now: string): string {
+  return stamp < now ? stamp : now;
+}
+
 export function markDone(task: Task, actor: Actor, updatedAt: string = actor.now): Task {
   return {
     ...task,
@@ -54,6 +68,8 @@ export function reopen(task: Task, now: string): Task {
     status: openStatus(task),
     verdict: task.qaComment === null ? null : 'rejected',
     blockReason: null,
+    waiver: null,
+    redoRequest: null,
     completedBy: null,
     completedByName: null,
     completedAt: null,

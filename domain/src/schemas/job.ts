@@ -3,7 +3,9 @@ import { JOB_STATUSES } from '../rules/jobs';
 import { LIMITS } from '../rules/limits';
 import { JOB_VIEWS } from '../rules/views';
 import { calendarDate, id, line, pageQuery, text } from './fields';
+import { historyEntrySchema, noticeSchema } from './history';
 import { moveInStatusSchema } from './moveIn';
+import { strayDeviceSchema } from './pairing';
 import { reviewSchema } from './review';
 import { taskSchema } from './task';
 import { taskListInput } from './taskDefinition';
@@ -29,6 +31,9 @@ export const jobSchema = z.object({
   reviewRound: z.int(),
   tasksDone: z.int(),
   tasksTotal: z.int(),
+  tasksBlocked: z.int(),
+  /** "Can't do this unit", until it has a new date or is worked. */
+  hold: noticeSchema.nullable(),
   submittedAt: z.string().nullable(),
   completedAt: z.string().nullable(),
   updatedAt: z.string(),
@@ -42,6 +47,9 @@ export const jobDetailSchema = jobSchema.extend({
   city: z.string(),
   tasks: z.array(taskSchema),
   reviews: z.array(reviewSchema),
+  /** Oldest first. */
+  history: z.array(historyEntrySchema),
+  strayDevices: z.array(strayDeviceSchema),
   moveIn: moveInStatusSchema.nullable(),
 });
 export type JobDetail = z.infer<typeof jobDetailSchema>;
@@ -85,6 +93,8 @@ export const jobInput = z
     tasks: taskListInput,
     /** Allows replacing or deleting tasks that have work on them. */
     confirmed: z.boolean(),
+    /** Why those tasks go, for the job's history. */
+    reason: text(LIMITS.comment).trim(),
   })
   .partial();
 export type JobInput = z.infer<typeof jobInput>;

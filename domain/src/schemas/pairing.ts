@@ -17,6 +17,9 @@ export const pairingSchema = z.object({
 });
 export type Pairing = z.infer<typeof pairingSchema>;
 
+/** A device that is in the unit on the platform, and satisfies no task. */
+export const strayDeviceSchema = pairingSchema.pick({ id: true, serial: true, deviceName: true });
+
 export const pairingInput = z.object({
   taskId: id,
   /** What was scanned or typed, secret included. */

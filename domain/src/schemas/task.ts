@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { noticeSchema } from './history';
 import { pairingSchema } from './pairing';
 import { photoSchema } from './photo';
 import { ofEachType, type TaskType } from './taskDefinition';
@@ -9,6 +10,7 @@ export const taskSchema = ofEachType({
   jobId: z.string(),
   position: z.int(),
   title: z.string(),
+  instructions: z.string(),
   status: z.enum(['todo', 'done', 'blocked', 'rejected']),
   result: z.object({ checked: z.array(z.boolean()).optional(), text: z.string().optional() }).nullable(),
   blockReason: z.string().nullable(),
@@ -16,6 +18,9 @@ export const taskSchema = ofEachType({
   verdict: z.enum(['approved', 'rejected']).nullable(),
   /** Stays through the rework, until QA approves the task. */
   qaComment: z.string().nullable(),
+  /** Why a manager counted it as done without its work. */
+  waiver: z.string().nullable(),
+  redoRequest: noticeSchema.nullable(),
   completedBy: z.string().nullable(),
   completedByName: z.string().nullable(),
   completedAt: z.string().nullable(),

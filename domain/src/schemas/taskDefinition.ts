@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { DEFAULT_MAX_PHOTOS, DEFAULT_MIN_PHOTOS, LIMITS } from '../rules/limits';
-import { id, line } from './fields';
+import { id, line, text } from './fields';
 
 export const deviceCategory = line('Choose a device category', 40).toLowerCase();
 
@@ -27,7 +27,11 @@ const checklistConfig = z.object({
 const noConfig = z.object({}).prefault({});
 
 /** `id` names an existing task of the job that is being edited. */
-const common = { id: id.optional(), title: line('Give the task a title') };
+const common = {
+  id: id.optional(),
+  title: line('Give the task a title'),
+  instructions: text(LIMITS.comment).trim().optional(),
+};
 
 export const taskDefinitionInput = z.discriminatedUnion('type', [
   z.object({ ...common, type: z.literal('checklist'), config: checklistConfig }),
