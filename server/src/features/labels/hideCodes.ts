@@ -2,6 +2,9 @@ import { MASK } from './label';
 
 const CODE_SHAPES = [
   /(?:MT(?::|%3A)|X-HM)\S+/gi,
+  // JSON, and whatever is named as a secret.
+  /\{.*\}/g,
+  /(?<=\b(?:pin|pop|pwd?|key|code|token|secret|pass\w*)"? ?[:=] ?)\S+/gi,
   // Hex in groups, as install codes are printed.
   /\b(?:[\da-f]{2}){1,2}(?:[ :-](?:[\da-f]{2}){1,2}){3,}\b/gi,
   // A long word with a digit in it.

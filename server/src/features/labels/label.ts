@@ -9,17 +9,21 @@ export interface Label {
   hasSecret: boolean;
   /** False when other devices show the same serial, so that only the platform can tell them apart. */
   unique: boolean;
+  /** A GS1 serial names a device only together with this product number. */
+  product?: string;
   /** The kind of device, where the label says. */
   category?: string;
   /** Why the installer should look again before this is sent. */
   doubt?: string;
+  /** Masked only because it could be a PIN: the installer may say that it is a serial. */
+  maySerial?: boolean;
 }
 
 /** Neither a doubt nor a refusal quotes the label, because it may hold a secret. */
 export type Reading = Label | { refusal: string };
 
-/** Reads one family of labels, and gives undefined for any other. */
-export type Reader = (text: string) => Reading | undefined | Promise<Reading | undefined>;
+/** Reads one family of labels, and gives undefined for any other. `text` is `scanned`, tidied. */
+export type Reader = (text: string, scanned: string) => Reading | undefined | Promise<Reading | undefined>;
 
 /** A label that is secret from end to end, or might be. */
 export function masked(name: string, code: string, doubt?: string): Label {

@@ -39,6 +39,22 @@ describe('a good label gives its serial and no question', () => {
     ['GS1 with no marker', `01${GTIN}1127010521LK7731`, 'LK7731'],
     ['GS1 with a short serial', `(01)${GTIN}(21)7`, `(01)${GTIN}(21)7`],
     ['GS1 link', `https://example.com/p/01/${GTIN}/10/21/21/LK%2F7731?17=290101`, 'LK/7731'],
+    ['Zigbee with a bar at each end', `|${EUI}|${KEY}|`, EUI],
+    [
+      'Matter digits with their caption',
+      `Matter ${MATTER.replace(/(....)(...)/, '$1-$2-')}`,
+      'Matter code •••••',
+    ],
+    [
+      'an ISO 15434 envelope',
+      `[)>\u001e06\u001d1PTH-88\u001dS7730B0412\u001d1T${'7'.repeat(50)}\u001e\u0004`,
+      '7730B0412',
+    ],
+    ['GS1 in that envelope', `[)>\u001e05\u001d01${GTIN}\u001d21LK7731\u001e\u0004`, 'LK7731'],
+    ['a serial with its caption', 'S/N:EC31B8842D', 'EC31B8842D'],
+    ['eight digits captioned as a serial', 'Serial no. 27182818', '27182818'],
+    ['a serial that starts like a caption', 'SN7311', 'SN7311'],
+    ['MAC address with its caption', 'MAC: 02:00:5E:10:00:9A', '02:00:5E:10:00:9A'],
     ['MAC address', ' 02:00:5e:10:00:9a\n', '02:00:5e:10:00:9a'],
     ['plain serial', '\u200bHB–20419 c\u00a0', 'HB-20419 c'],
     ['eleven digits that cannot be Matter’s', '98765432109', '98765432109'],
@@ -94,6 +110,13 @@ describe('a doubtful label asks, and stays masked if it could be a secret', () =
     ['a dimmer for a lock', make.zWaveQr(BLOCKS, make.Z_WAVE_CLASS.dimmer), /switch.*lock/, SHOWN_DSK],
     ['Zigbee with a wrong CRC', `${EUI}|${KEY.slice(0, 32)}0000`, /CRC/, EUI],
     ['the start of a DSK', DSK.slice(0, 17), /15 digits/, 'Code •••••'],
+    ['an address and a key', `MAC: 5C0272FFFE91A3 CODE: ${KEY}`, /secret/, 'Code •••••'],
+    ['JSON', '{"sn":"TH-31528","pop":"q7r2m9xk"}', /secret/, 'Code •••••'],
+    ['two words', 'TH-31528 q7r2m9xk', /secret/, 'Code •••••'],
+    ['a long unknown code', `v=2;id=TH-31528;k=${'q7r2m9xk'.repeat(9)}`, /secret/, 'Code •••••'],
+    ['a GS1 serial with more after it', `(01)${GTIN}(21)LK7731 40817`, /secret/, 'Code •••••'],
+    ['five digits', '40817', /PIN/, 'Code •••••'],
+    ['eight digits', '27182818', /HomeKit/, 'Code •••••'],
     ['a serial with its PIN', 'SN 44X0917 PIN: 40817', /PIN/, 'Code •••••'],
   ])('%s', async (_, text, doubt, serial) => {
     expect(await read(text)).toMatchObject({ serial, doubt: expect.stringMatching(doubt) });
@@ -108,6 +131,15 @@ test('one device has one key however it is written, and a Matter code has none',
   const key = async (text) => deviceKey(await read(text));
   expect(await key(QR)).toBe(await key(DSK));
   expect(await key(`${EUI}|${KEY}`)).toBe(await key('5c:02:72:ff:fe:91:a3:b7'));
-  expect(await key(`(01)${GTIN}(21)LK7731`)).toBe(await key('lk-7731'));
+  expect(await key('S/N:EC31B8842D')).toBe(await key('ec31b8842d'));
+  const inBrackets = await key(`(01)${GTIN}(21)LK7731`);
+  expect(inBrackets).toBe(await key(`https://example.com/01/${GTIN.slice(1)}/21/lk-7731`));
+  expect(inBrackets).not.toBe(await key(`(01)${make.gtin('0401234500008')}(21)LK7731`));
   expect(await key(MATTER)).toBeNull();
+});
+
+test('the installer may say that bare digits are a serial, but not that a code is', async () => {
+  expect(await read('27182818')).toMatchObject({ maySerial: true });
+  expect(await readLabel('27182818', 'lock', true)).toMatchObject({ serial: '27182818', doubt: undefined });
+  expect(await readLabel('TH-31528 q7r2m9xk', 'lock', true)).toMatchObject({ serial: 'Code •••••' });
 });

@@ -1,15 +1,16 @@
 import { DEVICE_CATEGORIES } from '@smart-home/domain/rules/pairing';
-import { LIMITS } from '@smart-home/domain/rules/limits';
-import { hasGtinCheckDigit } from './checkDigits';
+import { readEnvelope } from './envelope';
 import { GROUP_SEPARATOR, readGs1 } from './gs1';
 import { readHomeKit } from './homeKit';
-import { type Label, masked, type Reader, type Reading, withoutSeparators } from './label';
+import type { Label, Reader, Reading } from './label';
 import { readMatterDigits, readMatterQr } from './matter';
+import { readSerial } from './serial';
 import { readZigbee } from './zigbee';
 import { readDsk, readZWaveQr } from './zwave';
 
 /** In this order: a link can quote any code, and a run of digits is also a run of hex. */
 const READERS: Reader[] = [
+  readEnvelope,
   readGs1,
   refuseLink,
   readMatterQr,
@@ -20,19 +21,24 @@ const READERS: Reader[] = [
   readZigbee,
 ];
 
+/** What a sticker prints before a setup code. */
+const CAPTION = /^(?:(?:matter|homekit|setup|pairing|code)[ :]+)+/i;
+
 /** Reads whatever was scanned or typed for a task that expects this category. It never throws. */
-export async function readLabel(input: string, expectedCategory: string): Promise<Reading> {
+export async function readLabel(input: string, expectedCategory: string, isSerial = false): Promise<Reading> {
   const text = tidy(input);
   for (const read of READERS) {
-    const reading = await read(text);
+    const reading = await read(text.replace(CAPTION, ''), input);
     if (reading) return 'refusal' in reading ? reading : withCategoryDoubt(reading, expectedCategory);
   }
-  return readSerial(text.replaceAll(GROUP_SEPARATOR, ' ').trim());
+  return readSerial(text.replaceAll(GROUP_SEPARATOR, ' ').trim(), isSerial);
 }
 
 /** The same for every way of writing one device's serial or address. Null when the label cannot tell. */
-export function deviceKey(label: Label): string | null {
-  return label.unique ? label.serial.toUpperCase().replace(/[ :-]/g, '') : null;
+export function deviceKey({ unique, serial, product }: Label): string | null {
+  const key = serial.toUpperCase().replace(/^\(01\)\d+\(21\)|[ :-]/g, '');
+  if (!unique) return null;
+  return product ? `${product}:${key}` : key;
 }
 
 /** Undoes what keyboards, clipboards and scanners add. */
@@ -52,24 +58,6 @@ function refuseLink(text: string): Reading | undefined {
   return {
     refusal: 'This is a link, not a device’s code. Scan the setup code or serial on the device itself.',
   };
-}
-
-function readSerial(text: string): Reading {
-  if (text.length < LIMITS.serialMin || text.length > LIMITS.serialMax) {
-    const cause = text.length < LIMITS.serialMin ? 'short' : 'long';
-    return {
-      refusal: `This is too ${cause}: a serial has ${LIMITS.serialMin}–${LIMITS.serialMax} characters.`,
-    };
-  }
-  if (/\b(pin|passcode|password|(setup|install|pairing) code)\b ?[:= ] ?\w/i.test(text)) {
-    return masked('Code', text, 'This seems to include a PIN or password. Usually the code alone is enough.');
-  }
-  const digits = withoutSeparators(text);
-  const retail = /^(\d{8}|\d{12,14})$/.test(digits) && hasGtinCheckDigit(digits);
-  const doubt = retail
-    ? 'This looks like the retail barcode on the box, which names the model and not this device.'
-    : undefined;
-  return { code: text, serial: text, hasSecret: false, unique: true, doubt };
 }
 
 function withCategoryDoubt(label: Label, expected: string): Label {

@@ -3,39 +3,9 @@ import { expect, test } from 'vitest';
 import { hideCodes } from './hideCodes';
 import { readLabel } from './readLabel';
 import * as make from './testLabels';
+import { compact, secretLabel, wrappedSecret } from './testSecrets';
 
 const RUNS = { seed: 4, numRuns: 1500 };
-const BLOCKS = [12001, 23002, 34003, 45004, 56005, 61006, 7007];
-const EUI = '5C0272FFFE91A3B7';
-const KEYS = ['A1B2C3D4E5F60718293A4B5C6D7E8F90', 'FACEDBEEFCAB0DD50123456789ABCDEF'].map(make.installCode);
-
-const compact = (text) => text.toUpperCase().replace(/[^0-9A-Z]/g, '');
-const eightDigits = fc.integer({ min: 12_345_679, max: 87_654_320 }).filter((n) => n % 11_111_111 !== 0);
-const pin = fc.nat(65_535).filter((n) => !compact(make.dskOf(BLOCKS)).includes(make.dskOf([n])));
-
-/** Pairs of a label and its secret. */
-const secretLabel = fc.oneof(
-  pin.map((n) => [make.zWaveQr([n, ...BLOCKS]), make.dskOf([n])]),
-  pin.map((n) => [make.dskOf([n, ...BLOCKS]), make.dskOf([n])]),
-  pin.map((n) => [`zws2dsk:${make.dskOf([n, ...BLOCKS])}`, make.dskOf([n])]),
-  eightDigits.map((n) => [make.matterQr(n), make.matterQr(n).slice(3)]),
-  eightDigits.map((n) => [make.matterDigits(n), make.matterDigits(n).slice(1, 10)]),
-  eightDigits.map((n) => [make.longMatterDigits(n), make.longMatterDigits(n).slice(1, 10)]),
-  eightDigits.map((n) => [make.homeKitQr(n), make.homeKitQr(n).slice(7, 16)]),
-  eightDigits.map((n) => [String(n).replace(/(...)(..)/, '$1-$2-'), String(n)]),
-  fc
-    .constantFrom(...KEYS)
-    .chain((key) =>
-      fc
-        .constantFrom(
-          `Z:${EUI}$I:${key}`,
-          `${EUI}|${key}`,
-          `HUE:Z:${key} M:${EUI}`,
-          key.replace(/..../g, '$& '),
-        )
-        .map((text) => [text, key]),
-    ),
-);
 
 /** All of a reading that is stored or shown. */
 const visible = ({ serial, doubt, refusal }) => compact([serial, doubt, refusal].join(' '));
@@ -85,6 +55,15 @@ test('a secret never shows, however its code is typed', async () => {
       expectHidden(visible(await readLabel(typed, 'lock')), secret);
     }),
     RUNS,
+  );
+});
+
+test('a secret never shows, whatever text is around it', async () => {
+  await fc.assert(
+    fc.asyncProperty(wrappedSecret, async ([text, secret]) => {
+      expectHidden(visible(await readLabel(text, 'lock')), secret);
+    }),
+    { ...RUNS, numRuns: 5000 },
   );
 });
 

@@ -4,7 +4,7 @@ import { type Reading, withoutSeparators } from './label';
 /** The makers' forms. */
 const FORMS = [
   /(?:Z|\$A):(?<eui>[0-9A-F]{16})\$I:(?<key>[0-9A-F]+)/,
-  /^(?<eui>[0-9A-F]{16})\|(?<key>[0-9A-F]+)$/,
+  /^\|?(?<eui>[0-9A-F]{16})\|(?<key>[0-9A-F]+)\|?$/,
   /^HUE:Z:(?<key>[0-9A-F]+) ?M:(?<eui>[0-9A-F]{16})/,
   /(?<eui>[0-9A-F]{16})DLK(?<key>[0-9A-F]+)$/,
 ];
