@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { zWaveQr } from '../server/src/features/labels/testLabels';
+import { zWaveQr } from '../server/src/labels/testLabels';
 import { TASKS } from '../server/src/testing/crew';
 import { text } from './support/app';
 import { expectAccessible } from './support/axe';

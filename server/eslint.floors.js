@@ -2,7 +2,6 @@ import { readdirSync } from 'node:fs';
 
 /** Lowest first. A feature may import only those before it, so there can be no cycle. */
 const FEATURES = [
-  'labels',
   'organizations',
   'guides',
   'projects',
@@ -15,6 +14,7 @@ const FEATURES = [
   'pairings',
   'moveIns',
   'qa',
+  'waysForward',
   'sync',
   'auth',
   'members',

@@ -14,6 +14,7 @@ export const templateSchema = z.object({
       templateId: z.string(),
       position: z.int(),
       title: z.string(),
+      instructions: z.string(),
     }),
   ),
 });

@@ -1,6 +1,10 @@
 import type { List, PageQuery } from '@smart-home/domain/schemas/fields';
 import type { SelectQueryBuilder } from 'kysely';
 
+export function fromJson<Value>(column: string | null): Value | null {
+  return column === null ? null : JSON.parse(column);
+}
+
 export function offsetOf({ page, size }: PageQuery): number {
   return (page - 1) * size;
 }
@@ -60,4 +64,8 @@ export function groupsOf<Row>(rows: Row[], keyOf: (row: Row) => string): Map<str
 export function groupBy<Row>(rows: Row[], keyOf: (row: Row) => string): (key: string) => Row[] {
   const groups = groupsOf(rows, keyOf);
   return (key) => groups.get(key) ?? [];
+}
+
+export function missingFrom<Item extends { id: string }>(list: Item[], candidates: Item[]): Item[] {
+  return candidates.filter(({ id }) => !list.some((item) => item.id === id));
 }

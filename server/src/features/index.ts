@@ -19,6 +19,7 @@ import { qaHandlers } from './qa/routes';
 import { syncHandlers } from './sync/routes';
 import { taskHandlers } from './tasks/routes';
 import { templateHandlers } from './templates/routes';
+import { wayForwardHandlers } from './waysForward/routes';
 
 /** Does not compile while a route in `ROUTES` has no handler. */
 export const HANDLERS: AllHandlers = {
@@ -35,6 +36,7 @@ export const HANDLERS: AllHandlers = {
   ...guideHandlers,
   ...moveInHandlers,
   ...qaHandlers,
+  ...wayForwardHandlers,
   ...syncHandlers,
 };
 

@@ -1,10 +1,24 @@
 import type { Migration } from 'kysely';
 import { tables } from './001_tables';
+import { waysForward } from './002_ways_forward';
+import { maskedSerials } from './003_masked_serials';
+import { sync } from './004_sync';
+import { photos } from './005_photos';
+import { platform } from './006_platform';
+import { accounts } from './007_accounts';
+import { planning } from './008_planning';
 import type { Engine, Step } from './step';
 
 /** They run in the order of their names. Never edit or rename one that has been released. */
 const STEPS: Record<string, Step> = {
   '001_tables': tables,
+  '002_ways_forward': waysForward,
+  '003_masked_serials': maskedSerials,
+  '004_sync': sync,
+  '005_photos': photos,
+  '006_platform': platform,
+  '007_accounts': accounts,
+  '008_planning': planning,
 };
 
 export function migrations(engine: Engine): Record<string, Migration> {

@@ -3,6 +3,7 @@ import { type Assignment, assigned } from '@smart-home/domain/rules/assigning';
 import { hasStarted } from '@smart-home/domain/rules/jobs';
 import { isOtherUnit, relabelled } from '@smart-home/domain/rules/relabelling';
 import { withTaskList } from '@smart-home/domain/rules/taskList';
+import type { Actor } from '@smart-home/domain/rules/tasks';
 import type { Job, JobDetail, JobInput } from '@smart-home/domain/schemas/job';
 import type { Tx } from '../../db/write';
 import { errors } from '../../http/errors';
@@ -15,14 +16,19 @@ import { assertUnitsFree } from './units';
 // A manager's changes. The jobs must be locked.
 
 /** The Job Editor's save. */
-export async function editJob(tx: Tx, orgId: string, job: JobDetail, input: JobInput): Promise<void> {
+export async function editJob(
+  tx: Tx,
+  orgId: string,
+  job: JobDetail,
+  input: JobInput,
+  actor: Actor,
+): Promise<void> {
   const {
     unitLabel = job.unitLabel,
     notes = job.notes,
     assigneeId = job.assigneeId,
     scheduledDate = job.scheduledDate,
     tasks,
-    confirmed = false,
   } = input;
   if (isOtherUnit(job, unitLabel)) {
     await lockProject(tx, orgId, job.projectId);
@@ -33,7 +39,7 @@ export async function editJob(tx: Tx, orgId: string, job: JobDetail, input: JobI
   // Relabelling goes first, so it still sees the devices of any task that the new list drops.
   const labelled = relabelled(job, unitLabel);
   const listed = tasks
-    ? withTaskList(labelled, tasks, confirmed, { now: tx.now, newId: randomUUID })
+    ? withTaskList(labelled, { ...input, tasks }, { ...actor, newId: randomUUID })
     : labelled;
   await saveJob(tx, job, { ...assigned(listed, { assigneeId, scheduledDate }), notes });
 }

@@ -4,7 +4,9 @@ import { batches, groupBy } from '../../db/rows';
 import type { Db, Tables } from '../../db/schema';
 import { errors } from '../../http/errors';
 import { type NameOf, readNames } from '../organizations/queries';
+import { loadPlatformRecords } from './platformRecords';
 import { selectJobs, type TaskLists, toJob, toTask } from './rows';
+import { loadPhotos } from './taskPhotos';
 
 /** Checks no access: see `access.ts`. */
 export async function loadJob(db: Db, jobId: string): Promise<JobDetail> {
@@ -38,45 +40,11 @@ async function loadBatch(db: Db, jobIds: string[]): Promise<JobDetail[]> {
     .where('jobId', 'in', jobIds)
     .orderBy('round')
     .execute();
-  const moveIns = await db
-    .selectFrom('moveIns')
-    .select(['jobId', 'id', 'state', 'moveInDate', 'message'])
+  const history = await db
+    .selectFrom('history')
+    .selectAll()
     .where('jobId', 'in', jobIds)
-    .orderBy('attempt')
-    .execute();
-  const listsOf = await loadTaskLists(db, jobIds);
-  const nameOf = await readNames(db, [
-    ...tasks.map(({ completedBy }) => completedBy),
-    ...reviews.map(({ reviewerId }) => reviewerId),
-  ]);
-
-  const tasksOf = groupBy(tasks, ({ jobId }) => jobId);
-  const reviewsOf = groupBy(reviews, ({ jobId }) => jobId);
-  const moveInOf = new Map(moveIns.map(({ jobId, ...moveIn }) => [jobId, moveIn]));
-  return jobs.map((row) => ({
-    ...toJob(row),
-    addressLine: row.addressLine,
-    city: row.city,
-    tasks: tasksOf(row.id).map((task) => toTask(task, listsOf(task.id), nameOf)),
-    reviews: reviewsOf(row.id).map((review) => toReview(review, nameOf)),
-    moveIn: moveInOf.get(row.id) ?? null,
-  }));
-}
-
-async function loadTaskLists(db: Db, jobIds: string[]): Promise<(taskId: string) => TaskLists> {
-  const photos = await db
-    .selectFrom('photos')
-    .select(['id', 'taskId', 'id as storageKey', 'takenAt', 'uploadState'])
-    .where('jobId', 'in', jobIds)
-    .where('removedAt', 'is', null)
     .orderBy('position')
-    .execute();
-  const pairings = await db
-    .selectFrom('pairings')
-    .select(['id', 'taskId', 'serial', 'deviceCategory', 'state'])
-    .select(['platformDeviceId', 'deviceName', 'message', 'requestedAt'])
-    .where('jobId', 'in', jobIds)
-    .orderBy('attempt')
     .execute();
   const logs = await db
     .selectFrom('troubleshootLogs')
@@ -84,15 +52,32 @@ async function loadTaskLists(db: Db, jobIds: string[]): Promise<(taskId: string)
     .where('jobId', 'in', jobIds)
     .orderBy('position')
     .execute();
+  const photosOf = await loadPhotos(db, jobIds);
+  const { pairingsOf, unitOf } = await loadPlatformRecords(db, jobIds);
+  const nameOf = await readNames(db, [
+    ...tasks.map(({ completedBy }) => completedBy),
+    ...reviews.map(({ reviewerId }) => reviewerId),
+    ...history.map(({ memberId }) => memberId),
+  ]);
 
-  const photosOf = groupBy(photos, ({ taskId }) => taskId);
-  const pairingsOf = groupBy(pairings, ({ taskId }) => taskId);
+  const tasksOf = groupBy(tasks, ({ jobId }) => jobId);
+  const reviewsOf = groupBy(reviews, ({ jobId }) => jobId);
+  const historyOf = groupBy(history, ({ jobId }) => jobId);
   const logsOf = groupBy(logs, ({ taskId }) => taskId);
-  return (taskId) => ({
+  const listsOf = (taskId: string): TaskLists => ({
     photos: photosOf(taskId),
     pairings: pairingsOf(taskId),
     troubleshootLogs: logsOf(taskId).map((log) => ({ ...log, stepsTried: JSON.parse(log.stepsTried) })),
   });
+  return jobs.map((row) => ({
+    ...toJob(row),
+    ...unitOf(row.id),
+    addressLine: row.addressLine,
+    city: row.city,
+    tasks: tasksOf(row.id).map((task) => toTask(task, listsOf(task.id), nameOf)),
+    reviews: reviewsOf(row.id).map((review) => toReview(review, nameOf)),
+    history: historyOf(row.id).map((entry) => ({ ...entry, memberName: nameOf(entry.memberId) })),
+  }));
 }
 
 export function toReview(row: Omit<Tables['reviews'], 'evidence'>, nameOf: NameOf): Review {

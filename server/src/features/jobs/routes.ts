@@ -30,7 +30,7 @@ export const jobHandlers = {
 
   'PATCH /jobs/:id': transaction({
     load: ({ tx, caller, id }) => lockJobFor(tx, caller, id),
-    act: ({ tx, caller, body }, job) => editJob(tx, caller.orgId, job, body),
+    act: ({ tx, caller, body, actor }, job) => editJob(tx, caller.orgId, job, body, actor),
     reply: ({ db, id }) => loadJob(db, id),
   }),
 

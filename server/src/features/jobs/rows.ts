@@ -3,6 +3,7 @@ import { FORMER_MEMBER } from '@smart-home/domain/rules/wording';
 import type { Job } from '@smart-home/domain/schemas/job';
 import type { Task } from '@smart-home/domain/schemas/task';
 import type { SelectQueryBuilder } from 'kysely';
+import { fromJson } from '../../db/rows';
 import type { Db, Tables } from '../../db/schema';
 import type { NameOf } from '../organizations/queries';
 
@@ -44,6 +45,7 @@ export function toJob(row: JobRow): Job {
     assigneeName: assigneeLeft ? FORMER_MEMBER : row.assigneeName,
     needsReassigning: assigneeLeft && row.status !== 'completed',
     scheduledDate: row.day === UNDATED ? null : row.day,
+    hold: fromJson(row.hold),
   };
 }
 
@@ -61,6 +63,8 @@ export function jobColumns(job: Job): Omit<Tables['jobs'], NotEdited> {
     reviewRound: job.reviewRound,
     tasksDone: job.tasksDone,
     tasksTotal: job.tasksTotal,
+    tasksBlocked: job.tasksBlocked,
+    hold: job.hold && JSON.stringify(job.hold),
     submittedAt: job.submittedAt,
     completedAt: job.completedAt,
   };
@@ -74,7 +78,8 @@ export function toTask(row: Tables['tasks'], lists: TaskLists, nameOf: NameOf): 
     ...row,
     ...lists,
     config: JSON.parse(row.config),
-    result: row.result === null ? null : JSON.parse(row.result),
+    result: fromJson(row.result),
+    redoRequest: fromJson(row.redoRequest),
     completedByName: row.completedBy && nameOf(row.completedBy),
   };
 }
@@ -85,6 +90,7 @@ export function taskColumns(task: Task): Tables['tasks'] {
     jobId: task.jobId,
     position: task.position,
     title: task.title,
+    instructions: task.instructions,
     type: task.type,
     config: JSON.stringify(task.config),
     status: task.status,
@@ -92,6 +98,8 @@ export function taskColumns(task: Task): Tables['tasks'] {
     blockReason: task.blockReason,
     verdict: task.verdict,
     qaComment: task.qaComment,
+    waiver: task.waiver,
+    redoRequest: task.redoRequest && JSON.stringify(task.redoRequest),
     completedBy: task.completedBy,
     completedAt: task.completedAt,
     updatedAt: task.updatedAt,

@@ -1,13 +1,14 @@
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Task } from '@smart-home/domain/schemas/task';
-import { sql } from 'kysely';
+import { missingFrom } from '../../db/rows';
 import type { Tx } from '../../db/write';
 import { recordChanges } from './changes';
 import { changedColumns, taskColumns } from './rows';
+import { removePhotos, savePhotos } from './taskPhotos';
 
 /**
- * Stores the difference between a locked job and what a rule made of it: its own fields, tasks, photos and
- * troubleshooting logs. Pairings, move-ins and reviews are stored by their own features, which then call
+ * Stores the difference between a locked job and what a rule made of it: its own fields, tasks, photos, logs
+ * and history. Pairings, move-ins and reviews are stored by their own features, which then call
  * this too, so that the job's version rises.
  */
 export async function saveJob(tx: Tx, before: JobDetail, after = before): Promise<void> {
@@ -20,6 +21,13 @@ export async function saveJob(tx: Tx, before: JobDetail, after = before): Promis
     await removePhotos(tx, task.photos);
     await tx.db.deleteFrom('tasks').where('id', '=', task.id).execute();
   }
+  for (const [position, { memberName: _name, ...entry }] of after.history.entries()) {
+    if (position < before.history.length) continue;
+    await tx.db
+      .insertInto('history')
+      .values({ ...entry, jobId: after.id, position })
+      .execute();
+  }
 
   const { orgId } = await tx.db
     .selectFrom('jobs')
@@ -27,10 +35,6 @@ export async function saveJob(tx: Tx, before: JobDetail, after = before): Promis
     .where('id', '=', before.id)
     .executeTakeFirstOrThrow();
   await recordChanges(tx, orgId, [{ before, after }]);
-}
-
-function missingFrom<Item extends { id: string }>(list: Item[], candidates: Item[]): Item[] {
-  return candidates.filter(({ id }) => !list.some((item) => item.id === id));
 }
 
 async function saveTask(tx: Tx, before: Task, after: Task, reviewRound: number): Promise<void> {
@@ -43,29 +47,6 @@ async function saveTask(tx: Tx, before: Task, after: Task, reviewRound: number):
   await saveLogs(tx, before, after);
 }
 
-async function savePhotos(tx: Tx, before: Task, after: Task, reviewRound: number): Promise<void> {
-  const { id: taskId, jobId } = after;
-  await removePhotos(tx, missingFrom(after.photos, before.photos));
-  for (const photo of after.photos.filter((photo) => !before.photos.includes(photo))) {
-    const { id, takenAt } = photo;
-    const uploadState = photo.uploadState === 'uploaded' ? 'uploaded' : 'pending';
-    const state = { takenAt, uploadState, reviewRound, removedAt: null } as const;
-    const position = sql<number>`(select count(*) from photos where "jobId" = ${jobId})`;
-    // A photo that was removed and is announced again goes to the end of the list.
-    const isListed = before.photos.some((other) => other.id === id);
-    await tx.db
-      .insertInto('photos')
-      .values({ id, jobId, taskId, position, ...state })
-      .onConflict((conflict) =>
-        conflict
-          .column('id')
-          .doUpdateSet(isListed ? state : { ...state, position })
-          .where('photos.taskId', '=', taskId),
-      )
-      .execute();
-  }
-}
-
 async function saveLogs(tx: Tx, before: Task, after: Task): Promise<void> {
   for (const log of missingFrom(before.troubleshootLogs, after.troubleshootLogs)) {
     const position = after.troubleshootLogs.indexOf(log);
@@ -74,11 +55,4 @@ async function saveLogs(tx: Tx, before: Task, after: Task): Promise<void> {
       .values({ ...log, jobId: after.jobId, position, stepsTried: JSON.stringify(log.stepsTried) })
       .execute();
   }
-}
-
-// The row stays, so that a repeated removal still finds its job and a review its evidence.
-async function removePhotos(tx: Tx, photos: Task['photos']): Promise<void> {
-  if (photos.length === 0) return;
-  const ids = photos.map(({ id }) => id);
-  await tx.db.updateTable('photos').set({ removedAt: tx.now }).where('id', 'in', ids).execute();
 }

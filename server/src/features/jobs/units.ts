@@ -53,6 +53,7 @@ export async function addUnits(tx: Tx, project: Tables['projects'], labels: stri
     reviewRound: 0,
     tasksDone: 0,
     tasksTotal: 0,
+    tasksBlocked: 0,
     updatedAt: tx.now,
     version: 1,
   }));

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { editTask } from '../../client/actions';
-import { dskOf, matterDigits, zWaveQr } from '../labels/testLabels';
+import { dskOf, matterDigits, zWaveQr } from '../../labels/testLabels';
 import { TASKS } from '../../testing/crew';
 import { startTestServer } from '../../testing/server';
 import { createPairingCrew } from './testPairing';

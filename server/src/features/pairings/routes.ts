@@ -7,7 +7,7 @@ import { transact } from '../../http/transaction';
 import { linkedPlatform } from '../integration/link';
 import { assertJobVisible, jobIdOfTask } from '../jobs/access';
 import { loadJob } from '../jobs/load';
-import { readLabel } from '../labels/readLabel';
+import { readLabel } from '../../labels/readLabel';
 import { latestAttempt, readAttempt } from './attempts';
 import { askPlatform, enforceDeadline } from './follow';
 import { isSameDevice, openAttempt, sendAttempt } from './start';

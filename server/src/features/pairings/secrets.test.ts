@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import * as make from '../labels/testLabels';
+import * as make from '../../labels/testLabels';
 import { startTestServer } from '../../testing/server';
 import { createPairingCrew } from './testPairing';
 

@@ -3,7 +3,7 @@ import { completePairing } from '@smart-home/domain/rules/pairing';
 import type { Context } from '../../context';
 import { write } from '../../db/write';
 import { lockJob } from '../jobs/access';
-import { hideCodes } from '../labels/hideCodes';
+import { hideCodes } from '../../labels/hideCodes';
 import { readActor } from '../organizations/queries';
 import type { PairingAnswer } from '../../platform/platform';
 import {

@@ -1,4 +1,5 @@
 import { installTasks } from '@smart-home/domain/rules/jobs';
+import { upgradedTask } from '@smart-home/domain/rules/released';
 import { reviewJob } from '@smart-home/domain/rules/review';
 import type { Actor } from '@smart-home/domain/rules/tasks';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
@@ -41,7 +42,7 @@ export async function readReviews(db: Db, jobId: string): Promise<(Review & { ev
     .where('jobId', '=', jobId)
     .orderBy('round')
     .execute();
-  const rounds = rows.map((row) => ({ row, tasks: JSON.parse(row.evidence) as Task[] }));
+  const rounds = rows.map((row) => ({ row, tasks: (JSON.parse(row.evidence) as Task[]).map(upgradedTask) }));
   const nameOf = await readNames(
     db,
     rounds.flatMap(({ row, tasks }) => [row.reviewerId, ...tasks.map(({ completedBy }) => completedBy)]),

@@ -79,11 +79,12 @@ export async function deleteTemplate(tx: Tx, orgId: string, id: string): Promise
 }
 
 async function insertTasks(tx: Tx, templateId: string, { tasks }: TemplateInput): Promise<void> {
-  const rows = tasks.map(({ title, type, config }, position) => ({
+  const rows = tasks.map(({ title, instructions = '', type, config }, position) => ({
     id: randomUUID(),
     templateId,
     position,
     title,
+    instructions,
     type,
     config: JSON.stringify(config),
   }));

@@ -14,6 +14,7 @@ import { qaSamples } from './qa';
 import type { Samples } from './scene';
 import { syncSamples } from './sync';
 import { templateSamples } from './templates';
+import { wayForwardSamples } from './waysForward';
 
 /** A route with no sample fails to compile, here or in its resource's file. */
 export const allSamples: Samples<typeof ROUTES> = async (scene) => ({
@@ -30,5 +31,6 @@ export const allSamples: Samples<typeof ROUTES> = async (scene) => ({
   ...(await guideSamples(scene)),
   ...(await moveInSamples(scene)),
   ...(await qaSamples(scene)),
+  ...(await wayForwardSamples(scene)),
   ...(await syncSamples(scene)),
 });
