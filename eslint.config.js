@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import serverFloors from './server/eslint.floors.js';
 
 const EXPO_APPS = ['mobile/**', 'bench/empty-app/**'];
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'mobile/testing/**'];
@@ -10,6 +11,16 @@ const otherWorkspaces = (...names) => ({
   group: names.flatMap((name) => [`@smart-home/${name}`, `@smart-home/${name}/*`, `**/../${name}/**`]),
   message: 'The app and the server share code only through domain.',
 });
+
+const APP_IMPORTS = [
+  otherWorkspaces('server'),
+  { regex: '^(date-fns|date-fns-tz)$', message: 'Import the one function, not the barrel.' },
+  {
+    regex: '^lucide-react-native$',
+    allowTypeImports: true,
+    message: 'Use lucide-react-native/icons/<name>.',
+  },
+];
 
 export default defineConfig(
   { ignores: ['**/dist/', '**/.expo/', 'data/', 'demo-data/', 'test-results/', '**/expo-env.d.ts'] },
@@ -42,16 +53,42 @@ export default defineConfig(
   },
   { files: ['domain/**'], rules: forbid(otherWorkspaces('mobile', 'server')) },
   { files: ['server/**'], rules: forbid(otherWorkspaces('mobile')) },
+  ...serverFloors,
+  { files: ['mobile/**'], rules: forbid(...APP_IMPORTS) },
   {
-    files: ['mobile/**'],
-    rules: forbid(
-      otherWorkspaces('server'),
-      { regex: '^(date-fns|date-fns-tz)$', message: 'Import the one function, not the barrel.' },
-      {
-        regex: '^lucide-react-native$',
-        allowTypeImports: true,
-        message: 'Use lucide-react-native/icons/<name>.',
-      },
-    ),
+    files: ['mobile/{app,components,hooks,stores}/**'],
+    ignores: [...TESTS, 'mobile/app/_layout.tsx'],
+    rules: {
+      ...forbid(...APP_IMPORTS, {
+        regex: '^@tanstack/|/services/http$|/queries/client$',
+        message: 'Read and write server data through the resource’s file in queries/.',
+      }),
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest'],
+      'no-restricted-properties': ['error', { object: 'sync', property: 'api' }],
+    },
+  },
+  {
+    files: ['e2e/**/*.spec.ts', 'e2e/sync/**', 'e2e/support/**'],
+    ignores: ['e2e/support/{network,phone,fixtures}.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression > MemberExpression.callee[property.name=/^(setOffline|reload|goto|restart|newContext|newPage|runFor|fastForward|pauseAt)$/]',
+          message:
+            'This races with requests on their way. Use support/network.ts, `phone` or `restartServer`.',
+        },
+        {
+          selector: 'CallExpression[callee.object.name="server"][callee.property.name="stop"]',
+          message: 'The fixture stops the server, after its phones have closed.',
+        },
+        {
+          selector:
+            'Identifier[name=/^(waitForTimeout|setTimeout|toPass)$/], Property[key.name=/^(timeout|delay)$/]',
+          message: 'Wait for a condition, not for a time: the test must pass on a busy machine.',
+        },
+      ],
+    },
   },
 );

@@ -4,7 +4,8 @@ import { task } from '../edits/task';
 import { troubleshoot } from '../edits/troubleshoot';
 import * as fields from '../schemas/fields';
 import { jobDetailSchema, withJob } from '../schemas/job';
-import { taskSchema } from '../schemas/task';
+import { taskFields } from '../schemas/task';
+import { ofEachType } from '../schemas/taskDefinition';
 import { troubleshootLogSchema } from '../schemas/troubleshoot';
 import type { Routes } from './route';
 
@@ -18,7 +19,7 @@ export const editRoutes = {
     summary: 'Change a task’s result or status',
     access,
     body: task.input(fields),
-    reply: taskSchema.and(withJob),
+    reply: ofEachType({ ...taskFields, ...withJob.shape }),
   },
   'POST /troubleshoot-logs': {
     summary: 'Record the troubleshooting steps tried',

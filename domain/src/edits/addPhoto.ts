@@ -1,15 +1,17 @@
 import { assertCanWork, findTask, startJob, withTask } from '../rules/jobs';
+import { omit } from '../rules/omit';
 import { Refusal } from '../rules/refusal';
 import { assertRound } from '../rules/rounds';
 import { countOf } from '../rules/wording';
 import type { JobDetail } from '../schemas/job';
 import type { Photo } from '../schemas/photo';
 import type { Task } from '../schemas/task';
-import { type EditKind, type Fields, type InputOf, withRound } from './kind';
+import { type EditKind, type InputOf, schema, withRound } from './kind';
 import { isDone } from './task';
 
-const input = ({ z, id, round, stamp }: Fields) =>
-  z.object({ reviewRound: round, id, taskId: id, takenAt: stamp });
+const input = schema(({ z, id, round, stamp }) =>
+  z.object({ reviewRound: round, id, taskId: id, takenAt: stamp }),
+);
 export type AddPhotoEdit = { kind: 'addPhoto'; localUri?: string } & InputOf<typeof input>;
 
 export const addPhoto: EditKind<AddPhotoEdit, typeof input> = {
@@ -36,9 +38,9 @@ export const addPhoto: EditKind<AddPhotoEdit, typeof input> = {
       : [...task.photos, photo];
     return withTask(startJob(job), { ...task, photos });
   },
-  async send({ kind, localUri, ...body }, { call, upload }) {
-    const { job } = await call('POST /photos', { body });
-    return isUploaded(job, body.id) ? job : upload(body.id);
+  async send(edit, { call, upload }) {
+    const { job } = await call('POST /photos', { body: omit(edit, 'kind', 'localUri') });
+    return isUploaded(job, edit.id) ? job : upload(edit.id);
   },
   isAlreadySo: (job, { id }) => isUploaded(job, id),
   isNeededBy: ({ taskId }, later) => later.kind === 'submit' || (isDone(later) && later.taskId === taskId),

@@ -1,16 +1,18 @@
 import { isInHistory, latestEntry, withHistory } from '../rules/history';
 import { findTask, residentRefusal, withTask } from '../rules/jobs';
 import { LIMITS } from '../rules/limits';
+import { omit } from '../rules/omit';
 import { notAfter } from '../rules/tasks';
-import type { EditKind, Fields, InputOf } from './kind';
+import { type EditKind, type InputOf, schema } from './kind';
 
-const input = ({ z, id, round, stamp, text }: Fields) =>
+const input = schema(({ z, id, round, stamp, text }) =>
   z.object({
     id,
     reviewRound: round,
     updatedAt: stamp,
     reason: text(LIMITS.comment).trim().min(1, 'Say why it needs redoing'),
-  });
+  }),
+);
 type AskRedoEdit = { kind: 'askRedo'; taskId: string } & InputOf<typeof input>;
 
 /** Marks a done task for managers. If one has reopened it meanwhile, the reason goes to the history alone. */
@@ -33,7 +35,8 @@ export const askRedo: EditKind<AskRedoEdit, typeof input> = {
     const marked = stands ? withTask(job, { ...task, redoRequest: { reason, at } }) : job;
     return withHistory(marked, { kind: 'redo_asked', id, task, reason, at }, actor);
   },
-  send: ({ kind, taskId, ...body }, { call }) => call('POST /tasks/:id/ask-redo', { id: taskId, body }),
+  send: (edit, { call }) =>
+    call('POST /tasks/:id/ask-redo', { id: edit.taskId, body: omit(edit, 'kind', 'taskId') }),
   isAlreadySo: isInHistory,
   describe: ({ reason }) => ({ words: ['Asked to redo'], texts: [reason] }),
 };

@@ -1,17 +1,19 @@
 import { isInHistory, withHistory } from '../rules/history';
 import { canHold } from '../rules/jobs';
 import { LIMITS } from '../rules/limits';
+import { omit } from '../rules/omit';
 import { notAfter } from '../rules/tasks';
-import type { EditKind, Fields, InputOf } from './kind';
+import { type EditKind, type InputOf, schema } from './kind';
 
-const input = ({ z, id, stamp, text, calendarDate }: Fields) =>
+const input = schema(({ z, id, stamp, text, calendarDate }) =>
   z.object({
     id,
     updatedAt: stamp,
     reason: text(LIMITS.comment).trim().min(1, 'Say why the unit cannot be done'),
     /** The date that the phone showed. */
     scheduledDate: calendarDate.nullable(),
-  });
+  }),
+);
 type HoldEdit = { kind: 'hold' } & InputOf<typeof input>;
 
 /** "Can't do this unit". One that a new date or a Submit has overtaken goes to the history alone. */
@@ -29,7 +31,7 @@ export const hold: EditKind<HoldEdit, typeof input> = {
       actor,
     );
   },
-  send: ({ kind, ...body }, { call, jobId }) => call('POST /jobs/:id/hold', { id: jobId, body }),
+  send: (edit, { call, jobId }) => call('POST /jobs/:id/hold', { id: jobId, body: omit(edit, 'kind') }),
   isAlreadySo: isInHistory,
   describe: ({ reason }) => ({ words: ['Can’t do this unit'], texts: [reason] }),
 };

@@ -6,8 +6,10 @@ import type { JobDetail } from '../schemas/job';
 import type { Edit } from './edit';
 
 /** A kind's schema is handed zod and the shared fields, so that the phone can run the rest without them. */
-export type Fields = typeof fields;
-type Schema = (fields: Fields) => z.ZodType;
+export function schema<Input extends Schema>(make: Input): Input {
+  return make;
+}
+type Schema = (shared: typeof fields) => z.ZodType;
 export type InputOf<Input extends Schema> = z.output<ReturnType<Input>>;
 
 /** An edit as a screen asks for it, before the phone has given it a stamp and a round. */

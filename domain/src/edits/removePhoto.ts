@@ -1,9 +1,9 @@
 import { assertCanWork, findTask, startJob, taskIn, withTask } from '../rules/jobs';
 import { assertRound } from '../rules/rounds';
-import { type EditKind, type Fields, withRound } from './kind';
+import { type EditKind, schema, withRound } from './kind';
 
 /** A query, since DELETE has no body. With no round, the current one is meant. */
-const input = ({ z, round }: Fields) => z.object({ reviewRound: z.coerce.number().pipe(round).optional() });
+const input = schema(({ z, round }) => z.object({ reviewRound: z.coerce.number().pipe(round).optional() }));
 type RemovePhotoEdit = { kind: 'removePhoto'; id: string; taskId: string; reviewRound: number };
 
 export const removePhoto: EditKind<RemovePhotoEdit, typeof input> = {

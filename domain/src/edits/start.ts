@@ -1,14 +1,15 @@
 import { hasStarted, startJob } from '../rules/jobs';
-import { type EditKind, type Fields, type InputOf, withRound } from './kind';
+import { omit } from '../rules/omit';
+import { type EditKind, type InputOf, schema, withRound } from './kind';
 
-const input = ({ z, round }: Fields) => z.object({ reviewRound: round });
+const input = schema(({ z, round }) => z.object({ reviewRound: round }));
 type StartEdit = { kind: 'start' } & InputOf<typeof input>;
 
 export const start: EditKind<StartEdit, typeof input> = {
   input,
   stamp: withRound,
   apply: startJob,
-  send: ({ kind, ...body }, { call, jobId }) => call('POST /jobs/:id/start', { id: jobId, body }),
+  send: (edit, { call, jobId }) => call('POST /jobs/:id/start', { id: jobId, body: omit(edit, 'kind') }),
   isAlreadySo: hasStarted,
   describe: () => ({ words: ['Started'] }),
 };

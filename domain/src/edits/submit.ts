@@ -1,10 +1,11 @@
 import { hasStarted, isWorkable, submitRefusal, withTasks } from '../rules/jobs';
+import { omit } from '../rules/omit';
 import { assertRound } from '../rules/rounds';
 import { hasFile } from '../rules/tasks';
 import type { Task } from '../schemas/task';
-import { type EditKind, type Fields, type InputOf, withRound } from './kind';
+import { type EditKind, type InputOf, schema, withRound } from './kind';
 
-const input = ({ z, round }: Fields) => z.object({ reviewRound: round });
+const input = schema(({ z, round }) => z.object({ reviewRound: round }));
 type SubmitEdit = { kind: 'submit' } & InputOf<typeof input>;
 
 export const submit: EditKind<SubmitEdit, typeof input> = {
@@ -17,7 +18,7 @@ export const submit: EditKind<SubmitEdit, typeof input> = {
     const tasks = job.tasks.map(withoutMissingPhotos);
     return { ...withTasks(job, tasks), status: 'submitted', hold: null, submittedAt: actor.now };
   },
-  send: ({ kind, ...body }, { call, jobId }) => call('POST /jobs/:id/submit', { id: jobId, body }),
+  send: (edit, { call, jobId }) => call('POST /jobs/:id/submit', { id: jobId, body: omit(edit, 'kind') }),
   isAlreadySo: (job) => hasStarted(job) && !isWorkable(job),
   describe: () => ({ words: ['Submit for QA'] }),
 };

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { withHistory } from '../rules/history';
 import { assertCanWork, findTask, isWorkable, startJob, taskIn, withTask } from '../rules/jobs';
 import { LIMITS } from '../rules/limits';
+import { omit } from '../rules/omit';
 import { Refusal } from '../rules/refusal';
 import { assertRound } from '../rules/rounds';
 import { type Actor, carriedTicks, markDone, notAfter, openStatus, pairedDevice } from '../rules/tasks';
@@ -9,9 +10,9 @@ import { doneProblem, rulesOf } from '../rules/taskTypes';
 import type { JobDetail } from '../schemas/job';
 import type { Task, TaskResult } from '../schemas/task';
 import type { Edit } from './edit';
-import type { EditKind, Fields, InputOf } from './kind';
+import { type EditKind, type InputOf, schema } from './kind';
 
-const input = ({ z, round, stamp, text, blockReason }: Fields) =>
+const input = schema(({ z, round, stamp, text, blockReason }) =>
   z.object({
     reviewRound: round,
     updatedAt: stamp,
@@ -24,7 +25,8 @@ const input = ({ z, round, stamp, text, blockReason }: Fields) =>
     /** The checklist items that `checked` was ticked against. Left out, they are the current ones. */
     items: z.array(text(LIMITS.checklistItem)).max(LIMITS.checklistItems).optional(),
     blockReason: blockReason.nullish(),
-  });
+  }),
+);
 export type TaskEditInput = InputOf<typeof input>;
 export type TaskEdit = { kind: 'task'; taskId: string } & TaskEditInput;
 
@@ -39,8 +41,8 @@ export const task: EditKind<TaskEdit, typeof input> = {
     return { ...items, ...intent, reviewRound: job.reviewRound, updatedAt: nextStamp(seen, now) };
   },
   apply,
-  send: async ({ kind, taskId, ...body }, { call }) =>
-    (await call('PATCH /tasks/:id', { id: taskId, body })).job,
+  send: async (edit, { call }) =>
+    (await call('PATCH /tasks/:id', { id: edit.taskId, body: omit(edit, 'kind', 'taskId') })).job,
   isAlreadySo(job, edit) {
     const current = taskIn(job, edit.taskId);
     if (!current) return false;

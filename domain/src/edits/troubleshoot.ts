@@ -1,9 +1,10 @@
 import { findTask, isWorkable, startJob, taskIn, withTask } from '../rules/jobs';
 import { LIMITS } from '../rules/limits';
+import { omit } from '../rules/omit';
 import type { JobDetail } from '../schemas/job';
-import type { EditKind, Fields, InputOf } from './kind';
+import { type EditKind, type InputOf, schema } from './kind';
 
-const input = ({ z, id, line, text, guideSteps }: Fields) =>
+const input = schema(({ z, id, line, text, guideSteps }) =>
   z.object({
     id,
     taskId: id,
@@ -11,7 +12,8 @@ const input = ({ z, id, line, text, guideSteps }: Fields) =>
     stepsTried: guideSteps,
     outcome: z.enum(['resolved', 'unresolved']),
     note: text(LIMITS.comment).default(''),
-  });
+  }),
+);
 export type TroubleshootLogInput = InputOf<typeof input>;
 type TroubleshootEdit = { kind: 'troubleshoot' } & TroubleshootLogInput;
 
@@ -21,12 +23,11 @@ export const troubleshoot: EditKind<TroubleshootEdit, typeof input> = {
   stamp: (intent) => intent,
   apply(job, edit, actor) {
     if (isLogged(job, edit)) return job;
-    const { kind, ...log } = edit;
     const task = findTask(job, edit.taskId);
-    const troubleshootLogs = [...task.troubleshootLogs, { ...log, createdAt: actor.now }];
+    const troubleshootLogs = [...task.troubleshootLogs, { ...omit(edit, 'kind'), createdAt: actor.now }];
     return withTask(isWorkable(job) ? startJob(job) : job, { ...task, troubleshootLogs });
   },
-  send: async ({ kind, ...body }, { call }) => (await call('POST /troubleshoot-logs', { body })).job,
+  send: async (edit, { call }) => (await call('POST /troubleshoot-logs', { body: omit(edit, 'kind') })).job,
   isAlreadySo: isLogged,
   describe: ({ note }) => ({ words: ['Troubleshooting log'], texts: note ? [note] : [] }),
 };

@@ -5,7 +5,7 @@ import { photoSchema } from './photo';
 import { ofEachType, type TaskType } from './taskDefinition';
 import { troubleshootLogSchema } from './troubleshoot';
 
-export const taskSchema = ofEachType({
+export const taskFields = {
   id: z.string(),
   jobId: z.string(),
   position: z.int(),
@@ -29,7 +29,8 @@ export const taskSchema = ofEachType({
   photos: z.array(photoSchema),
   pairings: z.array(pairingSchema),
   troubleshootLogs: z.array(troubleshootLogSchema),
-});
+};
+export const taskSchema = ofEachType(taskFields);
 export type Task = z.infer<typeof taskSchema>;
 export type TaskOf<Type extends TaskType> = Extract<Task, { type: Type }>;
 export type TaskStatus = Task['status'];

@@ -1,3 +1,4 @@
+import { upgradedJob } from '@smart-home/domain/rules/released';
 import type { Member } from '@smart-home/domain/schemas/account';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import { replaceEqualDeep } from '@tanstack/query-core';
@@ -146,7 +147,7 @@ export function createRecords({ member, store, disk, photoFiles, serverNow }: Op
     absorb(records) {
       const change = { jobs: [] as JobDetail[], queue: [] as QueuedEdit[], dropEdits: [] as QueuedEdit[] };
       for (const [key, value] of records) {
-        if (key.startsWith(JOB) && value) change.jobs.push(value as JobDetail);
+        if (key.startsWith(JOB) && value) change.jobs.push(upgradedJob(value as JobDetail));
         if (!key.startsWith(EDIT)) continue;
         const held = edits.get(key.slice(EDIT.length));
         if (value) change.queue.push(value as QueuedEdit);

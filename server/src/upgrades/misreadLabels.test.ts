@@ -29,6 +29,6 @@ test.each(SOURCES)(
     const tasks = SERIALS.map((serial) => ({ pairings: [{ serial, state: 'paired' }] }));
     expect(job.tasks).toMatchObject(tasks);
     expect(reviews.items).toMatchObject([{ evidence: tasks }]);
-    expect(await dumpDatabase(server)).not.toMatch(SECRETS);
+    expect((await dumpDatabase(server)).join()).not.toMatch(SECRETS);
   },
 );

@@ -1,3 +1,4 @@
+import { omit } from '@smart-home/domain/rules/omit';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Task } from '@smart-home/domain/schemas/task';
 import { missingFrom } from '../../db/rows';
@@ -21,11 +22,11 @@ export async function saveJob(tx: Tx, before: JobDetail, after = before): Promis
     await removePhotos(tx, task.photos);
     await tx.db.deleteFrom('tasks').where('id', '=', task.id).execute();
   }
-  for (const [position, { memberName: _name, ...entry }] of after.history.entries()) {
+  for (const [position, entry] of after.history.entries()) {
     if (position < before.history.length) continue;
     await tx.db
       .insertInto('history')
-      .values({ ...entry, jobId: after.id, position })
+      .values({ ...omit(entry, 'memberName'), jobId: after.id, position })
       .execute();
   }
 

@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
-import { assertRound, findTask, isWorkable, withTask } from '@smart-home/domain/rules/jobs';
+import { findTask, isWorkable, withTask } from '@smart-home/domain/rules/jobs';
 import { Refusal } from '@smart-home/domain/rules/refusal';
+import { assertRound } from '@smart-home/domain/rules/rounds';
 import type { Member } from '@smart-home/domain/schemas/account';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Photo } from '@smart-home/domain/schemas/photo';
@@ -55,7 +56,7 @@ async function attach(
   const photo = await findPhoto(tx.db, id);
   if (!photo) throw errors.notFound('photo');
   if (photo.uploadState === 'uploaded') return { job, unused: file };
-  assertRound(job, photo.reviewRound);
+  assertRound(job, photo.reviewRound, photo.taskId);
   if (!isWorkable(job)) throw errors.wrongState('This job was submitted before the photo arrived');
   if (photo.removedAt) throw errors.notFound('photo');
 
