@@ -10,12 +10,12 @@ const CAPTION =
 /** One word, perhaps with a letter or two after it. */
 const ONE_WORD = /^[\p{L}\p{N}][\p{L}\p{N}._/#+-]*(?: [\p{L}\p{N}]{1,2})?$/u;
 const ADDRESS = /^[\da-f]{2}(?:(?:[: ][\da-f]{2}){5}|(?:[: ][\da-f]{2}){7})$/i;
+const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/i;
 
 /** What gives a secret away inside one word. */
 const SECRET_SHAPES = [
   /(?<![a-z])(?:pin|pop|pwd?|key|dsk|code|token|secret|pass(?:code|word)?)(?![a-z])/i,
-  /(?<!\d)\d{3}\D\d{2}\D\d{3}(?!\d)/,
-  /\d{3}-\d{2}-\d{3}|\d{4}-\d{3}-\d{4}|(?:\d{5}\D){2}\d{5}/,
+  /\d{3}\W\d{2}\W\d{3}|\d{4}\W\d{3}\W\d{4}|(?:\d{5}\W){2}\d{5}/,
   /(?:[\da-f][.-]?){20}/i,
   // Serials are printed in one letter case, and random keys in both.
   /^(?=.*[a-z])(?=.*[A-Z])(?=.*\d)[A-Za-z\d+/_]{16,}$/,
@@ -24,16 +24,17 @@ const SECRET_SHAPES = [
 /** Whether text is known to be one serial or address and no more, which is all that may be stored. */
 export function isPlain(text: string): boolean {
   if (ADDRESS.test(text)) return true;
+  const rest = text.replace(UUID, ' ');
   return (
     ONE_WORD.test(text) &&
-    !SECRET_SHAPES.some((shape) => shape.test(text)) &&
-    !text.match(/\d+/g)?.some((digits) => readMatterDigits(digits))
+    !SECRET_SHAPES.some((shape) => shape.test(rest)) &&
+    !rest.match(/\d+/g)?.some((digits) => readMatterDigits(digits))
   );
 }
 
 export function unknownCode(text: string): Label {
   const doubt =
-    'This is not one serial or a known setup code. It may hold a secret, so it is sent but not kept.';
+    'This is not one serial or a known setup code. It may hold a secret, so it can be sent but not kept. A serial is typed without spaces.';
   return masked('Code', text, doubt);
 }
 

@@ -45,8 +45,12 @@ describe.each(SOURCES)('what 0.1.0 stored (%s) opens whole', (source) => {
   test('every record reads as it did', async () => {
     const { replies, jobs } = opened.was;
     for (const [path, reply] of Object.entries(replies)) {
-      // That job's serials are checked in misreadLabels.test.ts.
-      const expected = path.includes(jobs.misread) ? withoutSerials(reply) : reply;
+      // That job's serials are checked in misreadLabels.test.ts. Masking them raises its version.
+      const expected = JSON.parse(
+        JSON.stringify(path.includes(jobs.misread) ? withoutSerials(reply) : reply),
+        (_, value) =>
+          value?.id === jobs.misread && value.version ? { ...value, version: value.version + 1 } : value,
+      );
       expect(await call('manager', 'GET', path), path).toMatchObject(expected);
     }
   });
@@ -161,7 +165,7 @@ describe.each(SOURCES)('work goes on from what 0.1.0 stored (%s)', (source) => {
 
   test('a paired device is still known when it is scanned in another unit', async () => {
     const [{ id: taskId }] = (await job('scheduled')).tasks;
-    const scan = { taskId, serial: 'lk 2040 7731', deviceCategory: 'lock' };
+    const scan = { taskId, serial: 'lk20407731', deviceCategory: 'lock' };
     expect(await send('installer', 'POST', '/pairings', scan)).toMatchObject({
       status: 422,
       body: { code: 'already_paired' },

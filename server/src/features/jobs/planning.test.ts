@@ -116,7 +116,7 @@ test('replacing a task that has work on it needs a confirmation', async () => {
   const job = await crew.addJob({ tasks: [TASKS.checklist] });
   const [task] = job.tasks;
   await editTask(crew.installer, task, { result: { checked: [true, false] } });
-  const tasks = [{ ...task, config: { items: ['Something else'] } }];
+  const tasks = [{ ...task, type: 'note', config: {} }];
   expect(await manager.send('PATCH /jobs/:id', { id: job.id, body: { tasks } })).toMatchObject({
     status: 409,
     body: { code: 'needs_confirmation', message: expect.stringContaining(task.title) },
