@@ -3,7 +3,14 @@ import { connectPlatform } from './client';
 import { STAND_IN_JOIN_MS, STAND_IN_KEY, startStandIn } from './standIn';
 
 const UNIT = { propertyId: 'p', unitId: 'u' };
-const RESIDENT = { ...UNIT, firstName: 'Noor', lastName: 'Haddad', email: null, phone: '2065550142' };
+const RESIDENT = {
+  ...UNIT,
+  firstName: 'Noor',
+  lastName: 'Haddad',
+  email: null,
+  phone: '2065550142',
+  moveInDate: '2027-03-14',
+};
 let clock, standIn, platform;
 
 beforeEach(async () => {
@@ -16,7 +23,10 @@ afterEach(() => standIn.stop());
 test('a pairing is read by its key, and a repeated key starts nothing new', async () => {
   const request = { ...UNIT, code: 'LK-7731', deviceCategory: 'lock' };
   expect(await platform.readPairing('k')).toBeNull();
-  expect(await platform.startPairing('k', request)).toEqual({ state: 'pending' });
+  expect(await platform.startPairing('k', request)).toEqual({
+    state: 'pending',
+    message: 'Press the button on the lock',
+  });
   clock += STAND_IN_JOIN_MS;
   const paired = await platform.readPairing('k');
   expect(paired).toMatchObject({ state: 'paired', deviceName: 'Smart lock' });
@@ -58,4 +68,34 @@ test('the platform’s message becomes one short line', async () => {
   const message = `No\0\r\nlease ${'at all '.repeat(500)}`;
   standIn.intercept(() => ({ status: 200, body: { state: 'failed', message } }));
   expect((await platform.moveIn('k', RESIDENT)).message).toMatch(/^No lease [a-z ]{400,500}…$/);
+});
+
+test('a call that certainly did nothing is told apart from one whose outcome is unknown', async () => {
+  const outcomeOf = () => platform.moveIn('k', RESIDENT).catch((error) => error.hadNoEffect);
+  await standIn.setReachable(false);
+  expect(await outcomeOf()).toBe(true);
+  await standIn.setReachable(true);
+  for (const [status, hadNoEffect] of [
+    [401, true],
+    [429, true],
+    [400, false],
+    [404, false],
+    [503, false],
+  ]) {
+    standIn.intercept(() => ({ status, body: {} }));
+    expect(await outcomeOf(), String(status)).toBe(hadNoEffect);
+  }
+  expect(standIn.residentOf('u')).toBeUndefined();
+
+  standIn.intercept((_, answer) => answer() && 'hang up');
+  expect(await outcomeOf()).toBe(false);
+  expect(standIn.residentOf('u')).toEqual(RESIDENT);
+});
+
+test('unknown features are ignored, and null stands for a missing field', async () => {
+  standIn.intercept(() => ({ status: 200, body: { ok: true, features: ['teleport', 7, 'cancel'] } }));
+  expect((await platform.testCredentials()).features).toEqual(['cancel']);
+  const paired = { state: 'paired', deviceId: 'd', deviceName: 'Lock' };
+  standIn.intercept(() => ({ status: 200, body: { ...paired, movedFrom: null, left: null } }));
+  expect(await platform.readPairing('k')).toEqual(paired);
 });

@@ -1,29 +1,9 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 import { type Platform, PlatformError, type PlatformFault } from './platform';
+import { accountReply, moveInReply, pairingReply, refusalReply, removalReply, unitReply } from './replies';
 
 export const PLATFORM_TIMEOUT_MS = 8_000;
 const MAX_REPLY_BYTES = 64 * 1024;
-const MAX_MESSAGE_LENGTH = 500;
-
-/** The platform's words are shown and stored, so they become one short line. A cut falls between words. */
-const words = z.string().transform((text) => {
-  const line = text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
-  if (line.length <= MAX_MESSAGE_LENGTH) return line;
-  return `${line.slice(0, MAX_MESSAGE_LENGTH).replace(/ \S*$/, '')}…`;
-});
-const message = words.pipe(z.string().min(1)).catch('The platform gave no reason');
-const platformId = z.string().regex(/^\P{Cc}{1,200}$/u);
-const failed = z.object({ state: z.literal('failed'), message });
-
-const accountReply = z.object({ ok: z.literal(true), demo: z.boolean().default(false) });
-const unitReply = z.object({ propertyId: platformId, unitId: platformId });
-const pairingReply = z.discriminatedUnion('state', [
-  z.object({ state: z.literal('pending') }),
-  z.object({ state: z.literal('paired'), deviceId: platformId, deviceName: words.catch('') }),
-  failed,
-]);
-const moveInReply = z.discriminatedUnion('state', [z.object({ state: z.literal('done') }), failed]);
-const refusalReply = z.object({ message: words.pipe(z.string().min(1)) });
 
 export interface PlatformLink {
   url: string;
@@ -34,13 +14,14 @@ export interface PlatformLink {
 /** The HTTP client for the protocol in docs/platform.md. */
 export function connectPlatform({ url, apiKey, timeoutMs = PLATFORM_TIMEOUT_MS }: PlatformLink): Platform {
   async function call<Reply>(
+    method: 'GET' | 'POST' | 'PUT' | 'DELETE',
     path: string,
     reply: z.ZodType<Reply>,
     body?: object,
     key?: string,
   ): Promise<Reply> {
     const { status, text } = await exchange(`${url.replace(/\/+$/, '')}${path}`, {
-      method: body ? 'POST' : 'GET',
+      method,
       headers: {
         accept: 'application/json',
         authorization: `Bearer ${apiKey}`,
@@ -59,16 +40,22 @@ export function connectPlatform({ url, apiKey, timeoutMs = PLATFORM_TIMEOUT_MS }
     return answer;
   }
 
+  const pairing = (key: string): string => `/v1/pairings/${encodeURIComponent(key)}`;
+  const moveIn = (key: string): string => `/v1/move-ins/${encodeURIComponent(key)}`;
   return {
-    testCredentials: () => call('/v1/account', accountReply),
-    resolveUnit: (address) => call('/v1/units/resolve', unitReply, address),
-    startPairing: (key, request) => call('/v1/pairings', pairingReply, request, key),
+    testCredentials: () => call('GET', '/v1/account', accountReply),
+    resolveUnit: (address) => call('POST', '/v1/units/resolve', unitReply, address),
+    startPairing: (key, request) => call('POST', '/v1/pairings', pairingReply, request, key),
     readPairing: (key) =>
-      call(`/v1/pairings/${encodeURIComponent(key)}`, pairingReply).catch((error: unknown) => {
+      call('GET', pairing(key), pairingReply).catch((error: unknown) => {
         if (error instanceof PlatformError && error.fault === 'not_found') return null;
         throw error;
       }),
-    moveIn: (key, request) => call('/v1/move-ins', moveInReply, request, key),
+    moveIn: (key, request) => call('POST', '/v1/move-ins', moveInReply, request, key),
+    cancelPairing: (key) => call('DELETE', pairing(key), pairingReply),
+    removeDevice: (key, device) => call('POST', '/v1/removals', removalReply, device, key),
+    correctMoveIn: (key, correction) => call('PUT', moveIn(key), moveInReply, correction),
+    withdrawMoveIn: (key) => call('DELETE', moveIn(key), moveInReply),
   };
 }
 
@@ -84,10 +71,18 @@ async function exchange(url: string, init: RequestInit): Promise<{ status: numbe
       chunks.push(chunk);
     }
     return { status, text: Buffer.concat(chunks).toString() };
-  } catch {
+  } catch (error) {
     // The cause is dropped because it can quote the request's headers.
-    throw new PlatformError(init.signal?.aborted ? 'timeout' : 'unreachable');
+    if (init.signal?.aborted) throw new PlatformError('timeout');
+    throw new PlatformError(neverConnected((error as Error).cause) ? 'unreachable' : 'cut_off');
   }
+}
+
+/** A name with several addresses fails once for each of them. */
+function neverConnected(cause: unknown): boolean {
+  if (cause instanceof AggregateError) return cause.errors.every(neverConnected);
+  const { syscall, code = '' } = (cause ?? {}) as NodeJS.ErrnoException;
+  return syscall === 'connect' || syscall === 'getaddrinfo' || code.includes('CERT');
 }
 
 function faultOf(status: number): PlatformFault {
