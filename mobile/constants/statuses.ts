@@ -1,6 +1,6 @@
 import type { Role } from '@smart-home/domain/schemas/account';
 import type { JobStatus } from '@smart-home/domain/schemas/job';
-import type { TaskStatus } from '@smart-home/domain/schemas/task';
+import type { Task, TaskStatus } from '@smart-home/domain/schemas/task';
 import type { Tone } from './theme';
 
 export interface StatusLook {
@@ -24,6 +24,13 @@ export const TASK_STATUS: Record<TaskStatus, StatusLook> = {
   blocked: { label: 'Blocked', tone: 'pending' },
   rejected: { label: 'Rejected', tone: 'failed' },
 };
+
+const WAIVED: StatusLook = { label: 'Waived', tone: 'submitted' };
+
+/** A waived task counts as done, but never reads as if its work had been. */
+export function taskLook({ status, waiver }: Pick<Task, 'status' | 'waiver'>): StatusLook {
+  return status === 'done' && waiver ? WAIVED : TASK_STATUS[status];
+}
 
 export const WAITING_TO_SEND: StatusLook = { label: 'Waiting to send', tone: 'pending' };
 
