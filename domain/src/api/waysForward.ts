@@ -1,14 +1,17 @@
 import { askRedo } from '../edits/askRedo';
 import { hold } from '../edits/hold';
+import { blockedUnitSchema } from '../schemas/blockedUnit';
 import * as fields from '../schemas/fields';
 import { declineRedoInput, sendBackInput, waiveInput, waiveMoveInsInput } from '../schemas/history';
 import { jobDetailSchema, jobSchema } from '../schemas/job';
+import { qaQuery } from '../schemas/qa';
 import type { Routes } from './route';
 
 const access = 'manager';
 const reply = jobDetailSchema;
 
 export const wayForwardRoutes = {
+  'GET /qa/blocked-units': { summary: 'List units that wait for a manager, longest waiting first', access, query: qaQuery, reply: fields.listOf(blockedUnitSchema) },
   'POST /jobs/:id/hold': {
     summary: 'Report that a unit cannot be done',
     access: 'installer',

@@ -1,5 +1,6 @@
 import type { HistoryEntry } from '../schemas/history';
 import type { JobDetail } from '../schemas/job';
+import type { Review } from '../schemas/review';
 import type { Task } from '../schemas/task';
 import type { Actor } from './tasks';
 
@@ -35,4 +36,9 @@ export function latestEntry(
   taskId: string,
 ): HistoryEntry | undefined {
   return job.history.filter((entry) => entry.kind === kind && entry.taskId === taskId).at(-1);
+}
+
+/** Reviews and exceptions together, oldest first. It goes by rounds, since phones' clocks differ. */
+export function timeline({ reviews, history }: Pick<JobDetail, 'reviews' | 'history'>): (Review | HistoryEntry)[] {
+  return [...reviews, ...history].sort((a, b) => a.round - b.round);
 }

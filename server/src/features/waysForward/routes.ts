@@ -9,6 +9,7 @@ import { lockJobFor, lockJobOfTask, readSelection } from '../jobs/access';
 import { loadJob } from '../jobs/load';
 import { saveJob } from '../jobs/save';
 import { acceptEdit } from '../tasks/accept';
+import { listBlockedUnits } from './blockedUnits';
 import { waiveMoveIns } from './waiveMoveIns';
 
 /** The handler of a manager's ruling on one task. */
@@ -23,6 +24,8 @@ function ruling<Body>(
 }
 
 export const wayForwardHandlers = {
+  'GET /qa/blocked-units': ({ db, caller, query }) => listBlockedUnits(db, caller.orgId, query),
+
   'POST /jobs/:id/hold': transaction({
     load: ({ tx, caller, id }) => lockJobFor(tx, caller, id),
     act: (request, job) => acceptEdit(request, job, { kind: 'hold', ...request.body }),

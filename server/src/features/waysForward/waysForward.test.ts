@@ -89,3 +89,40 @@ test('waiving many move-ins completes the approved jobs and skips the rest', asy
   expect((await crew.manager.call('POST /jobs/waive-move-ins', { body })).items).toEqual([]);
   expect((await read(started)).history).toEqual([]);
 });
+
+test('the Blocked tab lists each waiting unit once, longest first, with what was tried', async () => {
+  const own = await createCrew(server);
+  const { installer, manager } = own;
+  const notice = (reason) => ({ id: randomUUID(), updatedAt: LATEST, reason });
+  const hold = ({ id, scheduledDate }) =>
+    installer.call('POST /jobs/:id/hold', { id, body: { ...notice('No key'), scheduledDate } });
+  const blocked = await own.addJob({ tasks: [TASKS.note, TASKS.checklist] });
+  const held = await own.addJob({ project: await own.addProject('Oak Row') });
+  const asked = await own.submit(await own.addJob());
+  const taskId = blocked.tasks[0].id;
+  const log = { id: randomUUID(), taskId, guideId: 'general', stepsTried: ['Reset it'], outcome: 'unresolved' };
+  await installer.call('POST /troubleshoot-logs', { body: log });
+  for (const act of [
+    () => hold(held),
+    () => editTask(installer, blocked.tasks[0], { status: 'blocked', blockReason: 'No power' }),
+    () => installer.call('POST /tasks/:id/ask-redo', { id: asked.tasks[0].id, body: { ...notice('Typo'), reviewRound: 0 } }),
+    () => hold(blocked),
+  ]) {
+    server.clock.advance(1000);
+    await act();
+  }
+
+  const list = (query) => manager.call('GET /qa/blocked-units', { query });
+  expect(await list({})).toMatchObject({
+    total: 3,
+    items: [
+      { job: { id: held.id, hold: { reason: 'No key' } }, projectName: 'Oak Row rollout', tasks: [] },
+      { job: { id: blocked.id }, tasksOpen: 2, tasks: [{ blockReason: 'No power', stepsTried: ['Reset it'] }] },
+      { job: { id: asked.id }, tasks: [{ redoRequest: { reason: 'Typo' } }] },
+    ],
+  });
+  expect(await list({ propertyId: own.project.propertyId, page: 2, size: 1 })).toMatchObject({
+    total: 2,
+    items: [{ job: { id: asked.id } }],
+  });
+});

@@ -12,6 +12,7 @@ export const wayForwardSamples: Samples<typeof wayForwardRoutes> = async (scene)
   const reviewRound = 0;
   const notice = { updatedAt: LATEST, reason: 'Why' };
   return {
+    'GET /qa/blocked-units': {},
     'POST /jobs/:id/hold': {
       id: job.id,
       body: { id: randomUUID(), ...notice, scheduledDate: job.scheduledDate },

@@ -1,0 +1,39 @@
+import type { HistoryEntry } from '@smart-home/domain/schemas/history';
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { Tag } from '@/components/ui/Tag';
+import type { StatusLook } from '@/constants/statuses';
+import { dateTime } from '@/services/format';
+import { useOrganization } from '@/stores/session';
+
+export const HISTORY_LOOK: Record<HistoryEntry['kind'], StatusLook> = {
+  blocked: { label: 'Blocked', tone: 'pending' },
+  held: { label: 'On hold', tone: 'pending' },
+  redo_asked: { label: 'Redo asked', tone: 'pending' },
+  redo_declined: { label: 'Redo declined', tone: 'waiting' },
+  sent_back: { label: 'Sent back', tone: 'failed' },
+  waived: { label: 'Waived', tone: 'waiting' },
+  task_deleted: { label: 'Task deleted', tone: 'failed' },
+};
+
+export function HistoryCard({ entry }: { entry: HistoryEntry }): ReactElement {
+  const organization = useOrganization();
+  return (
+    <Card>
+      <Column gap="xs">
+        <Row spread>
+          <Column grow>
+            <AppText variant="strong">{entry.title ?? 'Can’t do this unit'}</AppText>
+          </Column>
+          <Tag {...HISTORY_LOOK[entry.kind]} />
+        </Row>
+        <AppText variant="caption" ink="muted">
+          {`${entry.memberName} · ${dateTime(entry.at, organization)}`}
+        </AppText>
+        {entry.reason !== '' && <AppText>{entry.reason}</AppText>}
+      </Column>
+    </Card>
+  );
+}
