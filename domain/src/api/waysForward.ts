@@ -11,7 +11,12 @@ const access = 'manager';
 const reply = jobDetailSchema;
 
 export const wayForwardRoutes = {
-  'GET /qa/blocked-units': { summary: 'List units that wait for a manager, longest waiting first', access, query: qaQuery, reply: fields.listOf(blockedUnitSchema) },
+  'GET /qa/blocked-units': {
+    summary: 'List units that wait for a manager, longest waiting first',
+    access,
+    query: qaQuery,
+    reply: fields.listOf(blockedUnitSchema),
+  },
   'POST /jobs/:id/hold': {
     summary: 'Report that a unit cannot be done',
     access: 'installer',

@@ -39,6 +39,9 @@ export function latestEntry(
 }
 
 /** Reviews and exceptions together, oldest first. It goes by rounds, since phones' clocks differ. */
-export function timeline({ reviews, history }: Pick<JobDetail, 'reviews' | 'history'>): (Review | HistoryEntry)[] {
+export function timeline({
+  reviews,
+  history,
+}: Pick<JobDetail, 'reviews' | 'history'>): (Review | HistoryEntry)[] {
   return [...reviews, ...history].sort((a, b) => a.round - b.round);
 }

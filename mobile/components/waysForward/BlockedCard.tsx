@@ -55,7 +55,13 @@ export function BlockedCard({ unit, onRule, onReschedule }: Props): ReactElement
         </Cause>
       ))}
       {asked.map((task) => (
-        <Cause key={task.id} label="Redo asked" title={task.title} reason={task.redoRequest?.reason} tried={task}>
+        <Cause
+          key={task.id}
+          label="Redo asked"
+          title={task.title}
+          reason={task.redoRequest?.reason}
+          tried={task}
+        >
           <Row>
             {ruling('Send back', task.isMoveIn ? 'reopenMoveIn' : 'sendBack', task)}
             {ruling('Decline', 'decline', task)}

@@ -38,7 +38,9 @@ export function RulingSheet({ ruling, onClose }: { ruling: Ruling; onClose: () =
     setTried(true);
     const task = tasks.find(({ id }) => id === taskId);
     if (!task || !words.trim()) return;
-    const ruled = await kind.send({ id: task.id, jobId: job.id }, words, round.current, key).catch(afterFailure);
+    const ruled = await kind
+      .send({ id: task.id, jobId: job.id }, words, round.current, key)
+      .catch(afterFailure);
     const reviews = thenReview && submitRefusal(ruled) === null;
     if (reviews) await submitForReview(ruled);
     onClose();

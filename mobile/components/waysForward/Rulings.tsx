@@ -39,9 +39,7 @@ export function Rulings({ job, task }: { job: JobDetail; task: Task }): ReactEle
   return (
     <>
       {offers.length > 0 && <Row>{offers}</Row>}
-      {ruling && (
-          <RulingSheet ruling={ruling} onClose={() => setRuling(undefined)} />
-      )}
+      {ruling && <RulingSheet ruling={ruling} onClose={() => setRuling(undefined)} />}
     </>
   );
 }

@@ -24,7 +24,12 @@ interface Kind {
   draft?: (task: RuledTask) => string | null | undefined;
   usual?: string[];
   done: string;
-  send: (task: { id: string; jobId: string }, words: string, reviewRound: number, key: string) => Promise<JobDetail>;
+  send: (
+    task: { id: string; jobId: string },
+    words: string,
+    reviewRound: number,
+    key: string,
+  ) => Promise<JobDetail>;
 }
 
 const WAIVE: Kind = {
@@ -43,7 +48,8 @@ const SEND_BACK: Kind = {
   field: 'Comment',
   missing: 'Say what to redo',
   effect: (job) => {
-    const reopens = job.status === 'in_progress' || job.status === 'rejected' ? '' : ' The unit then needs QA again.';
+    const reopens =
+      job.status === 'in_progress' || job.status === 'rejected' ? '' : ' The unit then needs QA again.';
     return job.assigneeId === null || job.needsReassigning
       ? `This unit has no installer, so give it one in Edit job.${reopens}`
       : `${job.assigneeName} sees this and redoes the task.${reopens}`;

@@ -15,10 +15,14 @@ export function dskOf(blocks: number[]): string {
 
 export const Z_WAVE_CLASS = { lock: 0x40, dimmer: 0x11 };
 
-export function zWaveQr(blocks: number[], deviceClass: number = Z_WAVE_CLASS.lock): string {
+export function zWaveQr(
+  blocks: number[],
+  deviceClass: number = Z_WAVE_CLASS.lock,
+  { smartStart = true, keys = 135 } = {},
+): string {
   const productType = `0010${pad(deviceClass * 256 + 1, 5)}00768`;
-  const body = `135${dskOf(blocks).replaceAll('-', '')}${productType}022000144000010000200257`;
-  return `9001${pad(createHash('sha1').update(body).digest().readUInt16BE(), 5)}${body}`;
+  const body = `${pad(keys, 3)}${dskOf(blocks).replaceAll('-', '')}${productType}022000144000010000200257`;
+  return `900${Number(smartStart)}${pad(createHash('sha1').update(body).digest().readUInt16BE(), 5)}${body}`;
 }
 
 export function matterDigits(passcode: number): string {

@@ -5,7 +5,7 @@ const MAX_BLOCK = 65_535;
 const SHORTEST_QR = 90;
 
 /** Z-Wave's generic device classes, for those that clearly are one of our categories. */
-const CATEGORIES: Record<number, string> = {
+export const Z_WAVE_CATEGORIES: Record<number, string> = {
   0x07: 'sensor',
   0x08: 'thermostat',
   0x10: 'switch',
@@ -26,7 +26,7 @@ export async function readZWaveQr(text: string): Promise<Reading | undefined> {
   }
   try {
     const { dsk, genericDeviceClass } = await parseQRCodeString(code);
-    return { ...fromDsk(dsk), code, category: CATEGORIES[genericDeviceClass] };
+    return { ...fromDsk(dsk), code, category: Z_WAVE_CATEGORIES[genericDeviceClass] };
   } catch {
     const cause = code.length < SHORTEST_QR ? 'is cut short' : 'is damaged: its checksum is wrong';
     return { refusal: `This Z-Wave QR code ${cause}. Scan it again, or type the DSK printed beside it.` };

@@ -22,8 +22,15 @@ export async function listBlockedUnits(db: Db, orgId: string, query: QaQuery): P
   const units = [...groupsOf(waits, ({ jobId }) => jobId).values()].map(([first]) => first);
   const page = units.slice(offsetOf(query), offsetOf(query) + query.size);
 
-  const jobs = await loadJobs(db, page.map(({ jobId }) => jobId));
-  const projects = await db.selectFrom('projects').select(['id', 'name']).where('id', 'in', ['', ...jobs.map(({ projectId }) => projectId)]).execute();
+  const jobs = await loadJobs(
+    db,
+    page.map(({ jobId }) => jobId),
+  );
+  const projects = await db
+    .selectFrom('projects')
+    .select(['id', 'name'])
+    .where('id', 'in', ['', ...jobs.map(({ projectId }) => projectId)])
+    .execute();
   const items = page.flatMap(({ jobId, since }) =>
     jobs
       .filter(({ id }) => id === jobId)
@@ -57,7 +64,10 @@ async function readWaits(db: Db, orgId: string, propertyId: string | undefined):
     .select(['jobId', 'updatedAt as since'])
     .where('status', '=', sql.lit('blocked'))
     .execute();
-  const asked = await tasks.select(['jobId', 'redoRequest as notice']).where('redoRequest', 'is not', null).execute();
+  const asked = await tasks
+    .select(['jobId', 'redoRequest as notice'])
+    .where('redoRequest', 'is not', null)
+    .execute();
   const held = await db
     .selectFrom('jobs')
     .select(['id as jobId', 'hold as notice', 'propertyId'])

@@ -100,12 +100,22 @@ test('the Blocked tab lists each waiting unit once, longest first, with what was
   const held = await own.addJob({ project: await own.addProject('Oak Row') });
   const asked = await own.submit(await own.addJob());
   const taskId = blocked.tasks[0].id;
-  const log = { id: randomUUID(), taskId, guideId: 'general', stepsTried: ['Reset it'], outcome: 'unresolved' };
+  const log = {
+    id: randomUUID(),
+    taskId,
+    guideId: 'general',
+    stepsTried: ['Reset it'],
+    outcome: 'unresolved',
+  };
   await installer.call('POST /troubleshoot-logs', { body: log });
   for (const act of [
     () => hold(held),
     () => editTask(installer, blocked.tasks[0], { status: 'blocked', blockReason: 'No power' }),
-    () => installer.call('POST /tasks/:id/ask-redo', { id: asked.tasks[0].id, body: { ...notice('Typo'), reviewRound: 0 } }),
+    () =>
+      installer.call('POST /tasks/:id/ask-redo', {
+        id: asked.tasks[0].id,
+        body: { ...notice('Typo'), reviewRound: 0 },
+      }),
     () => hold(blocked),
   ]) {
     server.clock.advance(1000);
@@ -117,7 +127,11 @@ test('the Blocked tab lists each waiting unit once, longest first, with what was
     total: 3,
     items: [
       { job: { id: held.id, hold: { reason: 'No key' } }, projectName: 'Oak Row rollout', tasks: [] },
-      { job: { id: blocked.id }, tasksOpen: 2, tasks: [{ blockReason: 'No power', stepsTried: ['Reset it'] }] },
+      {
+        job: { id: blocked.id },
+        tasksOpen: 2,
+        tasks: [{ blockReason: 'No power', stepsTried: ['Reset it'] }],
+      },
       { job: { id: asked.id }, tasks: [{ redoRequest: { reason: 'Typo' } }] },
     ],
   });
