@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { editTask } from '../../server/src/client/actions';
 import { TASKS } from '../../server/src/testing/crew';
 import { kinds, useField } from './setUp';
 
@@ -57,6 +58,10 @@ test('an edit made before seeing a rejection loses, however late its stamp, and 
   expect(phone.state.jobs[job.id]).toEqual(await field.onServer(job));
   expect(phone.state.jobs[job.id]!.tasks[0]).toMatchObject({ status: 'rejected', qaComment: 'Say more' });
 
+  await phone.member.retry(job.id, {
+    part: taskId,
+    replacing: { texts: ['All in order'], items: undefined },
+  });
   await phone.member.retry(job.id);
   await phone.runSync();
   expect(await field.onServer(job)).toMatchObject({ status: 'submitted', tasks: [done('Made blind')] });
@@ -83,10 +88,12 @@ test('the later of two phones’ edits wins, even from the phone with the slower
   expect(kinds(phone)).toEqual([]);
 });
 
-test('a blocker that a successful pairing overtook, and a Submit made elsewhere, bother nobody', async () => {
+test('a Resume that a successful pairing overtook, and a Submit made elsewhere, bother nobody', async () => {
   await field.crew.link();
   const { job, taskId, phone } = await field.working(TASKS.pairing);
   phone.member.editTask(job.id, taskId, { status: 'blocked', blockReason: 'No power' });
+  await phone.runSync();
+  phone.member.editTask(job.id, taskId, { status: 'todo' });
   await field.crew.finishTasks(job);
   await phone.member.pull();
   phone.member.submitJob(job.id);
@@ -108,4 +115,40 @@ test('work on a task that a manager deleted is set aside with its text', async (
       setAside: { code: 'not_found' },
     },
   ]);
+});
+
+test('a pairing never supersedes typed text: a note on the rework and a blocker are set aside', async () => {
+  const { crew } = field;
+  await crew.link();
+  const { job, taskId, phone } = await field.working(TASKS.pairing, TASKS.pairing);
+  await crew.submit(job);
+  await crew.review(job, { [taskId]: 'It is loose', [job.tasks[1]!.id]: 'It is crooked' });
+  await phone.runSync();
+  phone.member.editTask(job.id, taskId, done('Tightened both screws'));
+  phone.member.editTask(job.id, job.tasks[1]!.id, { status: 'blocked', blockReason: 'No level' });
+  field.server.clock.advance(MINUTE_MS);
+  for (const task of job.tasks)
+    await editTask(crew.manager, task, { ...done('Looks fine now'), reviewRound: 1 });
+  await phone.runSync();
+  await phone.restart();
+
+  expect(phone.state.queue).toMatchObject([
+    { edit: done('Tightened both screws'), setAside: { code: 'stale_write' } },
+    { edit: { blockReason: 'No level' }, setAside: { code: 'stale_write' } },
+  ]);
+});
+
+test('a Resume made before a block reason was changed does not erase the new reason', async () => {
+  const { job, taskId, phone } = await field.working(TASKS.note);
+  phone.member.editTask(job.id, taskId, { status: 'blocked', blockReason: 'No power' });
+  await phone.runSync();
+  field.server.clock.advance(2 * MINUTE_MS);
+  phone.member.editTask(job.id, taskId, { status: 'todo' });
+  field.server.clock.advance(3 * MINUTE_MS);
+  await editTask(field.crew.manager, job.tasks[0]!, { status: 'blocked', blockReason: 'Gas smell' });
+  await phone.runSync();
+
+  expect(kinds(phone)).toEqual(['task: stale_write']);
+  expect(await phone.member.retry(job.id)).toBe(0);
+  expect((await field.onServer(job)).tasks[0]).toMatchObject({ status: 'blocked', blockReason: 'Gas smell' });
 });

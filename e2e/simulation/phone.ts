@@ -12,6 +12,8 @@ export interface Packet {
   headers: Record<string, string>;
   body?: string | Uint8Array;
   signal: AbortSignal;
+  /** An upload's. */
+  onProgress?: (sent: number, total: number) => void;
 }
 
 export interface Answer {
@@ -43,6 +45,8 @@ export class Phone {
   network = this.direct;
   skewMs = 0;
   diskFull = false;
+  /** How many characters storage holds. As in a browser, a write keeps the pairs that fitted. */
+  quota = Infinity;
   /** Storage removals are lost, as when the app is killed halfway through a save. */
   dying = false;
   timers = new Set<{ run: () => void; delayMs: number }>();
@@ -62,6 +66,10 @@ export class Phone {
 
   get state() {
     return this.sync.store.getState();
+  }
+
+  get storedSize() {
+    return [...this.stored].reduce((sum, [key, value]) => sum + key.length + value.length, 0);
   }
 
   signIn({ email, password }: MemberClient) {
@@ -104,7 +112,12 @@ export class Phone {
       multiGet: alive((keys) => keys.map((key) => [key, this.stored.get(key) ?? null] as const)),
       multiSet: alive((pairs) => {
         if (this.diskFull) throw new Error('database or disk is full');
-        for (const [key, value] of pairs) this.stored.set(key, value);
+        let used = this.quota === Infinity ? 0 : this.storedSize;
+        for (const [key, value] of pairs) {
+          used += value.length - (this.stored.get(key)?.length ?? -key.length);
+          if (used > this.quota) throw new Error('QuotaExceededError');
+          this.stored.set(key, value);
+        }
       }),
       multiRemove: alive((keys) => keys.forEach((key) => this.dying || this.stored.delete(key))),
     };
@@ -130,6 +143,8 @@ export class Phone {
           this.files.set(id, this.jpeg);
         }),
         has: alive((id) => this.files.has(id)),
+        copy: alive((id, newId) => void this.files.set(newId, this.files.get(id)!)),
+        markUploaded: alive((id) => void this.files.delete(id)),
         remove: alive((id) => void this.files.delete(id)),
         upload: async (id, url, init) => {
           if (!this.files.has(id)) throw new Error('No such file');

@@ -105,13 +105,66 @@ test('signing out leaves no job on the phone that has no unsent work', async () 
   expect(phone.keychain.token).toBeNull();
 });
 
-test('a Wi-Fi sign-in page is no answer', async () => {
-  const { job, phone } = await field.working(TASKS.note);
-  phone.member.startJob(job.id);
-  for (const status of [200, 401, 403]) {
-    phone.network = async () => ({ status, body: '<html>Accept our terms</html>' });
-    await phone.runSync();
-    expect(kinds(phone)).toEqual(['start']);
-    expect(phone.sync.device.getState().online).toBe(false);
+test('what a proxy or a Wi-Fi sign-in page says neither accepts nor refuses an edit, nor signs anyone out', async () => {
+  const { job, taskId, phone } = await field.working(TASKS.photo);
+  const other = await field.crew.addJob();
+  await phone.member.addPhoto(job.id, taskId, 'camera');
+  const bodies = [
+    '<html>Accept our terms</html>',
+    '{"login":"required"}',
+    '{"message":"Blocked"}',
+    '{"job":null}',
+    '',
+  ];
+  for (const status of [200, 204, 401, 403, 404]) {
+    for (const body of bodies) {
+      phone.network = async () => ({ status, body });
+      await phone.runSync();
+      expect(phone.sync.device.getState().online).toBe(false);
+      phone.network = async (packet) => (packet.method === 'PUT' ? { status, body } : phone.direct(packet));
+      await phone.runSync();
+      expect([kinds(phone), phone.files.size]).toEqual([['addPhoto'], 1]);
+    }
   }
+  phone.network = async () => ({
+    status: 200,
+    body: JSON.stringify({ job: other }),
+    serverTime: String(field.server.clock.now()),
+  });
+  await phone.member.sendAll();
+  expect(kinds(phone)).toEqual(['addPhoto']);
 });
+
+test('a member who leaves is named on no teammate’s phone', async () => {
+  const { crew } = field;
+  const colleague = await crew.addMember('installer', 'Cleo Colleague');
+  const [finished, reviewed] = [await crew.addJob({ assignee: colleague }), await crew.addJob()];
+  await crew.finishTasks(finished, colleague);
+  await crew.manager.call('PATCH /jobs/:id', { id: finished.id, body: { assigneeId: crew.installer.id } });
+  await crew.submit(reviewed);
+  await crew.review(reviewed);
+  const phone = await field.phoneOf();
+  const held = () => JSON.stringify([phone.state.jobs, ...phone.stored.values()]);
+  expect(held()).toMatch(/Cleo Colleague.*Mia Manager/);
+
+  await crew.admin.call('DELETE /members/:id', { id: colleague.id });
+  await crew.manager.call('POST /me/deletion-requests');
+  await phone.runSync();
+  expect(held()).not.toMatch(/Cleo Colleague|Mia Manager/);
+});
+
+test.each([false, true])(
+  'a deleted account leaves nothing on its phone (signed out first: %s)',
+  async (first) => {
+    const { job, taskId, phone } = await field.working(TASKS.photo, TASKS.note);
+    phone.member.editTask(job.id, job.tasks[1]!.id, { result: { text: 'Sent' } });
+    await phone.runSync();
+    await phone.member.addPhoto(job.id, taskId, 'camera');
+    await phone.sync.api('POST /me/deletion-requests');
+    if (first) await phone.runSync();
+    await phone.sync.erase(field.crew.installer.id);
+
+    expect([...phone.stored.keys()].filter((key) => !key.endsWith('clockOffset'))).toEqual([]);
+    expect([phone.files.size, phone.keychain.token]).toEqual([0, null]);
+  },
+);

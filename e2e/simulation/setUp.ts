@@ -23,6 +23,21 @@ export function useField() {
       return { job, taskId: job.tasks[0]!.id, phone: await field.phoneOf() };
     },
 
+    /** Jobs with these tasks, assigned to the installer for a date. */
+    async assignMany(count: number, tasks: NonNullable<JobOptions['tasks']>, scheduledDate: string) {
+      const { manager, installer, project } = field.crew;
+      const unitLabels = Array.from({ length: count }, (_, index) => `${scheduledDate}-${index}`);
+      const { items } = await manager.call('POST /projects/:id/jobs', {
+        id: project.id,
+        body: { unitLabels },
+      });
+      const jobIds = items.map(({ id }) => id);
+      const { id } = await manager.call('POST /templates', { body: { name: scheduledDate, tasks } });
+      await manager.call('POST /templates/:id/apply', { id, body: { jobIds } });
+      await manager.call('POST /jobs/assign', { body: { jobIds, assigneeId: installer.id, scheduledDate } });
+      return jobIds;
+    },
+
     onServer: ({ id }: { id: string }) => field.crew.manager.call('GET /jobs/:id', { id }),
   };
   beforeAll(async () => void (field.server = await startTestServer()));

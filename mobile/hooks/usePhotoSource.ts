@@ -9,11 +9,6 @@ import { useOnline } from './useSync';
 
 type Size = 'thumbnail' | 'full';
 
-async function localSource(photoId: string): Promise<ImageSource | undefined> {
-  const uri = await localPhotoUri(photoId);
-  return uri ? { uri } : undefined;
-}
-
 async function serverSource(photoId: string, size: Size): Promise<ImageSource> {
   const { path } = addressOf(size === 'full' ? 'GET /photos/:id/file' : 'GET /photos/:id/thumbnail', {
     id: photoId,
@@ -24,7 +19,18 @@ async function serverSource(photoId: string, size: Size): Promise<ImageSource> {
   return { uri, cacheKey: uri, headers: { Authorization: `Bearer ${token}` } };
 }
 
-/** The file on this phone until the server has it. Undefined while loading, and when neither has the file. */
+async function findSource(
+  id: string,
+  size: Size,
+  uploaded: boolean,
+  online: boolean,
+): Promise<ImageSource | undefined> {
+  const uri = await localPhotoUri(id, size === 'thumbnail' || !online).catch(() => undefined);
+  if (uri) return { uri };
+  return uploaded ? serverSource(id, size) : undefined;
+}
+
+/** The file on this phone, or else the server's. Undefined while loading, and when neither has the file. */
 export function usePhotoSource(
   photo: Pick<Photo, 'id' | 'uploadState'>,
   size: Size,
@@ -36,7 +42,7 @@ export function usePhotoSource(
 
   useEffect(() => {
     let wanted = true;
-    (uploaded ? serverSource(id, size) : localSource(id)).then(
+    findSource(id, size, uploaded, online).then(
       (source) => wanted && setFound({ id, source }),
       () => wanted && setFound(undefined),
     );

@@ -7,8 +7,8 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { sync } from '@/services/device';
 import type { SaveState } from '@/services/sync/disk';
-import { noReply, RequestError } from '@/services/sync/requestError';
-import { isWaiting, type SyncState } from '@/services/sync/state';
+import { hasStatus, noReply, RequestError } from '@/services/sync/requestError';
+import { isWaiting, type QueuedEdit, type SyncState } from '@/services/sync/state';
 import { currentJob } from '@/services/edits';
 import { useMember, useOrganization } from '@/stores/session';
 import { useDeviceStore, useSyncStore } from '@/stores/sync';
@@ -33,10 +33,19 @@ function useJob(jobId: string): JobDetail | undefined {
   return useSyncStore(({ jobs }) => jobs[jobId]);
 }
 
+export interface GoneJob {
+  jobId: string;
+  /** Known if the screen showed the job before it went. */
+  unitLabel: string | undefined;
+  cause: 'reassigned' | 'deleted';
+}
+
 interface OpenJob {
   job: JobDetail | undefined;
   /** Why there is no job to show. */
   error: RequestError | null;
+  /** Set when that is because the member may no longer see it. */
+  gone: GoneJob | undefined;
   retry: () => void;
 }
 
@@ -47,6 +56,8 @@ export function useOpenJob(jobId: string): OpenJob {
   const online = useOnline();
   const [failure, setFailure] = useState<{ jobId: string; error: RequestError } | null>(null);
   const missing = job === undefined;
+  const [seen, setSeen] = useState<Pick<JobDetail, 'id' | 'unitLabel'>>();
+  if (job && (job.id !== seen?.id || job.unitLabel !== seen.unitLabel)) setSeen(job);
 
   const load = useCallback(() => {
     sync
@@ -73,13 +84,34 @@ export function useOpenJob(jobId: string): OpenJob {
     if (missing) load();
   }, [load, missing, online]);
 
-  return { job, error: missing && failure?.jobId === jobId ? failure.error : null, retry };
+  const error = missing && failure?.jobId === jobId ? failure.error : null;
+  const unitLabel = seen?.id === jobId ? seen.unitLabel : undefined;
+  const cause = error?.status === 403 ? 'reassigned' : 'deleted';
+  return { job, error, retry, gone: hasStatus(error, 403, 404) ? { jobId, unitLabel, cause } : undefined };
 }
 
 /** Whether a job's Submit still waits to be sent. */
 export function useSubmitUnsent(jobId: string): boolean {
   return useSyncStore(({ queue }) =>
     queue.some((queued) => queued.jobId === jobId && queued.edit.kind === 'submit' && isWaiting(queued)),
+  );
+}
+
+/** The latest Done or Submit that `undo` can still take back, of one job or of any. */
+export function useUndoable(jobId?: string): QueuedEdit | undefined {
+  return useSyncStore(({ queue, undoable }) =>
+    queue
+      .filter(
+        (queued) => undoable.includes(queued.id) && isWaiting(queued) && (!jobId || queued.jobId === jobId),
+      )
+      .at(-1),
+  );
+}
+
+/** The ids of the jobs that have work waiting to be sent. */
+export function useWaitingJobIds(): string[] {
+  return useSyncStore(
+    useShallow(({ queue }) => [...new Set(queue.filter(isWaiting).map(({ jobId }) => jobId))]),
   );
 }
 

@@ -27,16 +27,18 @@ export async function invalidate(...names: string[]): Promise<void> {
 }
 
 const isLive = ({ meta, state }: Query): boolean => meta === LIVE || state.status === 'error';
+const mayChange = ({ observers }: Query): boolean =>
+  !observers.some(({ options }) => options.staleTime === Infinity);
 
 // A fetch under way is not cancelled, or steady events would keep a slow link from ever finishing one.
 // It may have read before the change, so another follows it.
-async function refreshLists(): Promise<void> {
-  const underWay = queryClient.isFetching({ predicate: isLive }) > 0;
-  await queryClient.invalidateQueries({ predicate: isLive }, { cancelRefetch: false });
-  if (underWay) await queryClient.invalidateQueries({ predicate: isLive }, { cancelRefetch: false });
+async function refreshLists(predicate: (query: Query) => boolean): Promise<void> {
+  const underWay = queryClient.isFetching({ predicate }) > 0;
+  await queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+  if (underWay) await queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
 }
 
-staleLists.subscribe(() => void refreshLists());
+staleLists.subscribe(({ scope }) => void refreshLists(scope === 'all' ? mayChange : isLive));
 
 sync.session.subscribe(({ member }, before) => {
   if (before.member && member?.id !== before.member.id) queryClient.clear();

@@ -31,3 +31,6 @@ export const editTask: MemberSync['editTask'] = (...args) => memberSync().editTa
 export const removePhoto: MemberSync['removePhoto'] = (...args) => memberSync().removePhoto(...args);
 export const logTroubleshooting: MemberSync['logTroubleshooting'] = (...args) =>
   memberSync().logTroubleshooting(...args);
+export const holdJob: MemberSync['holdJob'] = (...args) => memberSync().holdJob(...args);
+export const askRedo: MemberSync['askRedo'] = (...args) => memberSync().askRedo(...args);
+export const undo: MemberSync['undo'] = (...args) => memberSync().undo(...args);

@@ -3,12 +3,13 @@ import { AppState } from 'react-native';
 import { followBrowser } from './browser';
 import { API_URL } from './config';
 import { sync } from './device';
+import { keepCopies } from './photos/offlineCopies';
 import { createRealtime } from './realtime';
 import { markListsStale } from './staleLists';
 
 const BEAT_MS = 5_000;
 const BEATS_WITHOUT_SOCKET = 3;
-/** Guides and templates have no event, and a fetch that followed one may have failed. */
+/** A fetch that followed an event may have failed. */
 const BEATS_WITH_SOCKET = 24;
 const AFTER_FIRST_PAINT_MS = 1_000;
 
@@ -55,6 +56,7 @@ function followServer(): () => void {
   }, BEAT_MS);
   const focus = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
   const stopWatching = sync.device.subscribe(({ online }, before) => online && !before.online && catchUp());
+  const stopKeeping = keepCopies();
   void sync.run();
 
   return () => {
@@ -62,6 +64,7 @@ function followServer(): () => void {
     clearInterval(heart);
     focus.remove();
     stopWatching();
+    stopKeeping();
     realtime.close();
   };
 }
@@ -78,6 +81,7 @@ export function goLive(): void {
     stop?.();
     stop = member ? followServer() : undefined;
   });
+  AppState.addEventListener('change', (state) => sync.setInBackground(state === 'background'));
   watchConnection();
   followBrowser();
 }

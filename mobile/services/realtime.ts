@@ -7,8 +7,14 @@ import { currentJob, refreshJob } from './edits';
 
 /** Long enough for the reply to this phone's own write to arrive, which makes the fetch needless. */
 const JOB_DELAY_MS = 250;
-/** A manager hears of every tick in the organization, so lists are fetched at most this often. */
+/** A manager hears of every change in the organization, so lists are fetched at most this often. */
 const LISTS_DELAY_MS = 1_000;
+
+interface JobEvent {
+  jobId: string;
+  version?: number;
+  draft?: boolean;
+}
 
 export interface Realtime {
   isConnected: () => boolean;
@@ -17,7 +23,7 @@ export interface Realtime {
   close: () => void;
 }
 
-export function createRealtime(onConnect: () => void): Realtime {
+export function createRealtime(catchUp: () => void): Realtime {
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
   let socket: Socket<ServerEvents> | undefined;
   let closed = false;
@@ -35,11 +41,19 @@ export function createRealtime(onConnect: () => void): Realtime {
     timers.set(key, setTimeout(run, delayMs));
   }
 
-  function onJobChanged({ jobId, version = Infinity }: { jobId: string; version?: number }): void {
-    soon('lists', LISTS_DELAY_MS, markListsStale);
-    // A job that the phone does not hold may be a new assignment.
-    if (!currentJob(jobId)) return soon('assignments', LISTS_DELAY_MS, () => sync.forMember()?.pull());
-    soon(jobId, JOB_DELAY_MS, () => (currentJob(jobId)?.version ?? 0) < version && refreshJob(jobId));
+  function onJobChanged({ jobId, version = Infinity, draft }: JobEvent): void {
+    if (!draft) soon('lists', LISTS_DELAY_MS, markListsStale);
+    if (currentJob(jobId)) {
+      soon(jobId, JOB_DELAY_MS, () => (currentJob(jobId)?.version ?? 0) < version && refreshJob(jobId));
+    } else if (!draft) {
+      // A job that the phone does not hold may be a new assignment.
+      soon('assignments', LISTS_DELAY_MS, () => sync.forMember()?.pull());
+    }
+  }
+
+  function onOrganizationChanged(): void {
+    void sync.forMember()?.pull();
+    markListsStale('all');
   }
 
   async function open(): Promise<void> {
@@ -55,7 +69,8 @@ export function createRealtime(onConnect: () => void): Realtime {
           () => socket?.disconnect(),
         ),
     });
-    socket.on('connect', onConnect);
+    socket.on('connect', catchUp);
+    socket.on('organization:updated', () => soon('organization', JOB_DELAY_MS, onOrganizationChanged));
     socket.on('job:updated', onJobChanged);
     socket.on('pairing:updated', onJobChanged);
     socket.on('qa:submitted', () => soon('lists', LISTS_DELAY_MS, markListsStale));

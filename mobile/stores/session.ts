@@ -3,6 +3,7 @@ import { useStore, type StoreApi, type UseBoundStore } from 'zustand';
 import { sync } from '@/services/device';
 import type { Account, SessionState } from '@/services/sync/state';
 import { goLive } from '@/services/live';
+import { pruneCopies } from '@/services/photos/offlineCopies';
 import { recoverPhotos } from '@/services/photos/recover';
 
 function useSessionState<Slice>(select: (session: SessionState) => Slice = (all) => all as Slice): Slice {
@@ -46,4 +47,13 @@ export const startSession: typeof sync.signIn = (name, input) => {
   return sync.signIn(name, input);
 };
 
-export const signOut: () => Promise<void> = sync.signOut;
+export async function signOut(): Promise<void> {
+  await sync.signOut();
+  await Promise.allSettled([pruneCopies()]);
+}
+
+/** For an account that was just deleted: nothing of it stays on the phone, unsent work included. */
+export async function eraseAccount(memberId: string): Promise<void> {
+  await sync.erase(memberId);
+  await signOut();
+}

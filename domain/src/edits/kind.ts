@@ -24,11 +24,17 @@ export interface Delivery {
   upload: (photoId: string) => Promise<JobDetail>;
 }
 
-export interface Description {
+/** Work as an installer would know it again. */
+export interface Content {
+  /** What was typed. */
+  texts?: string[];
+  /** Checklist items and troubleshooting steps. */
+  items?: { label: string; ticked: boolean }[];
+}
+
+export interface Description extends Content {
   /** What was done, such as "Ticks" and "Done". */
   words: string[];
-  /** What the installer typed. */
-  texts?: string[];
 }
 
 /** All that one kind of edit means. */
@@ -44,7 +50,10 @@ export interface EditKind<Own, Input extends Schema = Schema> {
   isAlreadySo(job: JobDetail, edit: Own): boolean;
   /** Whether a later edit of the job must be set aside when this one is. */
   isNeededBy?(edit: Own, later: Edit): boolean;
-  describe(edit: Own): Description;
+  /** The job's own work, if sending this set-aside edit again would replace some of it. */
+  replaces?(job: JobDetail, edit: Own): Content | undefined;
+  /** The job is absent when it has left the phone. */
+  describe(edit: Own, job?: JobDetail): Description;
 }
 
 export function withRound<Intent>(

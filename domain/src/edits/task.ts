@@ -10,7 +10,7 @@ import { doneProblem, rulesOf } from '../rules/taskTypes';
 import type { JobDetail } from '../schemas/job';
 import type { Task, TaskResult } from '../schemas/task';
 import type { Edit } from './edit';
-import { type EditKind, type InputOf, schema } from './kind';
+import { type Content, type EditKind, type InputOf, schema } from './kind';
 
 const input = schema(({ z, round, stamp, text, blockReason }) =>
   z.object({
@@ -46,15 +46,24 @@ export const task: EditKind<TaskEdit, typeof input> = {
   isAlreadySo(job, edit) {
     const current = taskIn(job, edit.taskId);
     if (!current) return false;
-    // The platform's success supersedes any edit of its task.
-    return holds(current, edit) || (current.status === 'done' && pairedDevice(current) !== undefined);
+    if (holds(current, edit)) return true;
+    // The platform's success supersedes a change of status, but never typed text.
+    const isPaired = current.status === 'done' && pairedDevice(current) !== undefined;
+    return isPaired && textsOf(edit).every((text) => textsOf(current).includes(text));
+  },
+  replaces(job, edit) {
+    const current = taskIn(job, edit.taskId);
+    if (!current || !wouldReplace(current, edit)) return undefined;
+    return { texts: textsOf(current), items: itemsOf(current.result, checklistOf(current)) };
   },
   isNeededBy: (edit, later) => isDone(edit) && later.kind === 'submit',
-  describe: ({ result, status, blockReason }) => ({
+  describe: ({ result, status, blockReason, items, taskId }, job) => ({
     words: [result && (result.checked ? 'Ticks' : 'Note'), status && STATUS_WORDS[status]].flatMap(
       (word) => word ?? [],
     ),
-    texts: [result?.text, blockReason].flatMap((text) => text || []),
+    texts: textsOf({ result, blockReason }),
+    // 0.1.0 queued ticks without their items.
+    items: itemsOf(result, items ?? checklistOf(job && taskIn(job, taskId))),
   }),
 };
 
@@ -123,4 +132,32 @@ function holds(current: Task, edit: TaskEdit): boolean {
     (!result || isEqual(current.result, result)) &&
     (!blockReason || current.blockReason === blockReason)
   );
+}
+
+/** Carrying on from what the task holds replaces nothing, unless the task changed after the edit was made. */
+function wouldReplace(current: Task, edit: TaskEdit): boolean {
+  if (current.blockReason && edit.status && edit.blockReason !== current.blockReason) return true;
+  const [mine, theirs] = [resultIn(current, edit), current.result];
+  if (!mine || !theirs || isEqual(mine, theirs)) return false;
+  const keepsText = (mine.text ?? '').startsWith(theirs.text ?? '');
+  const keepsTicks = (theirs.checked ?? []).every((ticked, index) => !ticked || mine.checked?.[index]);
+  return !keepsText || !keepsTicks || (current.updatedAt > edit.updatedAt && theirs.text !== '');
+}
+
+function textsOf({
+  result,
+  blockReason,
+}: {
+  result?: TaskResult | null;
+  blockReason?: string | null;
+}): string[] {
+  return [result?.text, blockReason].flatMap((text) => (text?.trim() ? text : []));
+}
+
+function checklistOf(current: Task | undefined): string[] {
+  return current?.type === 'checklist' ? current.config.items : [];
+}
+
+function itemsOf(result: TaskResult | null | undefined, labels: string[]): Content['items'] {
+  return result?.checked?.map((ticked, index) => ({ label: labels[index] ?? `Item ${index + 1}`, ticked }));
 }

@@ -29,7 +29,11 @@ export const troubleshoot: EditKind<TroubleshootEdit, typeof input> = {
   },
   send: async (edit, { call }) => (await call('POST /troubleshoot-logs', { body: omit(edit, 'kind') })).job,
   isAlreadySo: isLogged,
-  describe: ({ note }) => ({ words: ['Troubleshooting log'], texts: note ? [note] : [] }),
+  describe: ({ note, stepsTried }) => ({
+    words: ['Troubleshooting log'],
+    texts: note ? [note] : [],
+    items: stepsTried.map((label) => ({ label, ticked: true })),
+  }),
 };
 
 function isLogged(job: JobDetail, edit: TroubleshootEdit): boolean {

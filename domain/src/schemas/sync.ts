@@ -1,7 +1,9 @@
 import * as z from 'zod';
+import { DIGEST_GROUPS } from '../rules/digest';
+import { MOST_RECEIPTS, SYNC_PAGE } from '../rules/offline';
 import { memberSchema, organizationSchema } from './account';
 import { id } from './fields';
-import { jobDetailSchema, type JobStatus } from './job';
+import { jobDetailSchema, jobSchema, type JobStatus } from './job';
 import type { Pairing } from './pairing';
 import { templateSchema } from './template';
 import { guideSchema } from './troubleshoot';
@@ -9,25 +11,59 @@ import { guideSchema } from './troubleshoot';
 export const syncInput = z.object({
   /** The version of each job that the phone holds, by job id. */
   known: z.record(id, z.int()).default({}),
+  /** How many jobs the reply may carry. */
+  size: z.int().min(0).max(SYNC_PAGE).default(SYNC_PAGE),
+  /** `digestOf` the member's own jobs on the phone. */
+  digest: z.int().optional(),
+  /** From the reply that last brought guides and templates. */
+  libraryDigest: z.string().max(64).optional(),
+  /** Ids of edits, pairings and move-ins that the server has taken from this phone. */
+  acknowledged: z.array(id).max(MOST_RECEIPTS).default([]),
 });
 
-/** All that a phone keeps for working offline. */
+/** What a phone lacks for working offline. */
 export const syncSchema = z.object({
   member: memberSchema,
   organization: organizationSchema,
-  /** The member's own jobs that are unfinished or dated today. */
-  jobIds: z.array(z.string()),
-  /** Those of them that the phone lacks, or holds in another version. */
+  /** The member's own jobs that are unfinished or dated today, most urgent first. Left out if `digest` fits. */
+  jobIds: z.array(z.string()).optional(),
+  /** The `revisionOf` each of them. */
+  revisions: z.array(z.string()).optional(),
+  /** The first of them that the phone lacks, or holds in another version. */
   jobs: z.array(jobDetailSchema),
-  guides: z.array(guideSchema),
-  /** Empty for installers. */
-  templates: z.array(templateSchema),
+  /** Whether it lacks more than those. */
+  more: z.boolean(),
+  libraryDigest: z.string(),
+  /** Both are left out if `libraryDigest` fits. Installers get no templates. */
+  guides: z.array(guideSchema).optional(),
+  templates: z.array(templateSchema).optional(),
+  /** Those of `acknowledged` that the server does not know, as after a restore. */
+  forgotten: z.array(z.string()),
 });
-export type Sync = z.infer<typeof syncSchema>;
+
+export const syncJobsInput = z.object({ jobIds: z.array(id).max(SYNC_PAGE) });
+
+export const listChangesInput = z.object({ digests: z.array(z.int()).length(DIGEST_GROUPS) });
+
+export const listChangesSchema = z.object({
+  /** The groups whose digest differs. */
+  groups: z.array(z.int()),
+  /** All the jobs of those groups; null when they are more than a page, and the list is better read again. */
+  items: z.array(jobSchema).nullable(),
+});
 
 /** Socket events name what changed and carry no content; the app fetches what it needs. */
 export interface ServerEvents {
-  'job:updated': (event: { jobId: string; projectId: string; status: JobStatus; version: number }) => void;
+  'job:updated': (event: {
+    jobId: string;
+    projectId: string;
+    status: JobStatus;
+    version: number;
+    /** Only ticks, text or photos changed, so every list is as it was. */
+    draft?: true;
+  }) => void;
+  /** Its settings, team, guides or platform link. */
+  'organization:updated': (event: Record<string, never>) => void;
   'qa:submitted': (event: { jobId: string }) => void;
   'pairing:updated': (event: {
     jobId: string;

@@ -2,6 +2,7 @@ import { unitName } from '@smart-home/domain/rules/wording';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { JobGone } from '@/components/sync/JobGone';
 import { Loaded } from '@/components/ui/Loaded';
 import { Frame } from '@/components/ui/Screen';
 import { useOpenJob } from '@/hooks/useSync';
@@ -14,10 +15,10 @@ interface Props {
 
 /** A screen about one job, titled with its unit. It draws from the phone's store, so it never waits for a cached job. */
 export function OpenJob({ jobId, back, children }: Props): ReactElement {
-  const { job, error, retry } = useOpenJob(jobId);
+  const { job, error, gone, retry } = useOpenJob(jobId);
   return (
     <Frame title={job ? unitName(job.unitLabel) : 'Job'} back={back}>
-      <Loaded from={{ data: job, error, refetch: retry }}>{children}</Loaded>
+      {gone ? <JobGone {...gone} /> : <Loaded from={{ data: job, error, refetch: retry }}>{children}</Loaded>}
     </Frame>
   );
 }

@@ -1,17 +1,18 @@
-import { unitName } from '@smart-home/domain/rules/wording';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Problem } from '@/components/ui/Notice';
+import { Notice, Problem } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSaveState } from '@/hooks/useSync';
 import { type QueuedEdit, isWaiting } from '@/services/sync/state';
 import { syncNow, memberSync } from '@/services/edits';
 import { useSyncStore } from '@/stores/sync';
-import { SetAsideCard, WaitingCard } from './QueueCards';
-import { distinct, STORAGE_FULL } from './wording';
+import { SetAsideCard } from './SetAsideCard';
+import type { Discarding } from './SetAsideTask';
+import { WaitingCard } from './WaitingCard';
+import { distinct, KEEP_OPEN, STORAGE_FULL } from './wording';
 
 function byJob(queue: QueuedEdit[]): { first: QueuedEdit; all: QueuedEdit[] }[] {
   return distinct(queue.map(({ jobId }) => jobId)).flatMap((jobId) => {
@@ -24,20 +25,20 @@ function byJob(queue: QueuedEdit[]): { first: QueuedEdit; all: QueuedEdit[] }[] 
 export function SyncSheet({ onClose }: { onClose: () => void }): ReactElement {
   const queue = useSyncStore((state) => state.queue);
   const unsaved = useSaveState() === 'failed';
-  const [discarding, setDiscarding] = useState<QueuedEdit>();
+  const [discarding, setDiscarding] = useState<Discarding>();
   const [syncing, setSyncing] = useState(false);
 
   if (discarding) {
     return (
       <ConfirmSheet
         danger
-        title={`Discard the work on ${unitName(discarding.unitLabel)}?`}
+        title={`Discard the work on ${discarding.name}?`}
         message="The ticks, text and photos that were set aside are deleted from this phone. The server has no copy of them."
         confirmLabel="Discard for good"
         cancelLabel="Keep it"
         onClose={() => setDiscarding(undefined)}
         onConfirm={() => {
-          memberSync().discard(discarding.jobId);
+          memberSync().discard(discarding.jobId, discarding.part);
           setDiscarding(undefined);
         }}
       />
@@ -46,6 +47,7 @@ export function SyncSheet({ onClose }: { onClose: () => void }): ReactElement {
 
   const sync = (): void => {
     setSyncing(true);
+    void memberSync().sendAll();
     void syncNow().then(() => setSyncing(false));
   };
   const footer = <Button variant="secondary" label="Sync now" busy={syncing} onPress={sync} />;
@@ -53,10 +55,13 @@ export function SyncSheet({ onClose }: { onClose: () => void }): ReactElement {
     <Sheet title="Sync" onClose={onClose} footer={footer}>
       <Problem message={unsaved ? STORAGE_FULL : undefined} />
       {byJob(queue.filter(({ setAside }) => setAside)).map(({ first, all }) => (
-        <SetAsideCard key={first.jobId} job={first} queue={all} onDiscard={() => setDiscarding(first)} />
+        <SetAsideCard key={first.jobId} first={first} edits={all} onDiscard={setDiscarding} />
       ))}
+      {queue.some(isWaiting) && (
+        <Notice tone="pending" title={KEEP_OPEN} message="A phone stops sending soon after it is locked." />
+      )}
       {byJob(queue.filter(isWaiting)).map(({ first, all }) => (
-        <WaitingCard key={first.jobId} job={first} queue={all} />
+        <WaitingCard key={first.jobId} first={first} edits={all} />
       ))}
       {queue.length === 0 && (
         <EmptyState icon={CloudCheck} tone="done" title="Synced" message="The server has all your work." />

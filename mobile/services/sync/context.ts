@@ -11,6 +11,8 @@ export interface Context {
   ports: Ports;
   api: Api;
   serverNow: () => number;
+  /** The organization's date. */
+  today: () => string;
   records: Records;
   store: StoreApi<SyncState>;
   device: StoreApi<DeviceState>;

@@ -1,3 +1,4 @@
+import { createDiskCache, type DiskCache, type Wanted } from './diskCache';
 import type { Storage } from './ports';
 
 /** Starts every key. A change to any stored shape takes a new version, and a migration of the queue. */
@@ -8,8 +9,12 @@ export type SaveState = 'saving' | 'saved' | 'failed';
 export interface Disk {
   /** The records whose keys start with the prefix, by the rest of the key. */
   read: (prefix: string) => Promise<Map<string, unknown>>;
-  /** Writes behind; `undefined` removes. What cannot be written is tried again with the next write. */
+  /** For what must be kept. Writes behind; `undefined` removes. A failure is tried again at the next flush. */
   write: (key: string, value: unknown) => void;
+  /** Gives the room that is left to one member's cache, in place of the last one's. */
+  cache: (folder: string, wanted: Wanted) => Pick<DiskCache, 'adopt' | 'touch'>;
+  /** Removes every record whose key starts with the prefix, damaged ones too. */
+  erase: (prefix: string) => Promise<void>;
   flush: () => Promise<void>;
 }
 
@@ -25,23 +30,28 @@ export function decode(key: string, text: string | null): [key: string, value: u
 
 export function createDisk(storage: Storage, report: (state: SaveState) => void): Disk {
   const unwritten = new Map<string, unknown>();
+  const sizesRead = new Map<string, number>();
+  let cache: DiskCache | undefined;
   let writing = Promise.resolve();
 
-  async function commit(batch: [string, unknown][]): Promise<void> {
-    const kept = batch.filter(([, value]) => value !== undefined);
-    const removed = batch.filter(([, value]) => value === undefined);
-    // Writes go first: a kill in between then repeats an edit, which is harmless, and never loses one.
-    if (kept.length > 0) {
-      await storage.multiSet(kept.map(([key, value]) => [FORMAT + key, JSON.stringify(value)]));
+  async function keep(records: [string, unknown][]): Promise<void> {
+    if (records.length === 0) return;
+    try {
+      await storage.multiSet(records.map(([key, value]) => [FORMAT + key, JSON.stringify(value)]));
+    } catch (error) {
+      if (!(await cache?.giveWay())) throw error;
+      await keep(records);
     }
-    if (removed.length > 0) await storage.multiRemove(removed.map(([key]) => FORMAT + key));
   }
 
   async function writeAll(): Promise<void> {
     const batch = [...unwritten];
-    if (batch.length === 0) return;
+    const removed = batch.flatMap(([key, value]) => (value === undefined ? FORMAT + key : []));
     try {
-      await commit(batch);
+      await keep(batch.filter(([, value]) => value !== undefined));
+      // An edit goes only after the copy that holds it is saved. A kill in between repeats it, which is harmless.
+      await cache?.save();
+      if (removed.length > 0) await storage.multiRemove(removed);
     } catch {
       return report('failed');
     }
@@ -51,16 +61,35 @@ export function createDisk(storage: Storage, report: (state: SaveState) => void)
 
   const flush = (): Promise<void> => (writing = writing.then(writeAll));
 
+  async function keysIn(prefix: string): Promise<string[]> {
+    await flush();
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(FORMAT + prefix));
+  }
+
   return {
     flush,
     write(key, value) {
       unwritten.set(key, value);
       void flush();
     },
+    cache(folder, wanted) {
+      const own = (cache = createDiskCache(storage, FORMAT + folder, wanted, sizesRead));
+      return {
+        adopt: own.adopt,
+        touch() {
+          own.touch();
+          void flush();
+        },
+      };
+    },
+    async erase(prefix) {
+      for (const key of unwritten.keys()) if (key.startsWith(prefix)) unwritten.delete(key);
+      await storage.multiRemove(await keysIn(prefix));
+    },
     async read(prefix) {
-      await flush();
-      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(FORMAT + prefix));
+      const keys = await keysIn(prefix);
       const pairs = keys.length > 0 ? await storage.multiGet(keys) : [];
+      for (const [key, text] of pairs) sizesRead.set(key, text?.length ?? 0);
       const stored = pairs.map(([key, text]) => decode(key, text)).filter((record) => record !== null);
       const records = [...new Map([...stored, ...unwritten])];
       return new Map(

@@ -3,11 +3,12 @@ import type { TaskEditInput } from '@smart-home/domain/edits/task';
 import type { TroubleshootLogInput } from '@smart-home/domain/edits/troubleshoot';
 import type { Context } from './context';
 import type { Queue } from './queue';
+import { photoIdOf } from './state';
 
 export type TaskChange = Pick<TaskEditInput, 'status' | 'result' | 'blockReason'>;
 
 /** What an installer does to a job. Each shows at once, or throws the rule's Refusal. */
-export interface Edits {
+export interface Edits extends Pick<Queue, 'undo'> {
   startJob: (jobId: string) => void;
   submitJob: (jobId: string) => void;
   editTask: (jobId: string, taskId: string, change: TaskChange) => void;
@@ -15,17 +16,22 @@ export interface Edits {
   addPhoto: (jobId: string, taskId: string, uri: string) => Promise<void>;
   removePhoto: (jobId: string, taskId: string, photoId: string) => void;
   logTroubleshooting: (jobId: string, log: Omit<TroubleshootLogInput, 'id'>) => void;
+  /** "Can't do this unit". */
+  holdJob: (jobId: string, reason: string) => void;
+  askRedo: (jobId: string, taskId: string, reason: string) => void;
 }
 
 export function createEdits({ ports, records, serverNow }: Context, queue: Queue): Edits {
   return {
-    startJob: (jobId) => queue.add(jobId, { kind: 'start' }),
-    submitJob: (jobId) => queue.add(jobId, { kind: 'submit' }),
+    undo: queue.undo,
+    startJob: (jobId) => void queue.add(jobId, { kind: 'start' }),
+    submitJob: (jobId) => queue.addUndoable(jobId, { kind: 'submit' }),
     editTask(jobId, taskId, { status, result, blockReason }) {
       // Done vouches for the ticks or text on this screen, not for what another phone wrote meanwhile.
       const shown = status === 'done' ? findTask(queue.jobOf(jobId), taskId).result : null;
       const change = { status, result: result ?? shown ?? undefined, blockReason: blockReason?.trim() };
-      queue.add(jobId, { kind: 'task', taskId, ...change });
+      const add = status === 'done' ? queue.addUndoable : queue.add;
+      add(jobId, { kind: 'task', taskId, ...change });
     },
     async addPhoto(jobId, taskId, uri) {
       const id = ports.newId();
@@ -45,9 +51,17 @@ export function createEdits({ ports, records, serverNow }: Context, queue: Queue
       }
     },
     removePhoto(jobId, taskId, id) {
-      const uploads = records.queueOf(jobId).filter(({ edit }) => edit.kind === 'addPhoto' && edit.id === id);
+      const uploads = records.queueOf(jobId).filter((queued) => photoIdOf(queued) === id);
       queue.add(jobId, { kind: 'removePhoto', id, taskId }, uploads);
     },
-    logTroubleshooting: (jobId, log) => queue.add(jobId, { ...log, kind: 'troubleshoot', id: ports.newId() }),
+    logTroubleshooting: (jobId, log) =>
+      void queue.add(jobId, { ...log, kind: 'troubleshoot', id: ports.newId() }),
+    holdJob(jobId, reason) {
+      const { scheduledDate } = queue.jobOf(jobId);
+      queue.add(jobId, { kind: 'hold', id: ports.newId(), reason: reason.trim(), scheduledDate });
+    },
+    askRedo(jobId, taskId, reason) {
+      queue.add(jobId, { kind: 'askRedo', id: ports.newId(), taskId, reason: reason.trim() });
+    },
   };
 }

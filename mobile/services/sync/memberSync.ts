@@ -11,8 +11,14 @@ import type { Account } from './state';
 
 /** One member's jobs and unsent work, from sign-in to sign-out. */
 export interface MemberSync
-  extends Edits, Recovery, Puller, Pick<Sender, 'sendAll'>, Pick<Records, 'absorb' | 'forgetCache'> {
+  extends
+    Edits,
+    Recovery,
+    Puller,
+    Pick<Sender, 'sendAll' | 'sendDue'>,
+    Pick<Records, 'absorb' | 'forgetCache'> {
   storeJob: (job: JobDetail) => void;
+  forgetReceipts: () => void;
   close: () => void;
 }
 
@@ -23,8 +29,8 @@ type Options = Omit<Context, 'records' | 'unsent' | 'isOpen'> & {
 
 export function createMemberSync({ disk, onAccount, ...options }: Options): MemberSync {
   let open = true;
-  const { member, store, ports, serverNow } = options;
-  const records = createRecords({ member, store, disk, photoFiles: ports.photoFiles, serverNow });
+  const { member, store, ports, serverNow, today } = options;
+  const records = createRecords({ member, store, disk, photoFiles: ports.photoFiles, serverNow, today });
   const context: Context = { ...options, records, unsent: new Set(), isOpen: () => open };
   const puller = createPuller(context, onAccount);
   const sender = createSender(context, puller);
@@ -35,8 +41,10 @@ export function createMemberSync({ disk, onAccount, ...options }: Options): Memb
     ...createEdits(context, queue),
     ...createRecovery(context, queue, puller),
     sendAll: sender.sendAll,
+    sendDue: sender.sendDue,
     absorb: records.absorb,
     forgetCache: records.forgetCache,
+    forgetReceipts: () => records.setReceipts([]),
     storeJob: (job) => records.change({ jobs: [job] }),
     close() {
       open = false;

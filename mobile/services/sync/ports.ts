@@ -31,17 +31,24 @@ export interface TokenStore {
 
 export interface RawReply {
   status: number;
+  /** The X-Server-Time header. */
+  serverTime?: string | null;
   body: string;
+}
+
+export interface UploadInit {
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress: (sent: number, total: number) => void;
 }
 
 /** The files of photos that the server does not have yet, by photo id. */
 export interface PhotoFiles {
   keep: (photoId: string, sourceUri: string) => Promise<void>;
   has: (photoId: string) => Promise<boolean>;
+  copy: (photoId: string, newPhotoId: string) => Promise<void>;
+  /** The server has the photo, so its file may go whenever room is needed. */
+  markUploaded: (photoId: string) => Promise<void>;
   remove: (photoId: string) => Promise<void>;
-  upload: (
-    photoId: string,
-    url: string,
-    init: { headers: Record<string, string>; signal: AbortSignal },
-  ) => Promise<RawReply>;
+  upload: (photoId: string, url: string, init: UploadInit) => Promise<RawReply>;
 }

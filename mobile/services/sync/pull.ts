@@ -1,7 +1,14 @@
+import { digestOf, revisionOf } from '@smart-home/domain/rules/digest';
+import { isKeptOnPhone, SYNC_PAGE } from '@smart-home/domain/rules/offline';
 import type { Context } from './context';
-import { JOB_DELETED, JOB_REASSIGNED } from './refusals';
+import { toCheck } from './receipts';
+import { JOB_DELETED, JOB_REASSIGNED, SERVER_RESTORED } from './refusals';
 import { hasStatus } from './requestError';
+import { setAsideForgotten } from './restore';
 import { type Account, isWaiting } from './state';
+
+/** A long download starts over for a newer request, which may bring a job of today, after this many pages. */
+const PAGES_BEFORE_RESTART = 10;
 
 export interface Puller {
   /** Fetches what changed since the last time. Calls made meanwhile share one further fetch. Never rejects. */
@@ -13,7 +20,7 @@ export interface Puller {
 }
 
 export function createPuller(context: Context, onAccount: (account: Account) => void): Puller {
-  const { records, api, store } = context;
+  const { api, member, records, store } = context;
   const watched: string[] = [];
   let running: Promise<void> | undefined;
   let next: Promise<void> | undefined;
@@ -21,35 +28,58 @@ export function createPuller(context: Context, onAccount: (account: Account) => 
   async function refresh(jobId: string): Promise<void> {
     const held = records.cache.get(jobId);
     try {
-      records.change({ jobs: [await api('GET /jobs/:id', { id: jobId })] });
+      records.change({ jobs: [await api('GET /jobs/:id', { id: jobId })], heldBefore: () => held });
     } catch (error) {
       // A newer copy that came meanwhile may mean that the job is back.
       if (hasStatus(error, 403, 404) && records.cache.get(jobId) === held) {
-        const setAside = error.status === 403 ? JOB_REASSIGNED : JOB_DELETED;
-        const queue = records.queueOf(jobId).map((queued) => ({ ...queued, setAside }));
+        const reason = error.status === 403 ? JOB_REASSIGNED : JOB_DELETED;
+        const queue = records.queueOf(jobId).map((queued) => {
+          const isLost = queued.setAside?.code === SERVER_RESTORED.code;
+          return isLost ? queued : { ...queued, setAside: reason };
+        });
         records.change({ dropJobs: [jobId], queue });
       }
       throw error;
     }
   }
 
+  async function fetchPages(jobIds: string[]): Promise<void> {
+    for (let page = 0; page * SYNC_PAGE < jobIds.length; page += 1) {
+      if (next && page >= PAGES_BEFORE_RESTART) return;
+      const ids = jobIds.slice(page * SYNC_PAGE, (page + 1) * SYNC_PAGE);
+      const held = new Map(ids.map((id) => [id, records.cache.get(id)]));
+      const { jobs } = await api('POST /sync/jobs', { body: { jobIds: ids } });
+      records.change({ jobs, heldBefore: (id) => held.get(id) });
+    }
+  }
+
   async function fetchChanges(): Promise<void> {
-    const known = Object.fromEntries([...records.cache].map(([id, { version }]) => [id, version]));
-    const reply = await api('POST /sync', { body: { known } });
-    const own = new Set(reply.jobIds);
-    const others = [...new Set([...records.cache.keys(), ...watched])].filter((id) => !own.has(id));
+    const held = new Map(records.cache);
+    const today = context.today();
+    const own = [...held.values()].filter((job) => job.assigneeId === member.id && isKeptOnPhone(job, today));
+    const asked = toCheck(records.receipts());
+    const acknowledged = asked.map(({ queued }) => queued.id);
+    const body = { size: 0, digest: digestOf(own), libraryDigest: records.libraryDigest(), acknowledged };
+    const reply = await api('POST /sync', { body });
+    onAccount(reply);
+
+    const { jobIds = own.map(({ id }) => id), revisions, guides, templates, libraryDigest } = reply;
+    const stale = jobIds.filter((id, index) => {
+      const copy = records.cache.get(id);
+      return revisions && (!copy || revisionOf(copy) !== revisions[index]);
+    });
+    // Today says "loading" until the library is in, so the first page goes before it.
+    await fetchPages(stale.slice(0, SYNC_PAGE));
+    const listed = new Set(jobIds);
+    const others = [...new Set([...records.cache.keys(), ...watched])].filter((id) => !listed.has(id));
     // A copy that came after this request left is newer than the reply's list.
     const isFinishedWith = (id: string): boolean =>
-      !watched.includes(id) &&
-      !records.queueOf(id).some(isWaiting) &&
-      records.cache.get(id)?.version === known[id];
-    records.change({
-      jobs: reply.jobs,
-      dropJobs: others.filter(isFinishedWith),
-      library: { guides: reply.guides, templates: reply.templates },
-    });
-    onAccount(reply);
+      !watched.includes(id) && !records.queueOf(id).some(isWaiting) && records.cache.get(id) === held.get(id);
+    const library = guides && templates && { guides, templates, digest: libraryDigest };
+    records.change({ dropJobs: others.filter(isFinishedWith), library });
     await Promise.allSettled(others.filter((id) => watched.includes(id)).map(refresh));
+    if (await setAsideForgotten(context, asked, reply.forgotten, refresh)) return fetchChanges();
+    await fetchPages(stale.slice(SYNC_PAGE));
   }
 
   function pull(): Promise<void> {

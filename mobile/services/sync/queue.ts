@@ -18,7 +18,11 @@ export interface Queue {
   /** The job as screens show it. */
   jobOf: (jobId: string) => JobDetail;
   /** Checks an edit against the job and queues it, in place of the given ones. Throws a Refusal. */
-  add: (jobId: string, intent: Intent, replaced?: QueuedEdit[]) => void;
+  add: (jobId: string, intent: Intent, replaced?: QueuedEdit[]) => QueuedEdit | undefined;
+  /** Like `add`, but the edit stays on the phone for a moment, for `undo`. */
+  addUndoable: (jobId: string, intent: Intent) => void;
+  /** Takes back an edit whose id is in the store's `undoable`. False when it is too late. */
+  undo: (editId: string) => boolean;
 }
 
 export function createQueue(context: Context, sender: Sender): Queue {
@@ -50,28 +54,48 @@ export function createQueue(context: Context, sender: Sender): Queue {
     return isEqual(findTask(job, last.edit.taskId).result, last.edit.result) ? [last] : [];
   }
 
+  function add(jobId: string, intent: Intent, replaced: QueuedEdit[] = []): QueuedEdit | undefined {
+    const job = jobOf(jobId);
+    const queued = toQueued(job, intent);
+    const { edit } = queued;
+    if (isEqual(job, applyQueued(job, queued, context.member))) {
+      records.change({ dropEdits: replaced });
+      return undefined;
+    }
+    const { online, saveState } = device.getState();
+    const earlier = records
+      .queueOf(jobId)
+      .filter((other) => isWaiting(other) && taskIdOf(other.edit) === taskIdOf(edit));
+    if (online && isDone(edit) && earlier.some((other) => other.edit.kind === 'addPhoto')) {
+      queued.expectsUploads = true;
+    }
+    const dropEdits = [...replaced, ...(isDraft(edit) ? overwrittenDraft(job, earlier.at(-1)) : [])];
+    for (const { id } of dropEdits) unsent.delete(id);
+    unsent.add(queued.id);
+    if (saveState === 'saved') device.setState({ saveState: 'saving' });
+    records.change({ queue: [queued], dropEdits });
+    sender.schedule(jobId, isDraft(edit) ? DRAFT_DELAY_MS : PAINT_DELAY_MS);
+    return queued;
+  }
+
   return {
     jobOf,
-    add(jobId, intent, replaced = []) {
-      const job = jobOf(jobId);
-      const queued = toQueued(job, intent);
-      const { edit } = queued;
-      if (isEqual(job, applyQueued(job, queued, context.member))) {
-        return records.change({ dropEdits: replaced });
-      }
-      const { online, saveState } = device.getState();
-      const earlier = records
-        .queueOf(jobId)
-        .filter((other) => isWaiting(other) && taskIdOf(other.edit) === taskIdOf(edit));
-      if (online && isDone(edit) && earlier.some((other) => other.edit.kind === 'addPhoto')) {
-        queued.expectsUploads = true;
-      }
-      const dropEdits = [...replaced, ...(isDraft(edit) ? overwrittenDraft(job, earlier.at(-1)) : [])];
-      for (const { id } of dropEdits) unsent.delete(id);
-      unsent.add(queued.id);
-      if (saveState === 'saved') device.setState({ saveState: 'saving' });
-      records.change({ queue: [queued], dropEdits });
-      if (online) sender.schedule(jobId, isDraft(edit) ? DRAFT_DELAY_MS : PAINT_DELAY_MS);
+    add,
+    addUndoable(jobId, intent) {
+      const queued = add(jobId, intent);
+      if (queued) sender.hold(queued);
+    },
+    undo(editId) {
+      const dropEdits = sender.withdraw(editId);
+      const [held] = dropEdits;
+      if (!held) return false;
+      const { jobId, edit } = held;
+      // The ticks or text that came with a Done stay, as a draft in its place.
+      const draft = edit.kind === 'task' && edit.result && { ...edit, status: undefined };
+      const queue = draft ? [{ ...held, id: context.ports.newId(), edit: draft, expectsUploads: false }] : [];
+      records.change({ queue, dropEdits });
+      sender.schedule(jobId, DRAFT_DELAY_MS);
+      return true;
     },
   };
 }

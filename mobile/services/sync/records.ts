@@ -1,3 +1,4 @@
+import { turnOf } from '@smart-home/domain/rules/offline';
 import { upgradedJob } from '@smart-home/domain/rules/released';
 import type { Member } from '@smart-home/domain/schemas/account';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
@@ -5,37 +6,45 @@ import { replaceEqualDeep } from '@tanstack/query-core';
 import isEqual from 'fast-deep-equal';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Disk } from './disk';
+import type { Wanted } from './diskCache';
 import type { PhotoFiles } from './ports';
+import { finishedOnline, type Receipt, withReceipt } from './receipts';
 import { isAlreadySo } from './refusals';
-import { type QueuedEdit, type Library, EMPTY_STATE, type SyncState } from './state';
 import { withQueuedEdits } from './replay';
+import { EMPTY_STATE, type Library, photoIdOf, type QueuedEdit, type SyncState } from './state';
 
 // One record for each job and each edit: a save is small, and two tabs never overwrite each other's work.
 const JOB = 'job/';
-const EDIT = 'entry/';
+export const EDIT = 'entry/';
+const RECEIPT = 'sent/';
 const LIBRARY = 'library';
-/** Storage holds about 5 MB. Past this many jobs only the coming week's are saved, to leave room for edits. */
-const MANY_JOBS = 500;
-const WEEK_MS = 7 * 86_400_000;
 
 /** One step, which screens see whole. */
 export interface Change {
-  /** Copies from the server. One no newer than the copy held is ignored. */
+  /** Copies from the server. A late one, no newer than the copy held, is ignored. */
   jobs?: JobDetail[];
+  /** The copy that was held when the request for a job left. A reply cannot be late for that one. */
+  heldBefore?: (jobId: string) => JobDetail | undefined;
   dropJobs?: string[];
   queue?: QueuedEdit[];
   dropEdits?: QueuedEdit[];
+  /** Edits that the server has taken. */
+  acknowledged?: QueuedEdit[];
   library?: Library;
 }
 
 /** One member's copies of jobs and queue of edits: in memory, on disk and in the store. */
 export interface Records {
   cache: ReadonlyMap<string, JobDetail>;
+  libraryDigest: () => string | undefined;
   queueOf: (jobId: string) => QueuedEdit[];
   change: (change: Change) => void;
+  /** Newest first. */
+  receipts: () => Receipt[];
+  setReceipts: (receipts: Receipt[]) => void;
   /** Takes in records that are on disk already: at start, or from another tab. */
   absorb: (records: Map<string, unknown>) => void;
-  /** Leaves on disk only the unsent work and the jobs that it belongs to. */
+  /** Leaves on disk only the receipts, the unsent work and the jobs that it belongs to. */
   forgetCache: () => void;
 }
 
@@ -45,54 +54,50 @@ interface Options {
   disk: Disk;
   photoFiles: PhotoFiles;
   serverNow: () => number;
+  today: () => string;
 }
 
-export const folderOf = (member: Member): string => `member/${member.id}/`;
+export const folderOf = (memberId: string): string => `member/${memberId}/`;
 
-export function createRecords({ member, store, disk, photoFiles, serverNow }: Options): Records {
+export function createRecords({ member, store, disk, photoFiles, serverNow, today }: Options): Records {
+  const folder = folderOf(member.id);
   const cache = new Map<string, JobDetail>();
   const edits = new Map<string, QueuedEdit>();
-  const save = (key: string, value?: unknown): void => disk.write(folderOf(member) + key, value);
-  const queueOf = (jobId: string): QueuedEdit[] =>
-    store.getState().queue.filter((queued) => queued.jobId === jobId);
+  let receipts: Receipt[] = [];
+  let library: Library | undefined;
 
-  function hasRoomFor({ scheduledDate, status }: JobDetail): boolean {
-    if (cache.size <= MANY_JOBS) return true;
-    return status !== 'approved' && Date.parse(scheduledDate ?? '') < serverNow() + WEEK_MS;
+  const wanted: Wanted = () => {
+    const date = today();
+    const worked = new Set([...edits.values()].map(({ jobId }) => jobId));
+    const jobs = [...cache.values()].map((job) => ({
+      turn: worked.has(job.id) ? -1 : turnOf(job, date),
+      record: [JOB + job.id, job] as [string, object],
+    }));
+    const others = [
+      ...(library ? [[LIBRARY, library] as [string, object]] : []),
+      ...receipts.map((receipt): [string, object] => [RECEIPT + receipt.queued.id, receipt]),
+    ].map((record) => ({ turn: 0.5, record }));
+    return [...jobs, ...others].sort((a, b) => a.turn - b.turn).map(({ record }) => record);
+  };
+  const onDisk = disk.cache(folder, wanted);
+
+  function acknowledge(queued: QueuedEdit, online?: boolean): void {
+    receipts = withReceipt(receipts, { queued, sentAt: serverNow(), online });
   }
 
-  /** Returns the ids of the jobs that may look different now. */
-  function record(change: Change, write: typeof save): Set<string> {
-    const touched = new Set<string>();
-    for (const job of change.jobs ?? []) {
-      if (job.version <= (cache.get(job.id)?.version ?? -1)) continue;
-      cache.set(job.id, job);
-      if (hasRoomFor(job)) write(JOB + job.id, job);
-      touched.add(job.id);
-    }
-    for (const jobId of change.dropJobs ?? []) {
-      cache.delete(jobId);
-      write(JOB + jobId);
-      touched.add(jobId);
-    }
-    for (const queued of change.queue ?? []) {
-      edits.set(queued.id, queued);
-      write(EDIT + queued.id, queued);
-      touched.add(queued.jobId);
-    }
-    for (const queued of change.dropEdits ?? []) {
-      edits.delete(queued.id);
-      write(EDIT + queued.id);
-      touched.add(queued.jobId);
-    }
-    return touched;
+  function takeJob(job: JobDetail, heldBefore?: JobDetail): boolean {
+    const held = cache.get(job.id);
+    // A restored server's versions are lower, and only a reply that cannot be late proves that.
+    if (held && job.version <= held.version && (held !== heldBefore || isEqual(job, held))) return false;
+    for (const done of held ? finishedOnline(held, job, member.id) : []) acknowledge(done, true);
+    cache.set(job.id, job);
+    return true;
   }
 
-  function publish(touched: Set<string>, library?: Library): void {
-    if (touched.size === 0 && !library) return;
+  function publish(touched: Set<string>, news?: Library): void {
+    if (touched.size === 0 && !news) return;
     const before = store.getState();
     const queue = [...edits.values()].sort((a, b) => a.order - b.order);
-    const { guides, templates } = before;
     const jobs = { ...before.jobs };
     for (const jobId of touched) {
       const copy = cache.get(jobId);
@@ -100,65 +105,82 @@ export function createRecords({ member, store, disk, photoFiles, serverNow }: Op
       if (copy) jobs[jobId] = replaceEqualDeep(jobs[jobId], withQueuedEdits(copy, own, member));
       else delete jobs[jobId];
     }
-    store.setState({
-      jobs,
-      queue,
-      ...(library && { ...replaceEqualDeep({ guides, templates }, library), firstSync: 'done' }),
-    });
+    const guides = replaceEqualDeep(before.guides, news?.guides ?? before.guides);
+    const templates = replaceEqualDeep(before.templates, news?.templates ?? before.templates);
+    store.setState({ jobs, queue, guides, templates, ...(news && { firstSync: 'done' }) });
   }
 
-  function releaseFiles(dropped: QueuedEdit[]): void {
-    for (const { edit } of dropped) {
-      if (edit.kind !== 'addPhoto') continue;
-      const retried = [...edits.values()].some(
-        (other) => other.edit.kind === 'addPhoto' && other.edit.id === edit.id,
-      );
-      if (retried) continue;
-      // A file that cannot be deleted only takes up room.
-      disk
-        .flush()
-        .then(() => photoFiles.remove(edit.id))
-        .catch(() => undefined);
-    }
-  }
-
-  function isNews(library: Library): boolean {
-    const { guides, templates, firstSync } = store.getState();
-    return firstSync !== 'done' || !isEqual({ guides, templates }, library);
+  function drop(queued: QueuedEdit, isOnServer: boolean): void {
+    edits.delete(queued.id);
+    disk.write(folder + EDIT + queued.id, undefined);
+    const photoId = photoIdOf(queued);
+    if (!photoId || [...edits.values()].some((other) => photoIdOf(other) === photoId)) return;
+    // A file that cannot be moved or deleted only takes up room.
+    disk
+      .flush()
+      .then(() => (isOnServer ? photoFiles.markUploaded(photoId) : photoFiles.remove(photoId)))
+      .catch(() => undefined);
   }
 
   store.setState(EMPTY_STATE);
 
   return {
     cache,
-    queueOf,
-    change(change) {
-      const touched = record(change, save);
-      const settled = [...edits.values()].filter((queued) => {
-        const copy = cache.get(queued.jobId);
-        return queued.setAside && copy && touched.has(queued.jobId) && isAlreadySo(copy, queued);
-      });
-      record({ dropEdits: settled }, save);
-      const library = change.library && isNews(change.library) ? change.library : undefined;
-      if (library) save(LIBRARY, library);
-      releaseFiles([...(change.dropEdits ?? []), ...settled]);
-      publish(touched, library);
+    libraryDigest: () => library?.digest,
+    queueOf: (jobId) => store.getState().queue.filter((queued) => queued.jobId === jobId),
+    receipts: () => receipts,
+    setReceipts(next) {
+      receipts = next;
+      onDisk.touch();
+    },
+    change({ jobs = [], dropJobs = [], queue = [], dropEdits = [], acknowledged = [], ...change }) {
+      const touched = new Set([...queue, ...dropEdits, ...acknowledged].map(({ jobId }) => jobId));
+      for (const job of jobs) if (takeJob(job, change.heldBefore?.(job.id))) touched.add(job.id);
+      for (const jobId of dropJobs) if (cache.delete(jobId)) touched.add(jobId);
+      for (const queued of queue) {
+        edits.set(queued.id, queued);
+        disk.write(folder + EDIT + queued.id, queued);
+      }
+      for (const queued of dropEdits) drop(queued, false);
+      for (const queued of acknowledged) {
+        acknowledge(queued);
+        drop(queued, true);
+      }
+      for (const queued of edits.values()) {
+        const copy = queued.setAside && touched.has(queued.jobId) && cache.get(queued.jobId);
+        if (copy && isAlreadySo(copy, queued)) drop(queued, false);
+      }
+      library = change.library ?? library;
+      onDisk.touch();
+      publish(touched, change.library);
     },
     absorb(records) {
-      const change = { jobs: [] as JobDetail[], queue: [] as QueuedEdit[], dropEdits: [] as QueuedEdit[] };
+      const touched = new Set<string>();
       for (const [key, value] of records) {
-        if (key.startsWith(JOB) && value) change.jobs.push(upgradedJob(value as JobDetail));
-        if (!key.startsWith(EDIT)) continue;
-        const held = edits.get(key.slice(EDIT.length));
-        if (value) change.queue.push(value as QueuedEdit);
-        else if (held) change.dropEdits.push(held);
+        if (key.startsWith(EDIT)) {
+          const queued = (value as QueuedEdit | undefined) ?? edits.get(key.slice(EDIT.length));
+          if (!queued) continue;
+          if (value) edits.set(queued.id, queued);
+          else edits.delete(queued.id);
+          touched.add(queued.jobId);
+        } else if (value && key.startsWith(JOB)) {
+          const job = upgradedJob(value as JobDetail);
+          onDisk.adopt(key, job);
+          if (takeJob(job)) touched.add(job.id);
+        } else if (value && key.startsWith(RECEIPT)) {
+          const receipt = value as Receipt;
+          onDisk.adopt(key, receipt);
+          receipts = [receipt, ...receipts.filter(({ queued }) => queued.id !== receipt.queued.id)];
+        } else if (value && key === LIBRARY) onDisk.adopt(key, (library = value as Library));
       }
-      const touched = record(change, () => undefined);
-      publish(touched, records.get(LIBRARY) as Library | undefined);
+      receipts.sort((a, b) => b.sentAt - a.sentAt);
+      publish(touched, records.has(LIBRARY) ? library : undefined);
     },
     forgetCache() {
-      for (const jobId of cache.keys()) if (queueOf(jobId).length === 0) save(JOB + jobId);
-      save(LIBRARY);
+      const worked = new Set([...edits.values()].map(({ jobId }) => jobId));
+      for (const jobId of cache.keys()) if (!worked.has(jobId)) cache.delete(jobId);
+      library = undefined;
+      onDisk.touch();
     },
   };
 }

@@ -12,6 +12,10 @@ export const JOB_REASSIGNED: Reason = {
   message: 'Not allowed: this job is no longer assigned to you',
 };
 export const JOB_DELETED: Reason = { code: 'job_deleted', message: 'A manager deleted this job' };
+export const SERVER_RESTORED: Reason = {
+  code: 'server_restored',
+  message: 'The server was restored from a backup, and lost this work',
+};
 
 /** Whether the server's copy leaves a refused edit nothing to do, so that nobody need hear of it. */
 export function isAlreadySo(job: JobDetail, { edit, setAside }: QueuedEdit): boolean {

@@ -1,3 +1,4 @@
+import type { AddPhotoEdit } from '@smart-home/domain/edits/addPhoto';
 import { applyEdit } from '@smart-home/domain/edits/edit';
 import { withTask, workRefusal } from '@smart-home/domain/rules/jobs';
 import { Refusal } from '@smart-home/domain/rules/refusal';
@@ -29,7 +30,12 @@ function withFailedPhoto(job: JobDetail, { edit, setAside }: QueuedEdit): JobDet
   if (!setAside || edit.kind !== 'addPhoto') return job;
   const task = job.tasks.find(({ id }) => id === edit.taskId);
   if (!task || workRefusal(job, task)) return job;
-  const { id, taskId, takenAt } = edit;
-  const failed: Photo = { id, taskId, takenAt, storageKey: id, uploadState: 'failed' };
-  return withTask(job, { ...task, photos: [...task.photos.filter((photo) => photo.id !== id), failed] });
+  return withTask(job, {
+    ...task,
+    photos: [...task.photos.filter(({ id }) => id !== edit.id), failedPhoto(edit)],
+  });
+}
+
+export function failedPhoto({ id, taskId, takenAt }: AddPhotoEdit): Photo {
+  return { id, taskId, takenAt, storageKey: id, uploadState: 'failed' };
 }

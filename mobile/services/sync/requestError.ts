@@ -2,7 +2,7 @@ import type { ErrorBody, ErrorCode } from '@smart-home/domain/api/errors';
 
 /** The API's codes, and the phone's own. */
 export type FailureCode =
-  ErrorCode | 'no_reply' | 'signed_out' | 'photo_lost' | 'job_reassigned' | 'job_deleted';
+  ErrorCode | 'no_reply' | 'signed_out' | 'photo_lost' | 'job_reassigned' | 'job_deleted' | 'server_restored';
 
 /** A call that did not succeed. The message is fit to show; status 0 means that no reply came. */
 export class RequestError extends Error {
@@ -33,4 +33,9 @@ export function signedOut(): RequestError {
 
 export function hasStatus(error: unknown, ...statuses: number[]): error is RequestError {
   return error instanceof RequestError && statuses.includes(error.status);
+}
+
+/** For a caller that goes on whether or not the member may still see the job. */
+export function unlessGone(error: unknown): void {
+  if (!hasStatus(error, 403, 404)) throw error;
 }

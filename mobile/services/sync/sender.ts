@@ -1,38 +1,41 @@
 import type { AnyInput, Call, RouteName } from '@smart-home/domain/api/call';
 import { kindOf } from '@smart-home/domain/edits/edit';
-import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Context } from './context';
 import type { Puller } from './pull';
-import { isAlreadySo, PHOTO_LOST } from './refusals';
-import { hasStatus, RequestError } from './requestError';
+import { isAlreadySo } from './refusals';
+import { hasStatus, noReply, RequestError, unlessGone } from './requestError';
 import { type QueuedEdit, isWaiting } from './state';
+import { createHolds, type Holds } from './undo';
+import { createUploads } from './uploads';
 
 const FIRST_RETRY_MS = 1_000;
 const LAST_RETRY_MS = 60_000;
 /** The server's verdicts on an edit. Anything else says nothing about it, so it is sent again. */
 const REFUSALS = [400, 403, 404, 409, 410, 413, 415, 422];
 
-export interface Sender {
-  /** Sends a job's edits after a delay, unless it has a turn coming already. */
+export interface Sender extends Pick<Holds, 'hold' | 'withdraw'> {
+  /** Sends a job's edits after a delay, unless it has a turn coming already or there is no connection. */
   schedule: (jobId: string, delayMs: number) => void;
-  /** Sends every job's edits now. Resolves when each queue is empty or stalled. */
+  /** Sends what Undo no longer holds. Resolves when each queue is empty, held or stalled. */
+  sendDue: () => Promise<void>;
+  /** Ends every Undo hold, and sends. */
   sendAll: () => Promise<void>;
   stop: () => void;
 }
 
 /** Each job's edits go out one at a time, in order. Jobs do not wait for each other. */
 export function createSender(context: Context, { refresh }: Puller): Sender {
-  const { api, records, store, ports } = context;
+  const { api, device, records, store, ports } = context;
   const running = new Map<string, Promise<void>>();
   const timers = new Map<string, () => void>();
   const failures = new Map<string, number>();
+  const holds = createHolds(context, (jobId) => schedule(jobId, 0));
+  const uploads = createUploads(context);
   const waiting = (jobId: string): QueuedEdit[] =>
     context.isOpen() ? records.queueOf(jobId).filter(isWaiting) : [];
 
   async function setAside(queued: QueuedEdit, { code, message }: RequestError): Promise<void> {
-    await refresh(queued.jobId).catch((error: unknown) => {
-      if (!hasStatus(error, 403, 404)) throw error;
-    });
+    await refresh(queued.jobId).catch(unlessGone);
     const [first, ...later] = waiting(queued.jobId);
     if (first?.id !== queued.id) return;
     const copy = records.cache.get(queued.jobId);
@@ -46,18 +49,17 @@ export function createSender(context: Context, { refresh }: Puller): Sender {
     records.change({ queue: refused.map((each) => ({ ...each, setAside: { code, message } })) });
   }
 
-  async function upload(id: string): Promise<JobDetail> {
-    if (!(await ports.photoFiles.has(id))) throw new RequestError(410, PHOTO_LOST);
-    return (await api('PUT /photos/:id/file', { id, body: id })).job;
-  }
-
   async function sendOne(queued: QueuedEdit): Promise<void> {
     context.unsent.delete(queued.id);
     try {
       const { edit, jobId, id: idempotencyKey } = queued;
       const call = ((name: RouteName, input: AnyInput) => api(name, { ...input, idempotencyKey })) as Call;
-      const job = await kindOf(edit).send(edit, { jobId, call, upload });
-      records.change({ jobs: job ? [job] : [], dropEdits: [queued] });
+      const held = records.cache.get(jobId);
+      const job = await kindOf(edit).send(edit, { jobId, call, upload: (id) => uploads(jobId, id) });
+      // The server names no job only for the removal of a photo that it never knew.
+      if (job === null) return records.change({ dropEdits: [queued] });
+      if (job?.id !== jobId) throw noReply();
+      records.change({ jobs: [job], heldBefore: () => held, acknowledged: [queued] });
     } catch (error) {
       if (!hasStatus(error, ...REFUSALS)) throw error;
       await setAside(queued, error);
@@ -77,11 +79,11 @@ export function createSender(context: Context, { refresh }: Puller): Sender {
     const why = error instanceof RequestError ? error.message : 'This phone could not read the saved work';
     store.setState({ stalled: { ...store.getState().stalled, [jobId]: why } });
     cancelTurn(jobId);
-    schedule(jobId, Math.min(FIRST_RETRY_MS * 2 ** count, LAST_RETRY_MS));
+    takeTurnAfter(jobId, Math.min(FIRST_RETRY_MS * 2 ** count, LAST_RETRY_MS));
   }
 
   async function drain(jobId: string): Promise<void> {
-    for (let [queued] = waiting(jobId); queued; [queued] = waiting(jobId)) {
+    for (let [queued] = waiting(jobId); queued && !holds.isHeld(queued); [queued] = waiting(jobId)) {
       await sendOne(queued);
       clearStall(jobId);
     }
@@ -104,23 +106,35 @@ export function createSender(context: Context, { refresh }: Puller): Sender {
     return turn;
   }
 
-  function schedule(jobId: string, delayMs: number): void {
+  function takeTurnAfter(jobId: string, delayMs: number): void {
     if (timers.has(jobId)) return;
     const cancel = ports.later(() => void send(jobId), delayMs);
     timers.set(jobId, cancel);
   }
 
+  function schedule(jobId: string, delayMs: number): void {
+    const { online, inBackground } = device.getState();
+    if (inBackground) void send(jobId);
+    else if (online) takeTurnAfter(jobId, delayMs);
+  }
+
+  async function sendDue(): Promise<void> {
+    const edits = store.getState().queue.filter(isWaiting);
+    await Promise.all([...new Set(edits.map(({ jobId }) => jobId))].map(send));
+  }
+
   return {
+    hold: holds.hold,
+    withdraw: holds.withdraw,
     schedule,
-    async sendAll() {
-      const jobIds = new Set(
-        store
-          .getState()
-          .queue.filter(isWaiting)
-          .map(({ jobId }) => jobId),
-      );
-      await Promise.all([...jobIds].map(send));
+    sendDue,
+    sendAll() {
+      holds.releaseAll();
+      return sendDue();
     },
-    stop: () => timers.forEach((cancel) => cancel()),
+    stop() {
+      holds.releaseAll();
+      timers.forEach((cancel) => cancel());
+    },
   };
 }

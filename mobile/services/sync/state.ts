@@ -1,5 +1,5 @@
 import type { Member, Organization } from '@smart-home/domain/schemas/account';
-import type { Edit } from '@smart-home/domain/edits/edit';
+import { type Edit, taskIdOf } from '@smart-home/domain/edits/edit';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Template } from '@smart-home/domain/schemas/template';
 import type { Guide } from '@smart-home/domain/schemas/troubleshoot';
@@ -39,15 +39,21 @@ export interface QueuedEdit {
 export interface Library {
   guides: Guide[];
   templates: Template[];
+  /** The server sends them again only when its own differs. */
+  digest?: string;
 }
 
-export interface SyncState extends Library {
+export interface SyncState extends Omit<Library, 'digest'> {
   /** What screens show: the server's copies with the waiting edits on top. */
   jobs: Record<string, JobDetail>;
   /** Oldest first. */
   queue: QueuedEdit[];
   /** Why a job's queue is waiting to try again, by job id. */
   stalled: Record<string, string>;
+  /** Ids of the edits that Undo can still take back, oldest first. */
+  undoable: string[];
+  /** The photo that is on its way. */
+  upload: { photoId: string; percent: number } | null;
   firstSync: 'loading' | 'failed' | 'done';
 }
 
@@ -55,6 +61,8 @@ export const EMPTY_STATE: SyncState = {
   jobs: {},
   queue: [],
   stalled: {},
+  undoable: [],
+  upload: null,
   guides: [],
   templates: [],
   firstSync: 'loading',
@@ -62,7 +70,18 @@ export const EMPTY_STATE: SyncState = {
 
 export interface DeviceState {
   online: boolean;
+  /** Timers may not run then, so nothing is put off. */
+  inBackground: boolean;
   saveState: SaveState;
 }
 
 export const isWaiting = (queued: QueuedEdit): boolean => !queued.setAside;
+
+/** The part of a job's work that belongs to no task, such as its Submit. */
+export const WHOLE_JOB = 'job';
+
+export const partOf = ({ edit }: QueuedEdit): string => taskIdOf(edit) ?? WHOLE_JOB;
+
+/** The photo whose file the phone keeps for this edit. */
+export const photoIdOf = ({ edit }: QueuedEdit): string | undefined =>
+  edit.kind === 'addPhoto' ? edit.id : undefined;

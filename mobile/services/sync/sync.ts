@@ -1,14 +1,23 @@
 import type { Input } from '@smart-home/domain/api/call';
+import { todayIn } from '@smart-home/domain/rules/dates';
 import type { Session } from '@smart-home/domain/schemas/account';
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createClock } from './clock';
 import { createDisk, decode } from './disk';
-import { folderOf } from './records';
+import { EDIT, folderOf } from './records';
 import { createLogin, type Login, readClaims } from './login';
 import type { Ports } from './ports';
 import { signedOut } from './requestError';
-import { type Account, type DeviceState, EMPTY_STATE, type SessionState, type SyncState } from './state';
+import {
+  type Account,
+  type DeviceState,
+  EMPTY_STATE,
+  photoIdOf,
+  type QueuedEdit,
+  type SessionState,
+  type SyncState,
+} from './state';
 import { type Api, createTransport } from './transport';
 import { createMemberSync, type MemberSync } from './memberSync';
 
@@ -32,6 +41,10 @@ export interface SyncService {
   restore: () => Promise<void>;
   signIn: <Name extends SignInRoute>(name: Name, input: Input<Name, string>) => Promise<void>;
   signOut: () => Promise<void>;
+  /** Signs a deleted account out, and removes all that the phone holds of it, unsent work included. */
+  erase: (memberId: string) => Promise<void>;
+  /** In the background timers stop, so everything is saved and sent at once. */
+  setInBackground: (inBackground: boolean) => void;
   /** Starts sending the queue, and resolves when the server's changes are in. Never rejects. */
   run: () => Promise<void>;
   flush: () => Promise<void>;
@@ -42,7 +55,7 @@ export interface SyncService {
 export function createSync(ports: Ports): SyncService {
   const session = createStore<SessionState>(() => ({ ...SIGNED_OUT, state: 'loading' }));
   const store = createStore<SyncState>(() => EMPTY_STATE);
-  const device = createStore<DeviceState>(() => ({ online: true, saveState: 'saved' }));
+  const device = createStore<DeviceState>(() => ({ online: true, inBackground: false, saveState: 'saved' }));
   const disk = createDisk(ports.storage, (saveState) => device.setState({ saveState }));
   const clock = createClock(ports.now, disk, DEVICE);
   const transport = createTransport(ports, { onReach, onServerTime: clock.correct });
@@ -53,7 +66,7 @@ export function createSync(ports: Ports): SyncService {
   function onReach(online: boolean): void {
     if (online === device.getState().online) return;
     device.setState({ online });
-    if (online) void active?.memberSync.sendAll();
+    if (online) void active?.memberSync.sendDue();
   }
 
   function updateAccount({ member, organization }: Account): void {
@@ -73,7 +86,7 @@ export function createSync(ports: Ports): SyncService {
 
   async function open(account: Account, accessToken?: string): Promise<void> {
     const { member } = account;
-    const records = await disk.read(folderOf(member));
+    const records = await disk.read(folderOf(member.id));
     close();
     const login = createLogin({
       memberId: member.id,
@@ -92,6 +105,7 @@ export function createSync(ports: Ports): SyncService {
       store,
       api: login.api,
       serverNow: clock.now,
+      today: () => todayIn(session.getState().organization ?? account.organization, clock.now()),
       onAccount: updateAccount,
     });
     active = { login, memberSync };
@@ -117,7 +131,7 @@ export function createSync(ports: Ports): SyncService {
 
   async function run(): Promise<void> {
     void disk.flush();
-    void active?.memberSync.sendAll();
+    void active?.memberSync.sendDue();
     await active?.memberSync.pull();
   }
 
@@ -150,8 +164,24 @@ export function createSync(ports: Ports): SyncService {
       disk.write(DEVICE + ACCOUNT, account);
       await open(account, reply.accessToken);
     },
+    async erase(memberId) {
+      if (session.getState().member?.id === memberId) await forget();
+      const edits = (await disk.read(folderOf(memberId) + EDIT)).values() as Iterable<QueuedEdit>;
+      await Promise.allSettled(
+        [...edits].flatMap((queued) => photoIdOf(queued) ?? []).map(ports.photoFiles.remove),
+      );
+      await disk.erase(folderOf(memberId));
+    },
+    setInBackground(inBackground) {
+      device.setState({ inBackground });
+      if (!inBackground) return;
+      void disk.flush();
+      void active?.memberSync.sendAll();
+    },
     async signOut() {
       const refreshToken = await ports.tokenStore.read().catch(() => null);
+      // After a refused token they stay, since a restored server refuses tokens too.
+      active?.memberSync.forgetReceipts();
       await forget();
       const body = refreshToken ? { refreshToken } : {};
       // Signing out works with no signal, so telling the server is best effort.
@@ -165,8 +195,8 @@ export function createSync(ports: Ports): SyncService {
         if (account?.member.id === member?.id) return;
         close();
         if (account) void open(account);
-      } else if (member && key?.startsWith(folderOf(member))) {
-        active?.memberSync.absorb(new Map([[key.slice(folderOf(member).length), value]]));
+      } else if (member && key?.startsWith(folderOf(member.id))) {
+        active?.memberSync.absorb(new Map([[key.slice(folderOf(member.id).length), value]]));
       }
     },
   };

@@ -4,11 +4,18 @@ import type { Ports, RawReply } from './ports';
 import { noReply, RequestError } from './requestError';
 
 const TIMEOUT_MS = 15_000;
-const UPLOAD_TIMEOUT_MS = 90_000;
+/** Once a reply has begun, a slow link gets this long to carry the rest. */
+const DOWNLOAD_MS = 120_000;
+/** A whole photo may sit in the network's buffers. It is given the time that it takes at 10 kB/s. */
+const SLOW_BYTES_PER_MS = 10;
 const UPLOAD: RouteName = 'PUT /photos/:id/file';
 
 interface Options {
+  /** How long the call may show no sign of life. */
   timeoutMs?: number;
+  onTimeout?: () => void;
+  /** For an upload. */
+  onProgress?: (sent: number, total: number) => void;
 }
 
 /** The phone's client. An upload's body is the id of a kept photo. */
@@ -25,8 +32,7 @@ interface Observer {
 export function createTransport(ports: Ports, { onReach, onServerTime }: Observer): Transport {
   async function exchange(
     name: RouteName,
-    input: AnyInput,
-    signal: AbortSignal,
+    input: AnyInput & Options,
     accessToken?: string,
   ): Promise<RawReply> {
     const { method, path } = addressOf(name, input);
@@ -34,26 +40,45 @@ export function createTransport(ports: Ports, { onReach, onServerTime }: Observe
     const headers = { ...ports.tokenStore.headers };
     if (accessToken) headers.Authorization = `Bearer ${accessToken}`;
     if (input.idempotencyKey) headers['Idempotency-Key'] = input.idempotencyKey;
-    if (name === UPLOAD) {
-      headers['Content-Type'] = 'image/jpeg';
-      return ports.photoFiles.upload(input.body as string, url, { headers, signal });
+
+    const { timeoutMs = TIMEOUT_MS } = input;
+    const abort = new AbortController();
+    const { signal } = abort;
+    const giveUp = (): void => {
+      input.onTimeout?.();
+      abort.abort();
+    };
+    let cancel = ports.later(giveUp, timeoutMs);
+    const extend = (delayMs: number): void => {
+      cancel();
+      cancel = ports.later(giveUp, delayMs);
+    };
+
+    try {
+      if (name === UPLOAD) {
+        headers['Content-Type'] = 'image/jpeg';
+        const onProgress = (sent: number, total: number): void => {
+          extend(timeoutMs + total / SLOW_BYTES_PER_MS);
+          input.onProgress?.(sent, total);
+        };
+        return await ports.photoFiles.upload(input.body as string, url, { headers, signal, onProgress });
+      }
+      const body = input.body === undefined ? undefined : JSON.stringify(input.body);
+      if (body) headers['Content-Type'] = 'application/json';
+      const response = await ports.fetch(url, { method, headers, body, signal });
+      const serverTime = response.headers.get('X-Server-Time');
+      if (Number(serverTime)) onServerTime(Number(serverTime));
+      extend(DOWNLOAD_MS);
+      return { status: response.status, serverTime, body: await response.text() };
+    } finally {
+      cancel();
     }
-    const body = input.body === undefined ? undefined : JSON.stringify(input.body);
-    if (body) headers['Content-Type'] = 'application/json';
-    const response = await ports.fetch(url, { method, headers, body, signal });
-    const serverTime = Number(response.headers.get('X-Server-Time'));
-    if (serverTime) onServerTime(serverTime);
-    return { status: response.status, body: await response.text() };
   }
 
-  async function attempt(name: RouteName, input: AnyInput & Options, accessToken?: string): Promise<unknown> {
-    const abort = new AbortController();
-    const timeoutMs = input.timeoutMs ?? (name === UPLOAD ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
-    const cancel = ports.later(() => abort.abort(), timeoutMs);
-    const reply = await exchange(name, input, abort.signal, accessToken)
+  async function attempt(name: RouteName, input: AnyInput, accessToken?: string): Promise<unknown> {
+    const reply = await exchange(name, input, accessToken)
       .then(parse)
       .catch(() => null);
-    cancel();
     // A link too weak for a photo may still carry everything else.
     if (name !== UPLOAD) onReach(reply !== null && reply.status !== 503);
     if (!reply) throw noReply();
@@ -65,9 +90,13 @@ export function createTransport(ports: Ports, { onReach, onServerTime }: Observe
     ((name: RouteName, input: AnyInput = {}) => attempt(name, input, accessToken)) as Api;
 }
 
-/** Null for what a proxy or a Wi-Fi sign-in page said in our server's place: that is no verdict on the call. */
-function parse({ status, body }: RawReply): { status: number; json: unknown } | null {
-  const json: unknown = status === 204 ? {} : JSON.parse(body);
+/**
+ * Null for what a proxy or a Wi-Fi sign-in page said in our server's place. Only a reply with our server's time
+ * may accept or refuse a call. A failure does neither, so its message is shown whoever wrote it.
+ */
+function parse({ status, serverTime, body }: RawReply): { status: number; json: unknown } | null {
+  const json: unknown = JSON.parse(body);
   const explained = typeof json === 'object' && json !== null && 'message' in json;
-  return status < 400 || explained ? { status, json } : null;
+  const isOurs = Number(serverTime) > 0;
+  return (status < 400 ? isOurs : explained && (isOurs || status >= 500)) ? { status, json } : null;
 }

@@ -16,6 +16,7 @@ export interface Audience {
 export interface Realtime {
   /** An organization's managers and the given installers: those who may see a job. */
   to(orgId: string, ...assigneeIds: (string | null)[]): Audience;
+  toEveryone(orgId: string): Audience;
   /** Closes a member's sockets, in every process. */
   disconnect(memberId: string): void;
   /** Drops this process's sockets, which then reconnect by themselves. */
@@ -33,6 +34,7 @@ interface Options {
 }
 
 const managersRoom = (orgId: string): string => `managers:${orgId}`;
+const organizationRoom = (orgId: string): string => `organization:${orgId}`;
 const memberRoom = (memberId: string): string => `member:${memberId}`;
 
 export async function startRealtime({ httpServer, pool, authenticate, log }: Options): Promise<Realtime> {
@@ -49,7 +51,8 @@ export async function startRealtime({ httpServer, pool, authenticate, log }: Opt
     try {
       const { token } = socket.handshake.auth;
       const { id, orgId, role } = await authenticate(typeof token === 'string' ? token : '');
-      await socket.join(hasRole(role, 'manager') ? [memberRoom(id), managersRoom(orgId)] : memberRoom(id));
+      await socket.join([memberRoom(id), organizationRoom(orgId)]);
+      if (hasRole(role, 'manager')) await socket.join(managersRoom(orgId));
       next();
     } catch (error) {
       if (!(error instanceof ApiError)) logFailure(error);
@@ -60,6 +63,7 @@ export async function startRealtime({ httpServer, pool, authenticate, log }: Opt
   return {
     to: (orgId, ...assigneeIds) =>
       io.to([managersRoom(orgId), ...assigneeIds.filter((id) => id !== null).map(memberRoom)]),
+    toEveryone: (orgId) => io.to(organizationRoom(orgId)),
     disconnect(memberId) {
       io.local.in(memberRoom(memberId)).disconnectSockets(true);
       if (pool) io.in(memberRoom(memberId)).disconnectSockets(true);

@@ -4,6 +4,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../../db/schema';
 import type { Tx } from '../../db/write';
 import { errors } from '../../http/errors';
+import { organizationChanged } from '../organizations/changed';
 
 type Row = Tables['guides'];
 
@@ -31,6 +32,7 @@ export async function addGuide(tx: Tx, orgId: string, guide: GuideInput): Promis
     .insertInto('guides')
     .values({ ...guide, id, orgId, steps: JSON.stringify(guide.steps) })
     .execute();
+  organizationChanged(tx, orgId);
   return id;
 }
 
@@ -40,9 +42,11 @@ export async function replaceGuide(tx: Tx, orgId: string, id: string, guide: Gui
     .set({ ...guide, steps: JSON.stringify(guide.steps) })
     .where((eb) => eb.and({ id, orgId }))
     .execute();
+  organizationChanged(tx, orgId);
 }
 
 export async function deleteGuide(tx: Tx, orgId: string, id: string): Promise<void> {
   await readGuide(tx.db, orgId, id);
   await tx.db.deleteFrom('guides').where('id', '=', id).execute();
+  organizationChanged(tx, orgId);
 }

@@ -1,4 +1,6 @@
-import type { Job } from '@smart-home/domain/schemas/job';
+import { hasStarted } from '@smart-home/domain/rules/jobs';
+import { isDraftChange } from '@smart-home/domain/rules/offline';
+import type { Job, JobDetail } from '@smart-home/domain/schemas/job';
 import { batches, groupsOf } from '../../db/rows';
 import type { Tx } from '../../db/write';
 import type { Realtime } from '../../runtime/realtime';
@@ -15,6 +17,7 @@ export type JobChange = { before: Job; after?: Job } | { before?: undefined; aft
  */
 export async function recordChanges(tx: Tx, orgId: string, changes: JobChange[]): Promise<void> {
   await updateRows(tx, changes);
+  await dropAnnouncedPhotos(tx, changes);
   const counted = changes.flatMap(({ before, after }): Counted[] => [
     ...(before ? [{ job: before, by: -1 }] : []),
     ...(after ? [{ job: after, by: 1 }] : []),
@@ -40,6 +43,24 @@ async function updateRows(tx: Tx, changes: JobChange[]): Promise<void> {
   }
 }
 
+/** An installer who has lost a job can neither send nor remove a photo, whose empty tile would take up a place. */
+async function dropAnnouncedPhotos(tx: Tx, changes: JobChange[]): Promise<void> {
+  const handedOn = changes.flatMap(({ before, after }) =>
+    before?.assigneeId && after && hasStarted(before) && after.assigneeId !== before.assigneeId
+      ? before.id
+      : [],
+  );
+  for (const ids of batches(handedOn)) {
+    await tx.db
+      .updateTable('photos')
+      .set({ removedAt: tx.now })
+      .where('jobId', 'in', ids)
+      .where('uploadState', '=', 'pending')
+      .where('removedAt', 'is', null)
+      .execute();
+  }
+}
+
 async function adjustProjects(tx: Tx, orgId: string, counted: Counted[]): Promise<void> {
   const sum = (jobs: Counted[]): number => jobs.reduce((total, { by }) => total + by, 0);
   for (const [projectId, jobs] of groupsOf(counted, ({ job }) => job.projectId)) {
@@ -51,11 +72,14 @@ async function adjustProjects(tx: Tx, orgId: string, counted: Counted[]): Promis
   }
 }
 
+const isDetail = (job: Job | undefined): job is JobDetail => job !== undefined && 'tasks' in job;
+
 function sendEvents(realtime: Realtime, orgId: string, { before, after }: JobChange): void {
   const { id: jobId, projectId, status, assigneeId } = before ? (after ?? before) : after;
   const version = before ? before.version + 1 : after.version;
+  const isDraft = isDetail(before) && isDetail(after) && isDraftChange(before, after);
   realtime
     .to(orgId, assigneeId, before?.assigneeId ?? null)
-    .emit('job:updated', { jobId, projectId, status, version });
+    .emit('job:updated', { jobId, projectId, status, version, ...(isDraft && { draft: true }) });
   if (status === 'submitted' && before?.status !== status) realtime.to(orgId).emit('qa:submitted', { jobId });
 }

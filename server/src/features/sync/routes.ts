@@ -1,29 +1,63 @@
-import { JOB_STATUSES } from '@smart-home/domain/rules/jobs';
+import { createHash } from 'node:crypto';
+import { digestOf, groupDigests, groupOf, revisionOf } from '@smart-home/domain/rules/digest';
+import { LIMITS } from '@smart-home/domain/rules/limits';
 import { hasRole } from '@smart-home/domain/rules/roles';
 import type { Handlers } from '../../http/handler';
 import { readGuides } from '../guides/queries';
 import { loadJobs } from '../jobs/load';
+import { selectJobs, toJob } from '../jobs/rows';
 import { readOrganization } from '../organizations/queries';
+import { readProject } from '../projects/queries';
 import { templatesOf, withTemplateTasks } from '../templates/queries';
-
-const UNFINISHED = JOB_STATUSES.filter((status) => status !== 'completed');
+import { readForgotten, readKeptJobs } from './queries';
 
 export const syncHandlers = {
   'POST /sync': async ({ context, db, caller, body, today }) => {
-    const own = db.selectFrom('jobs').select(['id', 'version']).where('assigneeId', '=', caller.id);
-    const kept = await own
-      .where('status', 'in', UNFINISHED)
-      .union(own.where('day', '=', today))
-      .execute();
-    const changed = kept.filter(({ id, version }) => body.known[id] !== version).map(({ id }) => id);
+    const kept = await readKeptJobs(db, caller, today);
+    const isCurrent = body.digest === digestOf(kept);
+    const lacking = isCurrent ? [] : kept.filter(({ id, version }) => body.known[id] !== version);
     const templates = hasRole(caller.role, 'manager') ? await templatesOf(db, caller.orgId).execute() : [];
-    return {
-      member: caller,
-      organization: await readOrganization(context, caller.orgId),
-      jobIds: kept.map(({ id }) => id),
-      jobs: await loadJobs(db, changed),
+    const library = {
       guides: await readGuides(db, caller.orgId),
       templates: await withTemplateTasks(db, templates),
     };
+    const libraryDigest = createHash('sha256')
+      .update(JSON.stringify(library))
+      .digest('base64url')
+      .slice(0, 16);
+    return {
+      member: caller,
+      organization: await readOrganization(context, caller.orgId),
+      ...(!isCurrent && { jobIds: kept.map(({ id }) => id), revisions: kept.map(revisionOf) }),
+      jobs: await loadJobs(
+        db,
+        lacking.slice(0, body.size).map(({ id }) => id),
+      ),
+      more: lacking.length > body.size,
+      libraryDigest,
+      ...(libraryDigest !== body.libraryDigest && library),
+      forgotten: await readForgotten(db, caller, body.acknowledged),
+    };
+  },
+
+  'POST /sync/jobs': async ({ db, caller, body }) => {
+    const jobs = await loadJobs(db, [...new Set(body.jobIds)]);
+    return { jobs: jobs.filter(({ assigneeId }) => assigneeId === caller.id) };
+  },
+
+  'POST /projects/:id/jobs/changes': async ({ db, caller, id, body, today }) => {
+    await readProject(db, caller.orgId, id, today);
+    const all = await db
+      .selectFrom('jobs')
+      .select(['id', 'version', 'updatedAt'])
+      .where('projectId', '=', id)
+      .execute();
+    const groups = groupDigests(all).flatMap((digest, group) =>
+      digest === body.digests[group] ? [] : group,
+    );
+    const ids = all.filter((job) => groups.includes(groupOf(job))).map((job) => job.id);
+    if (ids.length > LIMITS.pageSize) return { groups, items: null };
+    const rows = ids.length > 0 ? await selectJobs(db).where('id', 'in', ids).execute() : [];
+    return { groups, items: rows.map(toJob) };
   },
 } satisfies Handlers;

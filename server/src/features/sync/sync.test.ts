@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { groupDigests, groupOf } from '@smart-home/domain/rules/digest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { editTask } from '../../client/actions';
+import { createCrew, TASKS } from '../../testing/crew';
+import { listen } from '../../testing/events';
+import { startTestServer } from '../../testing/server';
+
+let server;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.stop());
+
+async function addUnits({ manager, project }, count, prefix = '') {
+  const unitLabels = Array.from({ length: count }, (_, index) => prefix + index);
+  return (await manager.call('POST /projects/:id/jobs', { id: project.id, body: { unitLabels } })).items;
+}
+
+test('a client that sends only the versions it holds gets every job, a page at a time', async () => {
+  const crew = await createCrew(server);
+  const jobIds = (await addUnits(crew, 60)).map(({ id }) => id);
+  const plan = { assigneeId: crew.installer.id, scheduledDate: crew.date(9) };
+  await crew.manager.call('POST /jobs/assign', { body: { jobIds, ...plan } });
+  const today = await crew.addJob();
+
+  const first = await crew.installer.call('POST /sync', { body: {} });
+  expect([first.jobIds.length, first.jobs.length, first.more]).toEqual([61, 50, true]);
+  expect(first.jobs).toContainEqual(today);
+  const known = Object.fromEntries(first.jobs.map(({ id, version }) => [id, version]));
+  const second = await crew.installer.call('POST /sync', { body: { known } });
+  expect([second.jobs.length, second.more, second.guides]).toEqual([11, false, first.guides]);
+});
+
+test('a page holds only the caller’s own jobs, and only their own edits are vouched for', async () => {
+  const [crew, strangers] = [await createCrew(server), await createCrew(server)];
+  const jobs = [await crew.addJob(), await crew.addJob({ assignee: crew.manager }), await strangers.addJob()];
+  const body = { jobIds: jobs.map(({ id }) => id) };
+  expect((await crew.installer.call('POST /sync/jobs', { body })).jobs).toEqual([jobs[0]]);
+
+  const idempotencyKey = randomUUID();
+  await crew.installer.call('POST /jobs/:id/start', {
+    id: jobs[0].id,
+    body: { reviewRound: 0 },
+    idempotencyKey,
+  });
+  const forgottenFor = async (member) =>
+    (await member.call('POST /sync', { body: { acknowledged: [idempotencyKey] } })).forgotten;
+  expect([await forgottenFor(crew.installer), await forgottenFor(crew.manager)]).toEqual([
+    [],
+    [idempotencyKey],
+  ]);
+});
+
+test('a project’s list is brought up to date by the groups that changed, or read again if many did', async () => {
+  const crew = await createCrew(server);
+  const held = await addUnits(crew, 300);
+  const changes = () =>
+    crew.manager.call('POST /projects/:id/jobs/changes', {
+      id: crew.project.id,
+      body: { digests: groupDigests(held) },
+    });
+  expect(await changes()).toEqual({ groups: [], items: [] });
+
+  await crew.manager.call('PATCH /jobs/:id', { id: held[0].id, body: { notes: 'Gate code 12' } });
+  await crew.manager.call('DELETE /jobs/:id', { id: held[1].id });
+  const { groups, items } = await changes();
+  expect(new Set(groups)).toEqual(new Set(held.slice(0, 2).map(groupOf)));
+  const inGroups = held.filter((job) => job !== held[1] && groups.includes(groupOf(job)));
+  expect(items.map(({ id }) => id).sort()).toEqual(inGroups.map(({ id }) => id).sort());
+  expect(items).toContainEqual(expect.objectContaining({ notes: 'Gate code 12' }));
+
+  await addUnits(crew, 500, 'B-');
+  expect((await changes()).items).toBeNull();
+});
+
+test('the event of a tick says that no list has changed', async () => {
+  const crew = await createCrew(server);
+  const { tasks } = await crew.addJob({ tasks: [TASKS.checklist] });
+  const listener = await listen(server.url, crew.manager.session.accessToken);
+  await editTask(crew.installer, tasks[0], { result: { checked: [true, false] } });
+  await editTask(crew.installer, tasks[0], { result: { checked: [true, true] } });
+  await editTask(crew.installer, tasks[0], { status: 'done' });
+  await expect.poll(() => listener.events.map(({ draft }) => draft)).toEqual([undefined, true, undefined]);
+  listener.close();
+});
+
+test('replies are compressed', async () => {
+  const { installer } = await createCrew(server);
+  const { headers } = await installer.send('POST /sync', {
+    body: {},
+    headers: { 'accept-encoding': 'gzip' },
+  });
+  expect(headers.get('content-encoding')).toBe('gzip');
+});
