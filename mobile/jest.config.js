@@ -13,6 +13,7 @@ function project({ watchPlugins, ...preset }) {
       ...preset.moduleNameMapper,
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      '^@react-native-vector-icons/material-design-icons$': '<rootDir>/components/ui/PaperIcon.tsx',
       '^@/(.*)$': '<rootDir>/$1',
     },
   };

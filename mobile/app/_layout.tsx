@@ -5,6 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { ThemeProvider } from 'react-native-paper';
 import { GuardedRoutes } from '@/components/shell/GuardedRoutes';
 import { Shell } from '@/components/shell/Shell';
+import { OverlayHost } from '@/components/ui/Overlay';
 import { paperTheme } from '@/constants/paperTheme';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { queryClient } from '@/queries/client';
@@ -24,9 +25,11 @@ export default function RootLayout(): ReactElement | null {
     <QueryClientProvider client={queryClient}>
       <ThemeProvider theme={paperTheme}>
         <StatusBar style="light" />
-        <Shell>
-          <GuardedRoutes />
-        </Shell>
+        <OverlayHost>
+          <Shell>
+            <GuardedRoutes />
+          </Shell>
+        </OverlayHost>
       </ThemeProvider>
     </QueryClientProvider>
   );

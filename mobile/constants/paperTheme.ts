@@ -5,7 +5,7 @@ import { color, font, grounds } from './theme';
 export const paperTheme: MD3Theme = {
   ...MD3DarkTheme,
   roundness: 2,
-  fonts: configureFonts({ config: { fontFamily: font.regular } }),
+  fonts: configureFonts({ config: { fontFamily: font.regular, fontWeight: 'normal', letterSpacing: 0 } }),
   colors: {
     ...MD3DarkTheme.colors,
     primary: grounds.dark.link,
@@ -13,6 +13,7 @@ export const paperTheme: MD3Theme = {
     primaryContainer: color.raised,
     background: color.canvas,
     surface: color.card,
+    surfaceVariant: color.border,
     onSurface: grounds.dark.text,
     // The calendar dims this one further, and paints its headings' ground with the third elevation.
     onSurfaceVariant: grounds.dark.text,
@@ -25,3 +26,6 @@ export const paperTheme: MD3Theme = {
     inversePrimary: grounds.light.link,
   },
 };
+
+/** For a control in a list, whose rows are reused as they scroll: it changes at once. */
+export const STILL = { animation: { scale: 0 } };

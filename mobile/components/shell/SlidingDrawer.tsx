@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { Animated, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Overlay } from '@/components/ui/Overlay';
 import { color, size } from '@/constants/theme';
 import { useDrawerOpen } from '@/stores/drawer';
 import { DrawerMenu } from './DrawerMenu';
@@ -17,14 +18,14 @@ export function SlidingDrawer(): ReactElement {
     }).start();
   }, [translateX]);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label="Menu" onRequestClose={close}>
+    <Overlay label="Menu" onClose={close}>
       <View style={styles.scrim}>
         <Animated.View style={{ transform: [{ translateX }] }}>
           <DrawerMenu onClose={close} />
         </Animated.View>
         <Pressable aria-hidden tabIndex={-1} onPress={close} style={styles.outside} />
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

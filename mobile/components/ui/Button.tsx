@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator, Button as PaperButton } from 'react-native-paper';
 import { color, radius, size, space } from '@/constants/theme';
 import { AppText } from './AppText';
 import { useGround } from './Ground';
-import { Column } from './Layout';
-import { Touch } from './Touch';
+import { Column, Row } from './Layout';
 
 const DOUBLE_TAP_MS = 400;
+const MODES = { primary: 'contained', danger: 'contained', secondary: 'outlined', link: 'text' } as const;
 
 export interface ButtonProps {
   label: string;
@@ -49,6 +50,19 @@ export function Button(props: ButtonProps): ReactElement {
   const off = props.disabled === true || disabledBecause !== undefined;
   const inks = { primary: color.white, danger: color.white, secondary: ground.text, link: ground.link };
   const ink = off ? ground.muted : inks[variant];
+  // Paper cuts its own label to one line. Ours must wrap under large text, so it goes in the icon's place.
+  const face = (): ReactElement => (
+    <Row>
+      {busy ? (
+        <ActivityIndicator aria-hidden size={18} color={ink} />
+      ) : (
+        Icon && <Icon aria-hidden size={18} color={ink} />
+      )}
+      <AppText variant={variant === 'primary' ? 'title' : 'strong'} center style={{ color: ink }}>
+        {label}
+      </AppText>
+    </Row>
+  );
   return (
     <Column gap="sm" grow={grow}>
       {disabledBecause === undefined ? null : (
@@ -56,41 +70,34 @@ export function Button(props: ButtonProps): ReactElement {
           {disabledBecause}
         </AppText>
       )}
-      <Touch
-        aria-label={props.name}
+      <PaperButton
+        compact
+        mode={MODES[variant]}
+        icon={face}
+        textColor={ink}
+        accessibilityLabel={props.name}
         aria-busy={busy}
         disabled={off || busy === true || settling}
         onPress={() => onPress?.()}
         style={[styles.button, styles[variant], off && variant !== 'link' && styles.off]}
+        contentStyle={[styles.content, MODES[variant] === 'contained' && styles.tall]}
+        labelStyle={styles.unused}
       >
-        {busy ? (
-          <ActivityIndicator aria-hidden color={ink} />
-        ) : (
-          Icon && <Icon aria-hidden size={18} color={ink} />
-        )}
-        <AppText variant={variant === 'primary' ? 'title' : 'strong'} center style={{ color: ink }}>
-          {label}
-        </AppText>
-      </Touch>
+        {null}
+      </PaperButton>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flexGrow: 1,
-    minHeight: size.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.control,
-  },
-  primary: { minHeight: 52, backgroundColor: color.button },
-  danger: { minHeight: 52, backgroundColor: color.dangerButton },
-  secondary: { backgroundColor: color.raised, borderWidth: 1, borderColor: color.border },
+  button: { borderRadius: radius.control },
+  // Paper puts 8 px before the icon.
+  content: { flexDirection: 'column', minHeight: size.touch, padding: space.sm, paddingLeft: 0 },
+  tall: { minHeight: 52 },
+  unused: { display: 'none' },
+  primary: { backgroundColor: color.button },
+  danger: { backgroundColor: color.dangerButton },
+  secondary: { backgroundColor: color.raised, borderColor: color.border },
   link: {},
   off: { backgroundColor: color.raised },
 });

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Checkbox, RadioButton } from 'react-native-paper';
+import { STILL } from '@/constants/paperTheme';
 import { color, grounds, radius, space } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Touch } from './Touch';
@@ -19,7 +21,7 @@ export function CheckRow({ label, checked, onToggle, role = 'checkbox' }: Props)
       role={role}
       aria-checked={checked}
       disabled={!onToggle}
-      onPress={() => onToggle?.()}
+      onPress={onToggle}
       style={[styles.row, checked && styles.checkedRow]}
     >
       <CheckMark checked={checked} round={role === 'radio'} />
@@ -28,10 +30,21 @@ export function CheckRow({ label, checked, onToggle, role = 'checkbox' }: Props)
   );
 }
 
+/** Only the mark: the row around it has the role, the state and the tap. */
 export function CheckMark({ checked, round }: { checked: boolean; round?: boolean }): ReactElement {
+  const mark = {
+    role: 'none',
+    status: checked ? 'checked' : 'unchecked',
+    uncheckedColor: grounds.dark.muted,
+    theme: STILL,
+  } as const;
   return (
-    <View style={[styles.box, round && styles.round, checked && styles.checkedBox]}>
-      {checked && <View style={styles.tick} />}
+    <View aria-hidden style={styles.mark}>
+      {round ? (
+        <RadioButton.Android {...mark} value="" />
+      ) : (
+        <Checkbox.Android {...mark} color={color.button} />
+      )}
     </View>
   );
 }
@@ -49,25 +62,6 @@ const styles = StyleSheet.create({
     backgroundColor: color.card,
   },
   checkedRow: { backgroundColor: color.raised },
-  box: {
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: grounds.dark.muted,
-    borderRadius: 6,
-  },
-  // Two borders draw the tick sooner than an icon does.
-  tick: {
-    width: 7,
-    height: 13,
-    marginTop: -3,
-    borderRightWidth: 3,
-    borderBottomWidth: 3,
-    borderColor: color.white,
-    transform: [{ rotate: '45deg' }],
-  },
-  round: { borderRadius: radius.pill },
-  checkedBox: { borderColor: color.button, backgroundColor: color.button },
+  // Paper's mark is 20 px in a 36 px box; ours is 26 px.
+  mark: { margin: -5, transform: [{ scale: 1.3 }], pointerEvents: 'none' },
 });

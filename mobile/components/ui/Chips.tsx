@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { color, radius, size, space } from '@/constants/theme';
-import { AppText } from './AppText';
+import { Chip as PaperChip } from 'react-native-paper';
+import { color, grounds, radius, size, space, type } from '@/constants/theme';
 import { Touch } from './Touch';
 
 export interface Option<Value> {
@@ -24,19 +24,25 @@ interface ChipProps {
   selected?: boolean;
 }
 
+/** Paper's chip is 32 px high and tells a browser no state, so a Touch around it takes the tap and the role. */
 export function Chip({ label, onPress, selected }: ChipProps): ReactElement {
   return (
     <Touch
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      onPress={() => onPress()}
+      aria-label={label}
+      onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.pill, selected && styles.selected]}>
-        <AppText variant="label" numberOfLines={1} ink={selected === false ? 'muted' : 'text'}>
-          {label}
-        </AppText>
-      </View>
+      <PaperChip
+        aria-hidden
+        accessibilityRole="none"
+        pointerEvents="none"
+        style={[styles.pill, selected && styles.selected]}
+        textStyle={[styles.label, selected === false && styles.passedOver]}
+      >
+        {label}
+      </PaperChip>
     </Touch>
   );
 }
@@ -62,15 +68,9 @@ export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Va
 const styles = StyleSheet.create({
   line: { flexGrow: 0, flexShrink: 0 },
   group: { flexDirection: 'row', gap: space.sm },
-  target: { minHeight: size.touch, minWidth: size.touch, maxWidth: 240, justifyContent: 'center' },
-  pill: {
-    alignItems: 'center',
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderWidth: 1,
-    borderColor: color.border,
-    borderRadius: radius.pill,
-    backgroundColor: color.raised,
-  },
+  target: { minHeight: size.touch, maxWidth: 240, justifyContent: 'center', borderRadius: radius.pill },
+  pill: { borderColor: color.border, borderRadius: radius.pill, backgroundColor: color.raised },
+  label: { ...type.label, flexShrink: 1, marginVertical: space.sm, color: grounds.dark.text },
+  passedOver: { color: grounds.dark.muted },
   selected: { borderColor: color.button, backgroundColor: color.button },
 });

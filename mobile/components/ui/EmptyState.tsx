@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { radius, space, tint, type Tone, tones } from '@/constants/theme';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   icon: LucideIcon;
@@ -16,6 +17,7 @@ interface Props {
 
 /** An icon and a line: for nothing to show, and for a result. */
 export function EmptyState({ icon: Icon, title, message, tone = 'waiting', children }: Props): ReactElement {
+  useAnnouncement(tone === 'failed' && title);
   return (
     <View style={styles.state}>
       <View style={[styles.halo, { backgroundColor: tint(tones[tone]) }]}>

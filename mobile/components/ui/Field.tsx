@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
-import { radius, size } from '@/constants/theme';
 import { AppText } from './AppText';
-import { useGround } from './Ground';
 import { Column } from './Layout';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -13,6 +11,7 @@ export interface FieldProps {
 
 /** A label above a control, and its hint or error below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap="xs">
       <AppText variant="label" ink="muted">
@@ -27,19 +26,3 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
     </Column>
   );
 }
-
-/** The box that text fields and pickers share. */
-export function useFieldBox(error: string | undefined): ViewStyle[] {
-  const ground = useGround();
-  return [styles.box, { backgroundColor: ground.field, borderColor: error ? ground.danger : ground.edge }];
-}
-
-const styles = StyleSheet.create({
-  box: {
-    minHeight: size.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderRadius: radius.control,
-  },
-});

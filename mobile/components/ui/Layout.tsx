@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { color, space } from '@/constants/theme';
+import { Divider } from 'react-native-paper';
+import { space } from '@/constants/theme';
 import { AppText } from './AppText';
 
 interface Props extends ViewProps {
@@ -26,7 +27,7 @@ export function Row({
 }
 
 export function Hairline(): ReactElement {
-  return <View style={styles.hairline} />;
+  return <Divider bold />;
 }
 
 export function SectionTitle({ children }: { children: string }): ReactElement {
@@ -47,6 +48,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   spread: { justifyContent: 'space-between' },
   wrap: { flexWrap: 'wrap' },
-  hairline: { height: 1, backgroundColor: color.border },
   section: { marginTop: space.sm },
 });

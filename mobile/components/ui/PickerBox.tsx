@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { space } from '@/constants/theme';
+import { radius, size, space } from '@/constants/theme';
 import { AppText } from './AppText';
-import { Field, type FieldProps, useFieldBox } from './Field';
+import { Field, type FieldProps } from './Field';
 import { useGround } from './Ground';
 import { Touch } from './Touch';
 
@@ -17,13 +17,15 @@ interface Props extends FieldProps {
 /** A field that opens a sheet in place of the keyboard. */
 export function PickerBox({ shown, placeholder, icon: Icon, onPress, ...field }: Props): ReactElement {
   const ground = useGround();
-  const box = useFieldBox(field.error);
   return (
     <Field {...field}>
       <Touch
         aria-label={`${field.label}: ${shown ?? placeholder}`}
         onPress={onPress}
-        style={[box, styles.box]}
+        style={[
+          styles.box,
+          { backgroundColor: ground.field, borderColor: field.error ? ground.danger : ground.edge },
+        ]}
       >
         <AppText ink={shown ? 'text' : 'muted'}>{shown ?? placeholder}</AppText>
         <Icon aria-hidden size={18} color={ground.muted} />
@@ -33,5 +35,14 @@ export function PickerBox({ shown, placeholder, icon: Icon, onPress, ...field }:
 }
 
 const styles = StyleSheet.create({
-  box: { justifyContent: 'space-between', gap: space.sm, padding: space.md },
+  box: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: radius.control,
+    justifyContent: 'space-between',
+    gap: space.sm,
+    padding: space.md,
+  },
 });

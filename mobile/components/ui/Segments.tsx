@@ -13,7 +13,10 @@ interface Props<Value> extends Omit<ChoiceProps<Value>, 'options' | 'value'> {
   tabs?: boolean;
 }
 
-/** Two or three choices side by side. */
+/**
+ * Two or three choices side by side. Paper's SegmentedButtons are plain buttons to a browser's screen reader,
+ * with none marked as chosen, so these are Paper's ripples with the right roles.
+ */
 export function Segments<Value>({ label, options, value, onChange, tabs }: Props<Value>): ReactElement {
   return (
     <Row role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.group}>

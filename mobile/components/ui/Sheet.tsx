@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, radius, space } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
 import { AppText } from './AppText';
-import { Ground } from './Ground';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { Overlay } from './Overlay';
 
 interface Props {
   title: string;
@@ -24,43 +24,35 @@ export function Sheet({ title, onClose, children, footer, dirty = false }: Props
   const insets = useSafeAreaInsets();
   const wide = useWide();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <Ground value="dark">
-        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centered]}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            disabled={dirty}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-          <View
-            style={[
-              styles.sheet,
-              wide && styles.floating,
-              { marginTop: insets.top + space.xl, paddingBottom: insets.bottom },
-            ]}
-          >
-            <Row spread style={styles.bar}>
-              <AppText role="heading" aria-level={2} variant="header">
-                {title}
-              </AppText>
-              <IconButton icon={X} label="Close" onPress={onClose} />
-            </Row>
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
-          </View>
-        </KeyboardAvoidingView>
-      </Ground>
-    </Modal>
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centered]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          disabled={dirty}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          style={[
+            styles.sheet,
+            wide && styles.floating,
+            { marginTop: insets.top + space.xl, paddingBottom: insets.bottom },
+          ]}
+        >
+          <Row spread style={styles.bar}>
+            <AppText role="heading" aria-level={2} variant="header">
+              {title}
+            </AppText>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </Row>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }
 

@@ -1,17 +1,17 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type ReactElement, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, type Ref, useLayoutEffect, useState } from 'react';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
+import { TextInput as PaperInput } from 'react-native-paper';
 import { font, radius, size, space } from '@/constants/theme';
-import { Field, type FieldProps, useFieldBox } from './Field';
+import { Field, type FieldProps } from './Field';
 import { useGround } from './Ground';
-import { IconButton } from './IconButton';
 
-export interface TextFieldProps extends FieldProps, TextInputProps {
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, `${string}Color`> {
   ref?: Ref<TextInput>;
 }
 
-export const EMAIL_KEYS: TextInputProps = {
+export const EMAIL_KEYS: Partial<TextFieldProps> = {
   inputMode: 'email',
   autoComplete: 'email',
   autoCapitalize: 'none',
@@ -24,52 +24,66 @@ export function TextField({
   error,
   secureTextEntry,
   style,
+  value,
+  onChangeText,
   ...input
 }: TextFieldProps): ReactElement {
   const ground = useGround();
-  const box = useFieldBox(error);
   const [shown, setShown] = useState(false);
+  const Mask = shown ? EyeOff : Eye;
+  // In a sheet, the new value comes through the Portal one commit late. A phone would put the old text back
+  // for that moment, and lose the cursor, so the field shows what was typed until then.
+  const [typed, setTyped] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- it must clear in the Portal's own commit
+  useLayoutEffect(() => setTyped(undefined), [typed]);
   // A paste that was cut short must not pass unnoticed.
-  const full = input.maxLength !== undefined && input.value?.length === input.maxLength;
+  const full = input.maxLength !== undefined && value?.length === input.maxLength;
   return (
     <Field
       label={label}
       hint={full ? `The limit of ${input.maxLength} characters is reached; nothing more fits.` : hint}
       error={error}
     >
-      <View style={box}>
-        <TextInput
-          aria-label={label}
-          aria-invalid={error !== undefined}
-          placeholderTextColor={ground.muted}
-          secureTextEntry={secureTextEntry && !shown}
-          {...(secureTextEntry ? { autoCapitalize: 'none', autoCorrect: false } : {})}
-          {...input}
-          style={[styles.input, input.multiline && styles.multiline, { color: ground.text }, style]}
-        />
-        {secureTextEntry && (
-          <IconButton
-            icon={shown ? EyeOff : Eye}
-            ink="muted"
-            label={shown ? 'Hide characters' : 'Show characters'}
-            onPress={() => setShown(!shown)}
-          />
-        )}
-      </View>
+      <PaperInput
+        dense
+        mode="outlined"
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        error={error !== undefined}
+        textColor={ground.text}
+        placeholderTextColor={ground.muted}
+        outlineColor={ground.edge}
+        activeOutlineColor={ground.link}
+        secureTextEntry={secureTextEntry && !shown}
+        {...(secureTextEntry ? { autoCapitalize: 'none', autoCorrect: false } : {})}
+        {...input}
+        value={typed ?? value}
+        onChangeText={(text) => {
+          setTyped(text);
+          onChangeText?.(text);
+        }}
+        style={{ backgroundColor: ground.field }}
+        outlineStyle={[styles.outline, error !== undefined && { borderColor: ground.danger }]}
+        contentStyle={[styles.input, input.multiline && styles.multiline, style]}
+        right={
+          secureTextEntry && (
+            <PaperInput.Icon
+              accessibilityLabel={shown ? 'Hide characters' : 'Show characters'}
+              icon={() => <Mask aria-hidden size={22} color={ground.muted} />}
+              forceTextInputFocus={false}
+              onPress={() => setShown(!shown)}
+              style={styles.mask}
+            />
+          )
+        }
+      />
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  // Below 16 px, Safari on a phone zooms in on focus.
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: size.touch,
-    padding: space.md,
-    borderRadius: radius.control,
-    fontFamily: font.regular,
-    fontSize: 16,
-  },
-  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  outline: { borderRadius: radius.control },
+  input: { minHeight: size.touch, paddingHorizontal: space.md, fontFamily: font.regular },
+  multiline: { minHeight: 112, paddingTop: space.md, paddingBottom: space.md },
+  mask: { width: size.touch, height: size.touch, margin: 0 },
 });
