@@ -11,6 +11,7 @@ const config: ExpoConfig = {
   slug: 'smart-home-installation',
   version: '0.1.0',
   scheme: 'smarthomeinstall',
+  orientation: 'portrait',
   icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: CANVAS,

@@ -7,7 +7,7 @@ export async function addServiceWorker(folder) {
     globDirectory: folder,
     swDest: join(folder, 'sw.js'),
     // The barcode decoder is left out: pairing needs a connection anyway.
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
+    globPatterns: ['**/*.{html,js,css,woff2,png,ico}', 'manifest.json'],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     // These names hold a hash, so the copies that the page has just loaded will do.
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,

@@ -11,6 +11,8 @@ import { useAppFonts } from '@/hooks/useAppFonts';
 import { queryClient } from '@/queries/client';
 import { restoreSession, useSession } from '@/stores/session';
 
+export { AppFailure as ErrorBoundary } from '@/components/shell/Failure';
+
 void SplashScreen.preventAutoHideAsync();
 void restoreSession();
 

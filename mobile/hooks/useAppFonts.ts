@@ -1,15 +1,13 @@
-import { FontDisplay, useFonts } from 'expo-font';
-import { Platform } from 'react-native';
+import { useFonts } from 'expo-font';
 
-const display = FontDisplay.SWAP;
 const FONTS = {
-  'Inter-Regular': { uri: require('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'), display },
-  'Inter-SemiBold': { uri: require('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'), display },
-  'Inter-Bold': { uri: require('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'), display },
+  'Inter-Regular': require('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
+  'Inter-SemiBold': require('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
+  'Inter-Bold': require('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'),
 };
 
-/** Whether text can be drawn. A browser swaps the font in when it arrives, so it never waits. */
+/** Whether text can be drawn. */
 export function useAppFonts(): boolean {
   const [loaded, error] = useFonts(FONTS);
-  return Platform.OS === 'web' || loaded || error !== null;
+  return loaded || error !== null;
 }

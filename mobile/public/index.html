@@ -8,6 +8,9 @@
     />
     <meta name="theme-color" content="#133767" />
     <meta name="color-scheme" content="dark" />
+    <meta name="apple-mobile-web-app-title" content="Installation" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icons/180.png" />
     <title>Smart Home Installation</title>
     <style>
       html,
@@ -17,6 +20,8 @@
       }
       body {
         overflow: hidden;
+        /* A pull past the top of a list would reload the app. */
+        overscroll-behavior: none;
         background: #0b0f19;
       }
       #root {

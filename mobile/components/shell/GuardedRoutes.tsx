@@ -5,6 +5,7 @@ import { ROUTES } from '@/constants/routes';
 import { color } from '@/constants/theme';
 import { useSession } from '@/stores/session';
 import { PRESENTATION, screenLayout } from './coveredScreens';
+import { ScreenFailure } from './Failure';
 
 const OPTIONS = {
   headerShown: false,
@@ -19,7 +20,7 @@ const screensOf = (group: keyof typeof ROUTES): ReactElement[] =>
 export function GuardedRoutes(): ReactElement {
   const role = useSession(({ state, member }) => (state === 'signedIn' ? member?.role : undefined));
   return (
-    <Stack screenOptions={OPTIONS} screenLayout={screenLayout}>
+    <Stack screenOptions={OPTIONS} screenLayout={screenLayout} unstable_screenErrorBoundary={ScreenFailure}>
       <Stack.Protected guard={role === undefined}>{screensOf('auth')}</Stack.Protected>
       {ROLES.map((needed) => (
         <Stack.Protected key={needed} guard={role !== undefined && hasRole(role, needed)}>

@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InstallHint } from '@/components/shell/InstallHint';
 import { TopBar } from '@/components/shell/TopBar';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { color, size, space } from '@/constants/theme';
@@ -28,6 +29,7 @@ export function Frame({ title, back, children }: ScreenProps): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <TopBar title={title} back={back} />
       <OfflineBanner />
+      {!back && <InstallHint />}
       <View role="main" style={styles.fill}>
         {children}
       </View>
