@@ -27,5 +27,8 @@ export const paperTheme: MD3Theme = {
   },
 };
 
-/** For a control in a list, whose rows are reused as they scroll: it changes at once. */
-export const STILL = { animation: { scale: 0 } };
+/**
+ * For a control in a list, whose rows are reused as they scroll: it changes at once. Give it to a ThemeProvider,
+ * since Paper deep-merges a `theme` prop for every instance.
+ */
+export const stillTheme: MD3Theme = { ...paperTheme, animation: { scale: 0 } };

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from 'react-native-paper';
 import { create } from 'zustand';
-import { STILL } from '@/constants/paperTheme';
 import { color, size, type } from '@/constants/theme';
 
 const SEEN = 'installHintSeen';
@@ -37,7 +36,6 @@ export function InstallHint(): ReactElement | null {
     <Banner
       visible
       elevation={0}
-      theme={STILL}
       style={styles.banner}
       actions={[{ label: 'Got it', onPress: dismiss, contentStyle: styles.button, labelStyle: type.strong }]}
     >

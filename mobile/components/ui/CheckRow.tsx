@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Checkbox, RadioButton } from 'react-native-paper';
-import { STILL } from '@/constants/paperTheme';
+import { Checkbox, RadioButton, ThemeProvider } from 'react-native-paper';
+import { stillTheme } from '@/constants/paperTheme';
 import { color, grounds, radius, space } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Touch } from './Touch';
@@ -36,15 +36,16 @@ export function CheckMark({ checked, round }: { checked: boolean; round?: boolea
     role: 'none',
     status: checked ? 'checked' : 'unchecked',
     uncheckedColor: grounds.dark.muted,
-    theme: STILL,
   } as const;
   return (
     <View aria-hidden style={styles.mark}>
-      {round ? (
-        <RadioButton.Android {...mark} value="" />
-      ) : (
-        <Checkbox.Android {...mark} color={color.button} />
-      )}
+      <ThemeProvider theme={stillTheme}>
+        {round ? (
+          <RadioButton.Android {...mark} value="" />
+        ) : (
+          <Checkbox.Android {...mark} color={color.button} />
+        )}
+      </ThemeProvider>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
-import { STILL } from '@/constants/paperTheme';
+import { ProgressBar, ThemeProvider } from 'react-native-paper';
+import { stillTheme } from '@/constants/paperTheme';
 import { color, tones } from '@/constants/theme';
 
 /** A thin bar that repeats a count shown in words beside it, so screen readers skip it. */
@@ -9,7 +9,9 @@ export function ProgressLine({ done, total }: { done: number; total: number }): 
   const share = total === 0 ? 0 : done / total;
   return (
     <View aria-hidden style={styles.track}>
-      <ProgressBar progress={share} color={share === 1 ? tones.done : tones.progress} theme={STILL} />
+      <ThemeProvider theme={stillTheme}>
+        <ProgressBar progress={share} color={share === 1 ? tones.done : tones.progress} />
+      </ThemeProvider>
     </View>
   );
 }
