@@ -4,6 +4,7 @@ export const ROUTES = {
   installer: [
     'index',
     'jobs/[jobId]/index',
+    'jobs/[jobId]/rounds/[round]',
     'jobs/[jobId]/tasks/[taskId]',
     'jobs/[jobId]/troubleshoot/[taskId]',
     'schedule',

@@ -1,6 +1,6 @@
-import type { Job } from '@smart-home/domain/schemas/job';
+import type { Job, JobDetail } from '@smart-home/domain/schemas/job';
 import type { BlockedTask, JudgedReview } from '@smart-home/domain/schemas/qa';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { refreshJob, storeJob } from '@/services/edits';
 import { api } from '@/services/http';
 import { useQaProperty } from '@/stores/qa';
@@ -40,6 +40,15 @@ export function useEarlierReview({ id, reviewRound }: Job): JudgedReview | undef
     enabled: reviewRound > 0,
     staleTime: Infinity,
   }).data?.items.find(({ round }) => round === reviewRound);
+}
+
+/** A job's decisions, each with the evidence that it judged. A past decision never changes. */
+export function useJudgedReviews({ id, reviews }: JobDetail): UseQueryResult<JudgedReview[]> {
+  return useQuery({
+    queryKey: ['reviews', id, 'after', reviews.length],
+    queryFn: async () => (await api('GET /jobs/:id/reviews', { id })).items,
+    staleTime: Infinity,
+  });
 }
 
 export async function reviewJob(id: string, body: Body<'POST /jobs/:id/review'>): Promise<void> {

@@ -63,8 +63,8 @@ function fullVerdicts(job: JobDetail, given: ReviewInput['verdicts']): Verdict[]
   const problem = commentProblem(job, given);
   if (problem) throw new Refusal('invalid_input', problem);
   return tasks.map(({ id, title }) => {
-    const { verdict = 'approved', comment } = byTask.get(id) ?? {};
-    return { taskId: id, title, verdict, comment: comment || null };
+    const { verdict = 'approved', comment, photoIds } = byTask.get(id) ?? {};
+    return { taskId: id, title, verdict, comment: comment || null, ...(photoIds && { photoIds }) };
   });
 }
 

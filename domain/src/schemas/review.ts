@@ -9,6 +9,8 @@ export const verdictSchema = z.object({
   title: z.string(),
   verdict,
   comment: z.string().nullable(),
+  /** The photos of a rejected task that were marked wrong. */
+  photoIds: z.array(z.string()).optional(),
 });
 export type Verdict = z.infer<typeof verdictSchema>;
 
@@ -25,10 +27,16 @@ export const reviewSchema = z.object({
 });
 export type Review = z.infer<typeof reviewSchema>;
 
+const verdictInput = z.object({
+  taskId: id,
+  verdict,
+  comment: text(LIMITS.comment).trim().nullish(),
+  photoIds: z.array(id).max(LIMITS.photosPerTask).optional(),
+});
+export type VerdictInput = z.infer<typeof verdictInput>;
+
 export const reviewInput = z.object({
   reviewRound: round,
-  verdicts: z
-    .array(z.object({ taskId: id, verdict, comment: text(LIMITS.comment).trim().nullish() }))
-    .max(LIMITS.tasksPerJob),
+  verdicts: z.array(verdictInput).max(LIMITS.tasksPerJob),
 });
 export type ReviewInput = z.infer<typeof reviewInput>;

@@ -4,13 +4,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useRef, useState } from 'react';
-import { Modal, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
+import { Overlay } from '@/components/ui/Overlay';
 import { color, size, space } from '@/constants/theme';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
 
@@ -28,7 +29,7 @@ export function PhotoViewer({ photos, title, first, onClose }: Props): ReactElem
   const { top, bottom } = useSafeAreaInsets();
   const step = (by: number): void => gallery.current?.setIndex(index + by);
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <GestureHandlerRootView style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <Row spread style={styles.bar}>
           <AppText variant="title" numberOfLines={1}>
@@ -71,7 +72,7 @@ export function PhotoViewer({ photos, title, first, onClose }: Props): ReactElem
           />
         </Row>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 
