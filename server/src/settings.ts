@@ -42,12 +42,20 @@ const variables = z.object({
 });
 
 /** An empty variable counts as unset. Messages never repeat a value, which may hold a password. */
-export function readSettings(env: Record<string, string | undefined>): Settings {
-  const given = Object.keys(variables.shape).map((name) => [name, env[name]?.trim() || undefined]);
-  const { data, error } = variables.safeParse(Object.fromEntries(given));
+export function readVariables<Schema extends z.ZodObject>(
+  schema: Schema,
+  env: Record<string, string | undefined>,
+): z.output<Schema> {
+  const given = Object.keys(schema.shape).map((name) => [name, env[name]?.trim() || undefined]);
+  const { data, error } = schema.safeParse(Object.fromEntries(given));
   if (error) {
     throw new SetupError(error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('\n'));
   }
+  return data;
+}
+
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const data = readVariables(variables, env);
   return {
     port: data.PORT,
     host: data.HOST,

@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LruMap } from 'toad-cache';
-import type { Db } from './schema';
+import type { Tables } from './schema';
 
 // SQLite can migrate inside a transaction, so a crash on first start leaves no half-made tables.
 class TransactionalAdapter extends SqliteAdapter {
@@ -10,7 +10,7 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-export function openSqlite(path: string): Db {
+export function openSqlite<Schema = Tables>(path: string): Kysely<Schema> {
   const sqlite = new Sqlite(path);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');

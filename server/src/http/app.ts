@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -26,8 +27,9 @@ export function createApp(stream?: { write(line: string): void }): FastifyInstan
   const app = Fastify({
     logger: { level: 'warn', stream, serializers: { err: loggedError, req: ({ method }) => ({ method }) } },
     bodyLimit: SERVER_LIMITS.bodyBytes,
-    // Long enough for a photo over a weak signal.
-    requestTimeout: 300_000,
+    // A photo over a weak signal may take very long, so a request ends sooner only when it goes quiet.
+    requestTimeout: 3_600_000,
+    connectionTimeout: 180_000,
     frameworkErrors: replyWithError,
   });
   app.setErrorHandler(replyWithError);
@@ -47,6 +49,7 @@ export async function serveApi(app: FastifyInstance, context: Context, handlers:
         done(null, payload);
       });
       api.all('/*', { schema: { hide: true } }, refuseUnknownAddress);
+      await api.register(compress, { encodings: ['gzip'], threshold: 256, globalDecompression: false });
       await api.register(cookie, { hook: false });
       await describeRoutes(api);
       await registerRoutes(api, context, handlers);

@@ -1,13 +1,12 @@
 import { createTransport } from 'nodemailer';
-import type { Context } from '../context';
 import { APP_NAME, type Message } from './messages';
-import { saveToOutbox } from './outbox';
+import { type MailContext, saveToOutbox } from './outbox';
 
 /** An admin waits for the invite's mail, so a silent server must not hold the reply for long. */
 const PATIENCE_MS = 8_000;
 
 /** True when a mail server took the message. A failure is logged, never thrown. */
-export async function sendMail(context: Context, { to, subject, text }: Message): Promise<boolean> {
+export async function sendMail(context: MailContext, { to, subject, text }: Message): Promise<boolean> {
   const { smtpUrl, mailFrom = `no-reply@${new URL(context.publicUrl()).hostname}` } = context.settings;
   // As objects, addresses are never parsed into several.
   const mail = { from: { name: APP_NAME, address: mailFrom }, to: { name: '', address: to }, subject, text };

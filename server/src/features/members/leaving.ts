@@ -6,6 +6,7 @@ import type { Tx } from '../../db/write';
 import { errors } from '../../http/errors';
 import { lockUnfinishedJobs } from '../jobs/access';
 import { recordChanges } from '../jobs/changes';
+import { touchJobsNaming } from '../jobs/mentions';
 import { lockTeam, type Teammate } from '../organizations/queries';
 
 /** A removed member cannot sign in to ask for deletion, so their name and email go now. */
@@ -32,6 +33,7 @@ export async function endMembership(tx: Tx, member: Teammate, today: string): Pr
   await tx.db.deleteFrom('invites').where('invitedBy', '=', member.id).execute();
   await endSessions(tx, member.id);
   await releaseJobs(tx, member, today);
+  await touchJobsNaming(tx, member.orgId, member.id, today);
 }
 
 /** The member's row stays, without name or email, because job records point to it. */
@@ -44,13 +46,11 @@ export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
     .execute();
 }
 
-/** Future jobs are unassigned. The others change too, as they now read "Former member". */
 async function releaseJobs(tx: Tx, { id, orgId }: Teammate, today: string): Promise<void> {
-  const changes = (await lockUnfinishedJobs(tx, id)).map((job) => ({
+  const future = (await lockUnfinishedJobs(tx, id)).filter((job) => isFutureJob(job, today));
+  const changes = future.map((job) => ({
     before: job,
-    after: isFutureJob(job, today)
-      ? assigned(job, { assigneeId: null, scheduledDate: job.scheduledDate })
-      : job,
+    after: assigned(job, { assigneeId: null, scheduledDate: job.scheduledDate }),
   }));
   await recordChanges(tx, orgId, changes);
 }
