@@ -10,6 +10,9 @@ Commands:
   demo              Run with a sample organization and a stand-in platform
   backup <folder>   Copy the database, photos and secret to a new folder; the server may be running
   restore <folder>  Copy a backup into an empty DATA_DIR
+  bridge            Serve the platform protocol in front of Z-Wave JS hubs
+  check-platform <plan.json>
+                    Check the platform at PLATFORM_URL against the protocol, with the key in PLATFORM_KEY
   --help            Show this text
   --version         Show the version
 
@@ -23,7 +26,11 @@ Settings, as environment variables:
   SMTP_URL          The mail server; without it, mail is written to DATA_DIR/outbox
   MAIL_FROM         The address that mail comes from
   ALLOW_SIGNUP      true lets anyone create an organization after the first (false)
-  APP_SECRET        Signs tokens and encrypts credentials (made on first start)`;
+  APP_SECRET        Signs tokens and encrypts credentials (made on first start)
+
+The bridge reads PORT, HOST, DATA_DIR, SMTP_URL and MAIL_FROM, and:
+  BRIDGE_KEY        The API key that an admin enters under Integration; at least 32 characters
+  HUBS_FILE         A JSON file from hub serial to address: {"HUB-0001": "ws://10.0.4.17:3000"}`;
 
 const webDir = fileURLToPath(new URL('web', import.meta.url));
 
@@ -48,6 +55,23 @@ async function run(args: string[]): Promise<void> {
     return console.log(
       `Smart Home Installation is running at ${server.url}\nIts data is in ${settings.dataDir}`,
     );
+  }
+
+  if (command === 'bridge') {
+    if (folder)
+      throw new SetupError('bridge takes no arguments. Settings are environment variables: see --help.');
+    const settings = (await import('../bridge/settings')).readBridgeSettings(process.env);
+    const bridge = await (await import('../bridge/bridge')).startBridge(settings);
+    stopOnSignal(bridge);
+    return console.log(`The Z-Wave bridge is running at ${bridge.url}\nIts data is in ${settings.dataDir}`);
+  }
+
+  if (command === 'check-platform') {
+    if (!folder || extra.length > 0)
+      throw new SetupError('Usage: smart-home-installation check-platform <plan.json>');
+    const { checkPlatform } = await import('../platform/checkPlatform');
+    if (!(await checkPlatform(process.env, folder))) process.exitCode = 1;
+    return;
   }
 
   if (command === 'backup' || command === 'restore') {
