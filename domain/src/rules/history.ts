@@ -6,6 +6,8 @@ import type { Actor } from './tasks';
 
 interface Happening extends Pick<HistoryEntry, 'kind' | 'reason'> {
   task?: Pick<Task, 'id' | 'title'>;
+  /** For an entry about no task. */
+  title?: string;
   /** A queued edit brings its own id, by which a repeat is known, and its own time. */
   id?: string;
   at?: string;
@@ -16,7 +18,7 @@ export function withHistory(job: JobDetail, { task, ...happening }: Happening, a
     id: happening.id ?? String(job.history.length),
     kind: happening.kind,
     taskId: task?.id ?? null,
-    title: task?.title ?? null,
+    title: task?.title ?? happening.title ?? null,
     reason: happening.reason,
     memberId: actor.memberId,
     memberName: actor.memberName,

@@ -80,7 +80,11 @@ function act(job, { name, task: index, stale }, step) {
   const notice = { id: `notice-${step}`, updatedAt: now, reason: 'Why', scheduledDate: job.scheduledDate };
   const pair = () => {
     assertCanWork(job, task);
-    return completePairing(withTask(job, { ...task, pairings: [{ state: 'paired' }] }), task.id, actor);
+    return completePairing(
+      withTask(job, { ...task, pairings: [{ state: 'paired', deviceCategory: 'lock' }] }),
+      task.id,
+      actor,
+    );
   };
   const fill = {
     photo: () => edit('addPhoto', { id: `photo-${step}`, takenAt: now, localUri: 'file' }),

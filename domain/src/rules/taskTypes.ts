@@ -51,7 +51,10 @@ const RULES: { [Type in TaskType]: TaskRules<TaskOf<Type>> } = {
     needsConnection: true,
     resultFrom: textResult,
     doneProblem(task) {
-      if (!pairedDevice(task)) return 'Pair the device first';
+      const device = pairedDevice(task);
+      if (!device) return 'Pair the device first';
+      const { deviceCategory } = task.config;
+      if (device.deviceCategory !== deviceCategory) return `Pair the ${deviceCategory} first`;
       return hasText(task) ? null : 'Say what you fixed, or pair the device again';
     },
     reconfigured: (task) => ({

@@ -5,8 +5,21 @@ import { id, round, text } from './fields';
 /** One exception in a job's life. Reviews have their own record. */
 export const historyEntrySchema = z.object({
   id: z.string(),
-  kind: z.enum(['blocked', 'held', 'redo_asked', 'redo_declined', 'sent_back', 'waived', 'task_deleted']),
-  /** Both are null for a hold, which is the whole job's. The title outlives its task. */
+  kind: z.enum([
+    'blocked',
+    'held',
+    'redo_asked',
+    'redo_declined',
+    'sent_back',
+    'waived',
+    'task_deleted',
+    'device_moved',
+    'device_removed',
+    'move_in_corrected',
+    'move_in_withdrawn',
+    'resident_erased',
+  ]),
+  /** Null for what concerns the whole job. The title outlives its task. */
   taskId: z.string().nullable(),
   title: z.string().nullable(),
   reason: z.string(),

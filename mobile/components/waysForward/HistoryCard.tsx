@@ -16,6 +16,11 @@ export const HISTORY_LOOK: Record<HistoryEntry['kind'], StatusLook> = {
   sent_back: { label: 'Sent back', tone: 'failed' },
   waived: { label: 'Waived', tone: 'waiting' },
   task_deleted: { label: 'Task deleted', tone: 'failed' },
+  device_moved: { label: 'Device moved away', tone: 'pending' },
+  device_removed: { label: 'Device removed', tone: 'waiting' },
+  move_in_corrected: { label: 'Corrected', tone: 'waiting' },
+  move_in_withdrawn: { label: 'Withdrawn', tone: 'failed' },
+  resident_erased: { label: 'Details erased', tone: 'waiting' },
 };
 
 export function HistoryCard({ entry }: { entry: HistoryEntry }): ReactElement {
