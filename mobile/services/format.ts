@@ -15,9 +15,9 @@ export function nearDate(date: string, today: string): string {
   return date.slice(0, 4) === today.slice(0, 4) ? format(parseISO(date), 'EEE, MMM d') : fullDate(date);
 }
 
-/** "Mar 14, 5:30 PM" on the organization's clock. */
+/** "Mar 14, 2027, 5:30 PM" on the organization's clock. */
 export function dateTime(stamp: string, zone: Zone): string {
-  return format(parseISO(wallClockIn(zone, Date.parse(stamp))), 'MMM d, h:mm a');
+  return format(parseISO(wallClockIn(zone, Date.parse(stamp))), 'MMM d, yyyy, h:mm a');
 }
 
 export function capitalized(text: string): string {

@@ -2,6 +2,7 @@ import { assertCanWork, findTask, startJob, withTask } from '../rules/jobs';
 import { omit } from '../rules/omit';
 import { Refusal } from '../rules/refusal';
 import { assertRound } from '../rules/rounds';
+import { notAfter } from '../rules/tasks';
 import { countOf } from '../rules/wording';
 import type { JobDetail } from '../schemas/job';
 import type { Photo } from '../schemas/photo';
@@ -10,14 +11,23 @@ import { type EditKind, type InputOf, schema, withRound } from './kind';
 import { isDone } from './task';
 
 const input = schema(({ z, id, round, stamp }) =>
-  z.object({ reviewRound: round, id, taskId: id, takenAt: stamp }),
+  z.object({
+    reviewRound: round,
+    id,
+    taskId: id,
+    takenAt: stamp,
+    source: z.enum(['camera', 'library']).optional(),
+    /** When the phone added it. Left out, it is now. */
+    addedAt: stamp.optional(),
+  }),
 );
-export type AddPhotoEdit = { kind: 'addPhoto'; localUri?: string } & InputOf<typeof input>;
+/** `localUri` and `digest` stay on the phone. The server takes its own digest from the file. */
+export type AddPhotoEdit = { kind: 'addPhoto' } & Pick<Photo, 'localUri' | 'digest'> & InputOf<typeof input>;
 
 export const addPhoto: EditKind<AddPhotoEdit, typeof input> = {
   input,
   stamp: withRound,
-  apply(job, edit) {
+  apply(job, edit, actor) {
     const task = findTask(job, edit.taskId);
     const known = task.photos.find(({ id }) => id === edit.id);
     if (known?.uploadState === 'uploaded') return job;
@@ -26,12 +36,10 @@ export const addPhoto: EditKind<AddPhotoEdit, typeof input> = {
     else roomForPhotos(job, task);
 
     const photo: Photo = {
-      id: edit.id,
-      taskId: task.id,
+      ...omit(edit, 'kind', 'reviewRound'),
       storageKey: edit.id,
-      takenAt: edit.takenAt,
+      addedAt: known?.addedAt ?? notAfter(edit.addedAt ?? actor.now, actor.now),
       uploadState: 'pending',
-      ...(edit.localUri === undefined ? {} : { localUri: edit.localUri }),
     };
     const photos = known
       ? task.photos.map((other) => (other === known ? photo : other))
@@ -39,7 +47,7 @@ export const addPhoto: EditKind<AddPhotoEdit, typeof input> = {
     return withTask(startJob(job), { ...task, photos });
   },
   async send(edit, { call, upload }) {
-    const { job } = await call('POST /photos', { body: omit(edit, 'kind', 'localUri') });
+    const { job } = await call('POST /photos', { body: omit(edit, 'kind', 'localUri', 'digest') });
     return isUploaded(job, edit.id) ? job : upload(edit.id);
   },
   isAlreadySo: (job, { id }) => isUploaded(job, id),

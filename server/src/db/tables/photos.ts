@@ -8,6 +8,10 @@ export interface PhotoTables {
     taskId: string;
     position: number;
     takenAt: string;
+    source: 'camera' | 'library' | null;
+    addedAt: string | null;
+    /** Set with the file. A photo of 0.1.0 has none until it has been cleaned. */
+    digest: string | null;
     uploadState: 'pending' | 'uploaded';
     /** The round in which it was last announced. */
     reviewRound: number;

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { LIMITS } from '@smart-home/domain/rules/limits';
+import sharp from 'sharp';
 import { flush, PHOTOS_FOLDER } from '../../runtime/dataFolder';
 import { errors } from '../../http/errors';
 import { megabytes } from '../../http/limits';
-import { prepareJpeg } from './jpeg';
+import { digestOf, prepareJpeg } from './jpeg';
+import { withoutMetadata } from './metadata';
 
 export const RENDITIONS = ['file', 'thumbnail'] as const;
 export type Rendition = (typeof RENDITIONS)[number];
@@ -27,11 +29,16 @@ export function assertWithinLimit(bytes: number): void {
     throw errors.tooLarge(`A photo can be at most ${megabytes(LIMITS.photoBytes)}`);
 }
 
+export interface Stored {
+  file: string;
+  digest: string;
+}
+
 /**
  * Puts an upload and its thumbnail safely on disk under a name of their own, and gives that name. Nothing
  * is served until the database holds the name, so no one ever sees a half-written or overwritten photo.
  */
-export async function storeUpload(folder: string, upload: Readable): Promise<string> {
+export async function storeUpload(folder: string, upload: Readable): Promise<Stored> {
   const file = randomUUID();
   const full = photoPath(folder, file, 'file');
   const small = photoPath(folder, file, 'thumbnail');
@@ -40,17 +47,32 @@ export async function storeUpload(folder: string, upload: Readable): Promise<str
   }
   try {
     await pipeline(withinLimit(upload), createWriteStream(full));
-    const { thumbnail, reduced } = await prepareJpeg(full);
-    if (reduced) await writeFile(full, reduced);
+    const { thumbnail, photo, digest } = await prepareJpeg(full);
+    await writeFile(full, photo);
     await writeFile(small, thumbnail);
     await Promise.all([flush(full, 'file'), flush(small, 'file'), flush(folder, 'folder')]);
-    return file;
+    return { file, digest };
   } catch (error) {
     // The unread rest would stall the connection's next request.
     upload.resume();
     await discardFiles(folder, file);
     throw upload.readableAborted ? errors.invalid('The upload was cut short') : error;
   }
+}
+
+/** Takes the metadata out of a photo that was stored with it, and gives its digest. */
+export async function cleanStoredFile(folder: string, file: string): Promise<string> {
+  const path = photoPath(folder, file, 'file');
+  const stored = await readFile(path);
+  const clean = withoutMetadata(stored, (await sharp(stored).metadata()).orientation);
+  if (!clean.equals(stored)) {
+    // A download, a backup or a crash meets one whole file or the other.
+    const draft = photoPath(folder, randomUUID(), 'file');
+    await writeFile(draft, clean, { flush: true });
+    await rename(draft, path);
+    await flush(folder, 'folder');
+  }
+  return digestOf(stored);
 }
 
 async function* withinLimit(upload: Readable): AsyncGenerator<Buffer> {

@@ -65,7 +65,7 @@ test('an announced photo counts toward the maximum, never the minimum, and is dr
     body: { updatedAt: LATEST, reviewRound: 0, status: 'done' },
   });
   expect(early.body.code).toBe('task_incomplete');
-  await addPhoto(crew.installer, task, jpeg);
+  await addPhoto(crew.installer, task, await testJpeg());
   expect((await announce(task)).body.code).toBe('too_many_photos');
   await editTask(crew.installer, task, { status: 'done' });
   await crew.installer.call('POST /jobs/:id/submit', { id: task.jobId, body: { reviewRound: 0 } });

@@ -8,11 +8,11 @@ import type { Photo } from '@smart-home/domain/schemas/photo';
 import type { Context } from '../../context';
 import { type Tx, write } from '../../db/write';
 import { ApiError, errors } from '../../http/errors';
-import { assertMaySee, lockJobFor } from '../jobs/access';
+import { assertMaySee, lockJob, lockJobFor } from '../jobs/access';
 import { loadJob } from '../jobs/load';
 import { saveJob } from '../jobs/save';
-import { discardFiles, photoFolder, storeUpload } from './files';
-import { findPhoto } from './queries';
+import { discardFiles, photoFolder, type Stored, storeUpload } from './files';
+import { findPhoto, type PhotoRecord } from './queries';
 
 type Uploaded = Photo & { job: JobDetail };
 
@@ -26,10 +26,10 @@ export async function receivePhoto(
   const announced = await findPhoto(context.db, id);
   assertMaySee(caller, announced, 'photo');
   const folder = photoFolder(context.settings.dataDir, caller.orgId);
-  const file = await storeUpload(folder, upload);
+  const stored = await storeUpload(folder, upload);
   try {
     const { job, unused } = await write(context, async (tx) =>
-      attach(tx, await lockJobFor(tx, caller, announced.jobId), id, file),
+      attach(tx, await lockJobFor(tx, caller, announced.jobId), id, stored),
     );
     if (unused) context.background.spawn('Discarding a photo', () => discardFiles(folder, unused));
     return {
@@ -42,7 +42,7 @@ export async function receivePhoto(
     };
   } catch (error) {
     // Only a refusal is sure to have rolled back. After any other failure the database may name this file.
-    if (error instanceof ApiError || error instanceof Refusal) await discardFiles(folder, file);
+    if (error instanceof ApiError || error instanceof Refusal) await discardFiles(folder, stored.file);
     throw error;
   }
 }
@@ -51,7 +51,7 @@ async function attach(
   tx: Tx,
   job: JobDetail,
   id: string,
-  file: string,
+  { file, digest }: Stored,
 ): Promise<{ job: JobDetail; unused: string | null }> {
   const photo = await findPhoto(tx.db, id);
   if (!photo) throw errors.notFound('photo');
@@ -63,8 +63,24 @@ async function attach(
   await tx.db.updateTable('photos').set({ file }).where('id', '=', id).execute();
   const task = findTask(job, photo.taskId);
   const photos = task.photos.map((other): Photo =>
-    other.id === id ? { ...other, uploadState: 'uploaded' } : other,
+    other.id === id ? { ...other, uploadState: 'uploaded', digest } : other,
   );
   await saveJob(tx, job, withTask(job, { ...task, photos }));
+  await touchTwin(tx, photo, digest);
   return { job: await loadJob(tx.db, job.id), unused: photo.file };
+}
+
+/** A job that alone held this picture now shows `alsoIn`, so its version rises. With more, they show it already. */
+async function touchTwin(tx: Tx, { orgId, jobId }: PhotoRecord, digest: string): Promise<void> {
+  const [twin, another] = await tx.db
+    .selectFrom('photos')
+    .innerJoin('jobs', 'jobs.id', 'photos.jobId')
+    .select('jobId')
+    .distinct()
+    .where((eb) => eb.and({ digest, orgId }))
+    .where('jobId', '!=', jobId)
+    .where('removedAt', 'is', null)
+    .limit(2)
+    .execute();
+  if (twin && !another) await saveJob(tx, await lockJob(tx, twin.jobId));
 }
