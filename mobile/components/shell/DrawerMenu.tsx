@@ -16,6 +16,7 @@ import { ROLE_NAME } from '@/constants/statuses';
 import { color, grounds, type Ink, radius, size, space } from '@/constants/theme';
 import { useTodayCount } from '@/hooks/useSync';
 import { useQaCount } from '@/queries/qa';
+import { useBlockedCount } from '@/queries/waysForward';
 import { openSection } from '@/services/navigation';
 import { useMember, useOrganization } from '@/stores/session';
 import { SECTIONS } from './sections';
@@ -30,9 +31,10 @@ export function DrawerMenu({ onClose }: { onClose?: () => void }): ReactElement 
   // A tablet has no room for the full drawer beside both the queue and a review, so it keeps only the icons.
   const { width } = useWindowDimensions();
   const rail = !onClose && path.startsWith('/qa') && width < size.wideFrom + size.drawer;
+  const manages = hasRole(member.role, 'manager');
   const counts: Record<string, number | undefined> = {
     '/': useTodayCount(),
-    '/qa': useQaCount(hasRole(member.role, 'manager')),
+    '/qa': (useQaCount(manages) ?? 0) + (useBlockedCount(manages) ?? 0),
   };
   return (
     <Ground value="blue">

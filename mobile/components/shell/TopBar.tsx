@@ -8,9 +8,9 @@ import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { AppText } from '@/components/ui/AppText';
 import { Ground } from '@/components/ui/Ground';
 import { IconButton } from '@/components/ui/IconButton';
-import { Initials } from '@/components/ui/Initials';
+import { Initials, initialsOf } from '@/components/ui/Initials';
 import { Touch } from '@/components/ui/Touch';
-import { color, size, space } from '@/constants/theme';
+import { color, radius, size, space } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
 import { goBack } from '@/services/navigation';
 import { useDrawerOpen } from '@/stores/drawer';
@@ -32,7 +32,11 @@ export const TopBar = memo(function TopBar({ title, back }: { title: string; bac
         </AppText>
         <SyncIndicator />
         {hasMenu && (
-          <Touch aria-label="Your profile" onPress={() => router.navigate('/profile')} style={styles.avatar}>
+          <Touch
+            aria-label={`Your profile, ${initialsOf(displayName)}`}
+            onPress={() => router.navigate('/profile')}
+            style={styles.avatar}
+          >
             <Initials name={displayName} />
           </Touch>
         )}
@@ -49,5 +53,5 @@ const styles = StyleSheet.create({
     backgroundColor: color.navy,
   },
   title: { flex: 1, marginHorizontal: space.sm },
-  avatar: { padding: space.xs },
+  avatar: { padding: space.xs, borderRadius: radius.pill },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import { color, grounds, radius, size, space, type } from '@/constants/theme';
+import { useWide } from '@/hooks/useWide';
 import { Touch } from './Touch';
 
 export interface Option<Value> {
@@ -47,27 +48,33 @@ export function Chip({ label, onPress, selected }: ChipProps): ReactElement {
   );
 }
 
-/** One line of filter pills that scrolls sideways. */
+/** Filter pills: one line that a thumb scrolls sideways. A mouse cannot do that, so on a wide screen they wrap. */
 export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
+  const wide = useWide();
+  const group = (
+    <View role="radiogroup" aria-label={label} style={[styles.group, wide && styles.wraps]}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  if (wide) return group;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.line}>
-      <View role="radiogroup" aria-label={label} style={styles.group}>
-        {options.map((option) => (
-          <Chip
-            key={String(option.value)}
-            label={option.label}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
+      {group}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexGrow: 0, flexShrink: 0 },
-  group: { flexDirection: 'row', gap: space.sm },
+  group: { flexDirection: 'row', columnGap: space.sm },
+  wraps: { flexWrap: 'wrap' },
   target: { minHeight: size.touch, maxWidth: 240, justifyContent: 'center', borderRadius: radius.pill },
   pill: { borderColor: color.border, borderRadius: radius.pill, backgroundColor: color.raised },
   label: { ...type.label, flexShrink: 1, marginVertical: space.sm, color: grounds.dark.text },

@@ -3,13 +3,19 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from 'react-native-paper';
 import { color, grounds, type } from '@/constants/theme';
 
+export const initialsOf = (name: string): string =>
+  name
+    .split(' ', 2)
+    .map((word) => [...word][0])
+    .join('')
+    .toUpperCase();
+
 export function Initials({ name }: { name: string }): ReactElement {
-  const letters = name.split(' ', 2).map((word) => [...word][0]);
   return (
     <Avatar.Text
       aria-hidden
       size={40}
-      label={letters.join('').toUpperCase()}
+      label={initialsOf(name)}
       color={grounds.blue.text}
       maxFontSizeMultiplier={1.2}
       labelStyle={type.label}

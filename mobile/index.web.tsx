@@ -1,0 +1,15 @@
+// Fast Refresh needs this import first.
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useFetchLaterCode } from '@/later/load.web';
+import { routes } from '@/later/routes';
+
+/** Expo Router's own entry would put every screen in the start-up bundle. */
+function App(): ReactElement {
+  useFetchLaterCode();
+  return <ExpoRoot context={routes} />;
+}
+
+registerRootComponent(App);
