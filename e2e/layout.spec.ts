@@ -1,8 +1,10 @@
 import { editTask } from '../server/src/client/actions';
 import { TASKS } from '../server/src/testing/crew';
+import { openSection } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { visit } from './support/network';
+import { picker } from './support/planning';
 
 const LONG = 'The Residences at Northumberland-Featherstonehaugh Waterfront';
 
@@ -80,3 +82,26 @@ for (const [view, { textScale, ...viewport }] of Object.entries(VIEWS)) {
     }
   });
 }
+
+test('at a desk, every chip is in view, and the calendar rings the organization’s today', async ({
+  crew,
+  phone,
+}) => {
+  const towers = ['North', 'South', 'East', 'West'].map((tower) => `${tower} ${LONG}`);
+  for (const tower of towers)
+    await crew.addJob({ project: await crew.addProject(tower), scheduledDate: crew.date(1) });
+  const page = await phone(crew.manager, { viewport: { width: 1280, height: 800 }, movableClock: true });
+  await openSection(page, 'Schedule');
+  for (const name of towers) await expect(page.getByRole('radio', { name })).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page, 'desk-chips');
+
+  // The app goes by the server's clock, and the calendar library by the phone's.
+  await page.clock.setSystemTime(Date.parse(`${crew.date(2)}T12:00:00Z`));
+  const today = crew.date();
+  const sameMonth = `${today.slice(0, 8)}${today.endsWith('28') ? 27 : 28}`;
+  const job = await crew.addJob({ scheduledDate: sameMonth });
+  await visit(page, `/projects/${job.projectId}/jobs/${job.id}`);
+  await picker(page, 'Date').click();
+  await expect(page.getByTestId('today-ring')).toHaveText(String(Number(today.slice(8))));
+  await expectAccessible(page, 'desk-calendar');
+});

@@ -20,10 +20,11 @@ export function fetchLaterCode(): void {
 }
 
 /** Fetches it once the first screen is painted, so that any other opens at once, and after the signal has gone. */
-export function useFetchLaterCode(): void {
+export function FetchLaterCode(): null {
   const session = useSession(({ state }) => state);
   const online = useOnline();
   useEffect(() => {
     if (session !== 'loading') requestAnimationFrame(() => setTimeout(fetchLaterCode));
   }, [session, online]);
+  return null;
 }
