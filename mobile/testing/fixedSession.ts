@@ -16,7 +16,7 @@ const session = {
 export function signInWithFixedToken(reply: object = {}): Promise<void> {
   globalThis.fetch = jest.fn(async (url) => {
     const text = async () => JSON.stringify(String(url).startsWith('/api/auth/') ? session : reply);
-    return { status: 200, headers: new Map(), text };
+    return { status: 200, headers: new Map([['X-Server-Time', String(Date.now())]]), text };
   }) as never;
   return sync.signIn('POST /auth/login', { body: { email: '', password: '' } });
 }

@@ -52,7 +52,7 @@ export function ScreenFailure({ error, retry }: ErrorBoundaryProps): ReactElemen
     </>
   );
   return (
-    <Screen title="Something went wrong" footer={footer}>
+    <Screen title="Problem" footer={footer}>
       <Explanation error={error} />
     </Screen>
   );

@@ -102,7 +102,7 @@ function TodayRing({ date, selected, isToday, today }: DayProps): ReactElement |
 }
 
 const styles = StyleSheet.create({
-  calendar: { height: 400 },
+  calendar: { height: 420 },
   day: {
     position: 'absolute',
     inset: -1,
