@@ -1,5 +1,5 @@
 // Usage: npm run simulate -- [runs] [first seed]
-import { simulateSeeds, type Tally } from './world';
+import { emptyTally, simulateSeeds } from './seeds';
 
 const BLOCK = 50;
 const [runs = 10_000, first = 0] = process.argv.slice(2).map(Number);
@@ -7,14 +7,11 @@ if (!Number.isInteger(runs) || !Number.isInteger(first) || runs < 1 || first < 0
   throw new Error('Give the number of runs, then the first seed, as whole numbers');
 }
 
-const total: Tally = { applied: 0, superseded: 0, setAside: 0 };
+const tally = emptyTally();
 for (let done = 0; done < runs; done += BLOCK) {
   const count = Math.min(BLOCK, runs - done);
-  const { applied, superseded, setAside } = await simulateSeeds(first + done, count);
-  total.applied += applied;
-  total.superseded += superseded;
-  total.setAside += setAside;
+  const { applied, superseded, setAside, undone } = await simulateSeeds(first + done, count, tally);
   console.log(
-    `${done + count} runs passed: ${total.applied} edits applied, ${total.superseded} superseded, ${total.setAside} set aside`,
+    `${done + count} runs passed: ${applied} edits applied, ${superseded} superseded, ${setAside} set aside, ${undone} undone`,
   );
 }

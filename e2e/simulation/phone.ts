@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { createSync, type SyncService } from '../../mobile/services/sync/sync';
 import type { Ports, Storage } from '../../mobile/services/sync/ports';
+import type { SyncState } from '../../mobile/services/sync/state';
 import type { MemberClient } from '../../server/src/client/apiClient';
 import type { TestServer } from '../../server/src/testing/server';
 
@@ -51,11 +52,14 @@ export class Phone {
   dying = false;
   timers = new Set<{ run: () => void; delayMs: number }>();
   sync!: SyncService;
+  /** Hears every change of the store, across restarts. */
+  onState?: (state: SyncState, before: SyncState) => void;
   private life = { over: false };
 
   constructor(
     private readonly server: TestServer,
-    private readonly jpeg: Uint8Array,
+    /** What the camera takes next. */
+    public jpeg: Uint8Array,
   ) {
     this.boot();
   }
@@ -158,5 +162,6 @@ export class Phone {
       },
     };
     this.sync = createSync(ports);
+    this.sync.store.subscribe((state, before) => life.over || this.onState?.(state, before));
   }
 }

@@ -1,94 +1,128 @@
 import assert from 'node:assert/strict';
-import { isDeepStrictEqual } from 'node:util';
 import type { Edit } from '@smart-home/domain/edits/edit';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
-import type { QueuedEdit } from '../../mobile/services/sync/state';
+import type { QueuedEdit, SyncState } from '../../mobile/services/sync/state';
 import type { Answer, Packet, Phone } from './phone';
+import { contentOf, meaning, shows, supersedes, taskOf } from './shows';
+import { isRead } from './wire';
 
-interface Saved {
+interface Tap {
   phone: Phone;
   queued: QueuedEdit;
-  /** The first version that may vouch for it: the server's at that moment, or any that the phone had yet to see. */
+  /** The server's state at the tap, as an index into its job's states. No earlier one may vouch for it. */
   since: number;
-  /** The QA round on the installer's screen at that moment. */
+  /** The round and the task's text on the installer's screen. */
   roundSeen: number;
-  discarded?: boolean;
+  textSeen: string | undefined;
+  withdrawn?: 'discarded' | 'undone';
 }
 
-const taskOf = (job: JobDetail, edit: Edit) =>
-  job.tasks.find(({ id }) => 'taskId' in edit && id === edit.taskId)!;
-
-/** What an edit means, whichever stamp and round it was sent with. */
-const meaning = (edit: Edit) => JSON.stringify({ ...edit, updatedAt: undefined, reviewRound: undefined });
-
-/** Whether the server's job shows an edit. Written apart from the app's rules, so that it can catch them out. */
-function shows(job: JobDetail, edit: Edit): boolean {
-  const task = taskOf(job, edit);
-  switch (edit.kind) {
-    case 'start':
-      return job.status !== 'scheduled';
-    case 'submit':
-      return job.status === 'submitted' || job.reviewRound > edit.reviewRound;
-    case 'addPhoto':
-      return task.photos.some(({ id, uploadState }) => id === edit.id && uploadState === 'uploaded');
-    case 'removePhoto':
-      return task.photos.every(({ id }) => id !== edit.id);
-    case 'troubleshoot':
-      return task.troubleshootLogs.some(({ id, note }) => id === edit.id && note === edit.note);
-    case 'task':
-      return (
-        (!edit.status || edit.status === (task.status === 'rejected' ? 'todo' : task.status)) &&
-        (!edit.result || isDeepStrictEqual(edit.result, task.result)) &&
-        (!edit.blockReason || edit.blockReason === task.blockReason)
-      );
-  }
+/** What the referee has seen of the server. A restore puts an earlier one back. */
+interface Ledger {
+  jobs: Map<string, JobDetail>;
+  /** The writes that the server has accepted. */
+  accepted: Set<string>;
+  /** By task: when its status, result or reason was last set, and the round of a manager's last word on it. */
+  writtenAt: Map<string, number>;
+  judgedIn: Map<string, number>;
 }
 
-function supersedes(later: Edit, edit: Edit): boolean {
-  if (edit.kind === 'addPhoto') return later.kind === 'removePhoto' && later.id === edit.id;
-  if (edit.kind !== 'task' || later.kind !== 'task') return false;
-  return !edit.status && later.taskId === edit.taskId && later.result !== undefined;
-}
+export type Fate = 'applied' | 'superseded' | 'setAside' | 'undone';
 
-export type Fate = 'applied' | 'superseded' | 'setAside';
-
-/** Sees every state of the server's jobs and every edit that a phone saved, and fails at the first broken promise. */
+/** Sees every state of the server's jobs and every edit that a phone queued, and fails at the first broken promise. */
 export class Referee {
-  private readonly history = new Map<string, JobDetail[]>();
-  private readonly saved: Saved[] = [];
-  private readonly accepted = new Set<string>();
+  private ledger: Ledger = {
+    jobs: new Map(),
+    accepted: new Set(),
+    writtenAt: new Map(),
+    judgedIn: new Map(),
+  };
+  private readonly states: { job: JobDetail; lost?: boolean }[] = [];
+  private readonly taps: Tap[] = [];
+  private readonly everAccepted = new Set<string>();
+  /** Texts that an installer was shown, and chose to replace. */
+  readonly replaced = new Set<string>();
+  /** What a store's listener found, where a throw would reach the app and not the test. */
+  private fault?: string;
 
   latest(jobId: string): JobDetail {
-    return this.history.get(jobId)!.at(-1)!;
+    return this.ledger.jobs.get(jobId)!;
   }
 
-  see(job: JobDetail) {
-    this.history.set(job.id, [...(this.history.get(job.id) ?? []), job]);
+  /** `at` is when the change was made, by the referee's own account and not the server's stamp. */
+  see(job: JobDetail, at: number, isWrite = true) {
+    const before = this.ledger.jobs.get(job.id);
+    for (const task of job.tasks) {
+      const old = before?.tasks.find(({ id }) => id === task.id);
+      const changed = old && (isWrite ? contentOf(old) !== contentOf(task) : old.status !== task.status);
+      if (changed) this.ledger.writtenAt.set(task.id, at);
+      const isJudged = job.reviews.length > (before?.reviews.length ?? 0);
+      const isSentBack = job.reviewRound !== before?.reviewRound && changed;
+      if (isJudged || isSentBack) this.ledger.judgedIn.set(task.id, job.reviewRound);
+    }
+    this.ledger.jobs.set(job.id, job);
+    this.states.push({ job });
   }
 
-  /** Notes the edits that a phone has queued since the last look. */
-  seeQueue(phone: Phone) {
-    for (const queued of phone.state.queue) {
-      if (this.saved.some((known) => known.queued.id === queued.id)) continue;
-      const { reviewRound: roundSeen, version } = phone.state.jobs[queued.jobId]!;
-      const since = Math.min(version + 1, this.latest(queued.jobId).version);
-      this.saved.push({ phone, queued, roundSeen, since });
+  /** Gives the function to call when this backup is put back. */
+  seeBackup(): () => void {
+    const kept = structuredClone(this.ledger);
+    const count = this.states.length;
+    return () => {
+      for (const state of this.states.slice(count)) state.lost = true;
+      this.ledger = kept;
+      for (const job of kept.jobs.values()) this.states.push({ job });
+    };
+  }
+
+  /** Notes each edit as it enters a phone's queue. */
+  seeState(phone: Phone, { queue }: SyncState, before: SyncState) {
+    for (const queued of queue) {
+      const { jobId, edit, id } = queued;
+      if (queued.setAside || this.taps.some((tap) => tap.queued.id === id)) continue;
+      const seen = before.jobs[jobId]!;
+      const textSeen = taskOf(seen, edit)?.result?.text;
+      const since = this.states.findLastIndex(({ job }) => job.id === jobId);
+      const isRetry = holds(
+        before.queue.filter(
+          ({ setAside }) => setAside && !queue.some((kept) => kept.setAside && same(kept, queued)),
+        ),
+        queued,
+      );
+      if (isRetry) this.checkRetry(phone, queued, textSeen);
+      this.taps.push({ phone, queued, since, roundSeen: seen.reviewRound, textSeen });
     }
   }
 
-  seeDiscard(phone: Phone, jobId: string) {
-    const discarded = phone.state.queue.filter((queued) => queued.jobId === jobId && queued.setAside);
-    for (const saved of this.saved) {
-      saved.discarded ||= saved.phone === phone && holds(discarded, saved.queued);
+  private checkRetry(phone: Phone, queued: QueuedEdit, text: string | undefined) {
+    const { edit } = queued;
+    if (!text || edit.kind !== 'task' || (edit.result?.text ?? text) === text || this.replaced.has(text))
+      return;
+    const wasSeen = this.taps.some(
+      (tap) => tap.phone === phone && same(tap.queued, queued) && tap.textSeen === text,
+    );
+    if (!wasSeen) this.fault ??= `Retry replaced “${text}” unseen with ${JSON.stringify(edit)}`;
+  }
+
+  /** Runs a Discard or an Undo, and notes the edits that it took away. */
+  seeWithdrawal(phone: Phone, how: Tap['withdrawn'], withdraw: () => unknown) {
+    const before = phone.state.queue;
+    withdraw();
+    const gone = before.filter(({ id }) => !phone.state.queue.some((queued) => queued.id === id));
+    assert.ok(how === 'undone' || gone.every(({ setAside }) => setAside), 'Discard took waiting work');
+    for (const tap of this.taps) {
+      const isGone = how === 'undone' ? gone.some(({ id }) => id === tap.queued.id) : holds(gone, tap.queued);
+      if (tap.phone === phone && isGone) tap.withdrawn ??= how;
     }
   }
 
-  seeExchange({ method, path, headers, body }: Packet, answer: Answer) {
-    if (method === 'GET' || path === '/sync' || path.startsWith('/auth')) return;
+  seeExchange(packet: Packet, answer: Answer, arrivedAt: number) {
+    const { method, path, headers, body } = packet;
     assert.ok(answer.status < 500, `${method} ${path} failed: ${answer.body}`);
+    if (isRead(packet)) return;
     const key = headers['Idempotency-Key'];
     const write = key ?? `${method} ${path} ${typeof body === 'string' ? body : ''}`;
-    const isRepeat = this.accepted.has(write);
+    const isRepeat = this.ledger.accepted.has(write);
     if (answer.status !== 200) {
       const isRefused = answer.status === 409 && method !== 'PUT';
       return assert.ok(!(isRepeat && isRefused), `A repeat of ${method} ${path} was refused: ${answer.body}`);
@@ -96,35 +130,54 @@ export class Referee {
     const reply = JSON.parse(answer.body);
     const job: JobDetail | null = 'job' in reply ? reply.job : reply;
     if (!job) return;
-    this.accepted.add(write);
+    this.ledger.accepted.add(write);
+    this.everAccepted.add(write);
     const before = this.latest(job.id);
     if (job.version === before.version) return;
-    this.see(job);
-
     assert.ok(!isRepeat, `${method} ${path} was applied twice`);
-    const saved = this.saved.find(({ queued }) => queued.id === key);
-    const edit = saved?.queued.edit;
-    if (!saved || !edit || edit.kind === 'troubleshoot' || edit.kind === 'start') return;
-    assert.equal(saved.roundSeen, before.reviewRound, `${method} ${path} overrode a QA decision`);
-    if (edit.kind !== 'task') return;
-    assert.ok(edit.updatedAt >= taskOf(before, edit).updatedAt, `${method} ${path} overwrote a later write`);
+
+    const tap = this.taps.find(({ queued }) => queued.id === key);
+    const edit = tap?.queued.edit;
+    const madeAt = edit?.kind === 'task' ? Date.parse(edit.updatedAt) : arrivedAt;
+    if (tap && edit) this.checkOrder(tap, edit, before, madeAt);
+    this.see(job, Math.min(madeAt, arrivedAt));
   }
 
-  /** What became of each saved edit, once every queue has drained. */
+  private checkOrder({ roundSeen }: Tap, edit: Edit, before: JobDetail, madeAt: number) {
+    const what = JSON.stringify(edit);
+    if (edit.kind === 'submit') assert.equal(roundSeen, before.reviewRound, `${what} overrode a manager`);
+    if (edit.kind !== 'task' && edit.kind !== 'addPhoto' && edit.kind !== 'removePhoto') return;
+    assert.ok(roundSeen >= (this.ledger.judgedIn.get(edit.taskId) ?? 0), `${what} overrode a manager`);
+    if (edit.kind !== 'task') return;
+    assert.ok(madeAt >= (this.ledger.writtenAt.get(edit.taskId) ?? 0), `${what} overwrote a later write`);
+  }
+
+  /** What became of each queued edit, once every queue has drained. */
   fates(): Fate[] {
-    return this.saved.map(({ phone, queued, since, discarded }, index) => {
-      const { edit, jobId } = queued;
-      if (this.history.get(jobId)!.some((job) => job.version >= since && shows(job, edit))) return 'applied';
-      const later = this.saved.slice(index + 1).filter((other) => other.phone === phone);
-      if (later.some((other) => supersedes(other.queued.edit, edit))) return 'superseded';
-      if (discarded) return 'setAside';
+    assert.equal(this.fault, undefined);
+    return this.taps.map(({ phone, queued, since, withdrawn }, index) => {
+      const { edit, jobId, id } = queued;
+      if (withdrawn === 'undone') {
+        assert.ok(!this.everAccepted.has(id), `An edit that was undone was sent: ${JSON.stringify(edit)}`);
+        return 'undone';
+      }
+      const showing = this.states.slice(since).filter(({ job }) => job.id === jobId && shows(job, edit));
+      if (showing.some(({ lost }) => !lost)) return 'applied';
+      const later = this.taps.slice(index + 1).filter((other) => other.phone === phone);
+      if (later.some((other) => other.queued.jobId === jobId && supersedes(other.queued.edit, edit)))
+        return 'superseded';
+      // Someone else had done the same, and that is what a restore lost.
+      if (showing.length > 0 && !this.everAccepted.has(id)) return 'superseded';
+      if (withdrawn) return 'setAside';
       assert.ok(holds(phone.state.queue, queued), `Lost: ${JSON.stringify(edit)}`);
-      assert.ok(edit.kind !== 'addPhoto' || phone.files.has(edit.id), 'A set-aside photo lost its file');
+      const needsFile = edit.kind === 'addPhoto' && showing.length === 0;
+      assert.ok(!needsFile || phone.files.has(edit.id), 'A set-aside photo lost its file');
       return 'setAside';
     });
   }
 }
 
-function holds(queue: QueuedEdit[], { jobId, edit }: QueuedEdit): boolean {
-  return queue.some((other) => other.jobId === jobId && meaning(other.edit) === meaning(edit));
-}
+const same = (one: QueuedEdit, other: QueuedEdit) =>
+  one.jobId === other.jobId && meaning(one.edit) === meaning(other.edit);
+
+const holds = (queue: QueuedEdit[], queued: QueuedEdit) => queue.some((other) => same(other, queued));

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { simulateSeeds } from './world';
+import { simulateSeeds } from './seeds';
 
 const RUNS = 50;
 

@@ -1,32 +1,49 @@
-import { createCrew, testJpeg } from '../../server/src/testing/crew';
-import { startTestServer } from '../../server/src/testing/server';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { backup, restore } from '../../server/src/cli/backup';
+import type { MemberClient } from '../../server/src/client/apiClient';
+import { createCrew, type Crew, testJpeg } from '../../server/src/testing/crew';
+import type { TestServer } from '../../server/src/testing/server';
 import { Phone } from './phone';
-import type { Fate } from './referee';
-import { simulate, type World } from './run';
 
-export type Tally = Record<Fate, number>;
+const PICTURES = 128;
 
-/** Runs the seeds from `first` on, against one fresh server, and counts what became of the edits. */
-export async function simulateSeeds(first: number, count: number): Promise<Tally> {
-  const server = await startTestServer();
-  try {
-    const crew = await createCrew(server);
-    const jpeg = await testJpeg(8, 8);
-    const members = [crew.installer, crew.installer, await crew.addMember('installer')];
-    const phones = members.map(() => new Phone(server, jpeg)) as World['phones'];
-    await Promise.all(phones.map((phone, index) => phone.signIn(members[index]!)));
+export interface World {
+  server: TestServer;
+  crew: Crew;
+  /** Signed in: the installer's, a second one of theirs, and a colleague's. */
+  phones: Phone[];
+  /** Whose each phone is. */
+  members: MemberClient[];
+  /** No two in one day are alike. */
+  jpegs: { next(): Uint8Array };
+}
 
-    const tally: Tally = { applied: 0, superseded: 0, setAside: 0 };
-    for (let seed = first; seed < first + count; seed += 1) {
-      // Every run starts on a morning, so that none crosses midnight.
-      server.clock.set(`${crew.date(1)}T14:00:00Z`);
-      const fates = await simulate({ server, crew, phones }, seed).catch((cause: Error) => {
-        throw new Error(`Seed ${seed}: ${cause.message}`, { cause });
-      });
-      for (const fate of fates) tally[fate] += 1;
-    }
-    return tally;
-  } finally {
-    await server.stop();
+export async function makeWorld(server: TestServer): Promise<World> {
+  const crew = await createCrew(server);
+  await crew.link();
+  const pictures = await Promise.all(Array.from({ length: PICTURES }, (_, at) => testJpeg(8 + at, 8)));
+  let taken = 0;
+  const jpegs = { next: () => pictures[taken++ % PICTURES]! };
+  const members = [crew.installer, crew.installer, await crew.addMember('installer')];
+  // Next year's jobs, for the cache to give up when storage is full.
+  for (const assignee of [...members, members[2], ...members, members[2]]) {
+    await crew.addJob({ assignee, scheduledDate: crew.date(400), notes: 'Later. '.repeat(700) });
   }
+  const phones = members.map(() => new Phone(server, jpegs.next()));
+  await Promise.all(phones.map((phone, index) => phone.signIn(members[index]!)));
+  return { server, crew, phones, members, jpegs };
+}
+
+/** Takes a backup, and gives the function that puts it back. */
+export async function takeBackup(server: TestServer): Promise<() => Promise<void>> {
+  const folder = await mkdtemp(join(tmpdir(), 'smart-home-backup-'));
+  await backup(server.settings, folder);
+  return () =>
+    server.restart(async () => {
+      await rm(server.settings.dataDir, { recursive: true });
+      await restore(server.settings, folder);
+      await rm(folder, { recursive: true });
+    });
 }
