@@ -5,6 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { ThemeProvider } from 'react-native-paper';
 import { GuardedRoutes } from '@/components/shell/GuardedRoutes';
 import { Shell } from '@/components/shell/Shell';
+import { TapShield } from '@/components/shell/TapShield';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { paperTheme } from '@/constants/paperTheme';
 import { useAppFonts } from '@/hooks/useAppFonts';
@@ -27,11 +28,13 @@ export default function RootLayout(): ReactElement | null {
     <QueryClientProvider client={queryClient}>
       <ThemeProvider theme={paperTheme}>
         <StatusBar style="light" />
-        <OverlayHost>
-          <Shell>
-            <GuardedRoutes />
-          </Shell>
-        </OverlayHost>
+        <TapShield>
+          <OverlayHost>
+            <Shell>
+              <GuardedRoutes />
+            </Shell>
+          </OverlayHost>
+        </TapShield>
       </ThemeProvider>
     </QueryClientProvider>
   );

@@ -53,7 +53,7 @@ export const tones = {
   submitted: '#C4B5FD',
   pending: '#FBBF24',
   failed: '#F87171',
-  approved: '#FFD27A',
+  approved: '#67E8F9',
   done: '#34D399',
 } as const;
 export type Tone = keyof typeof tones;
