@@ -4,6 +4,7 @@ import typescript from 'typescript-eslint';
 import serverFloors from './server/eslint.floors.js';
 
 const EXPO_APPS = ['mobile/**', 'bench/empty-app/**'];
+const WEB_LAYER = 'mobile/components/ui/Layer.web.tsx';
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'mobile/testing/**'];
 
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
@@ -13,6 +14,11 @@ const otherWorkspaces = (...names) => ({
 });
 
 const APP_IMPORTS = [
+  {
+    regex: '^react-native$',
+    importNames: ['Modal'],
+    message: 'iOS can freeze on two. Use Sheet or Overlay.',
+  },
   otherWorkspaces('server'),
   { regex: '^(date-fns|date-fns-tz)$', message: 'Import the one function, not the barrel.' },
   {
@@ -54,10 +60,10 @@ export default defineConfig(
   { files: ['domain/**'], rules: forbid(otherWorkspaces('mobile', 'server')) },
   { files: ['server/**'], rules: forbid(otherWorkspaces('mobile')) },
   ...serverFloors,
-  { files: ['mobile/**'], rules: forbid(...APP_IMPORTS) },
+  { files: ['mobile/**'], ignores: [WEB_LAYER], rules: forbid(...APP_IMPORTS) },
   {
     files: ['mobile/{app,components,hooks,stores}/**'],
-    ignores: [...TESTS, 'mobile/app/_layout.tsx'],
+    ignores: [...TESTS, 'mobile/app/_layout.tsx', WEB_LAYER],
     rules: {
       ...forbid(...APP_IMPORTS, {
         regex: '^@tanstack/|/services/http$|/queries/client$',

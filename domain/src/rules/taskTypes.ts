@@ -1,7 +1,8 @@
 import type { Task, TaskOf, TaskResult } from '../schemas/task';
 import type { TaskType } from '../schemas/taskDefinition';
+import { countPhotos } from './photos';
 import { Refusal } from './refusal';
-import { carriedTicks, hasFile, pairedDevice, ticks } from './tasks';
+import { carriedTicks, pairedDevice, ticks } from './tasks';
 import { countOf } from './wording';
 
 interface TaskRules<Own> {
@@ -41,7 +42,7 @@ const RULES: { [Type in TaskType]: TaskRules<TaskOf<Type>> } = {
     needsConnection: false,
     resultFrom: noResult,
     doneProblem({ photos, config: { minPhotos } }) {
-      const missing = minPhotos - photos.filter(hasFile).length;
+      const missing = minPhotos - countPhotos(photos);
       return missing > 0 ? `Add at least ${countOf(minPhotos, 'photo')}: ${missing} more needed` : null;
     },
     reconfigured: (task) => ({ result: null, isMet: doneProblem(task) === null }),

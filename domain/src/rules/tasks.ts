@@ -66,6 +66,8 @@ export function reopen(task: Task, now: string): Task {
   return {
     ...task,
     status: openStatus(task),
+    // "What you fixed" speaks of one round. Left in place, it would pass for the next round's answer.
+    result: task.type === 'pairing' && task.status === 'done' ? null : task.result,
     verdict: task.qaComment === null ? null : 'rejected',
     blockReason: null,
     waiver: null,

@@ -11,6 +11,7 @@ import { moveInHandlers } from './moveIns/routes';
 import { watchMoveIns } from './moveIns/send';
 import { watchPairings } from './pairings/follow';
 import { pairingHandlers } from './pairings/routes';
+import { cleanOlderPhotos } from './photos/older';
 import { photoHandlers } from './photos/routes';
 import { sweepRemovedPhotos } from './photos/sweep';
 import { projectHandlers } from './projects/routes';
@@ -43,6 +44,7 @@ export const HANDLERS: AllHandlers = {
 export function schedulePeriodicWork(context: Context): void {
   sweepExpiredRows(context);
   sweepRemovedPhotos(context);
+  cleanOlderPhotos(context);
   watchDeletions(context);
   watchPairings(context);
   watchMoveIns(context);

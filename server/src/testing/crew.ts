@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { shiftDate, todayIn } from '@smart-home/domain/rules/dates';
 import { openTasks } from '@smart-home/domain/rules/jobs';
 import { hasFile } from '@smart-home/domain/rules/tasks';
@@ -26,8 +26,11 @@ export const TASKS = {
   moveIn: { title: 'Move the resident in', type: 'move_in', config: {} },
 } satisfies Record<string, TaskDefinition>;
 
+/** No two are the same picture. */
 export function testJpeg(width = 64, height = 48, background = 'teal'): Promise<Buffer> {
+  const speck = { input: randomBytes(8 * 8 * 3), raw: { width: 8, height: 8, channels: 3 } } as const;
   return sharp({ create: { width, height, channels: 3, background } })
+    .composite([speck])
     .jpeg()
     .toBuffer();
 }
