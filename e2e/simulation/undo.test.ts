@@ -24,6 +24,15 @@ test('a held Done stays on the phone, and Undo takes its Submit along but keeps 
   });
 });
 
+test('undoing a Done that brought no text of its own leaves nothing to send', async () => {
+  const { job, taskId, phone } = await field.working(TASKS.note);
+  phone.member.editTask(job.id, taskId, { result: done.result });
+  await phone.runSync();
+  phone.member.editTask(job.id, taskId, { status: 'done' });
+  phone.member.undo(phone.state.undoable[0]!);
+  expect(kinds(phone)).toEqual([]);
+});
+
 test('after five seconds it is too late, and the Done goes', async () => {
   const { job, taskId, phone } = await field.working(TASKS.note);
   phone.member.editTask(job.id, taskId, done);

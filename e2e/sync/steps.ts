@@ -1,5 +1,5 @@
 import type { JobDetail } from '@smart-home/domain/schemas/job';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Crew } from '../../server/src/testing/crew';
 import { addPhoto, button, jobCard, taskRow, text } from '../support/app';
 
@@ -30,4 +30,11 @@ export async function finishWithQueuedPhotos(page: Page) {
 export async function askToSignOut(page: Page) {
   await button(page, 'Open menu').click();
   await button(page, 'Sign out').click();
+}
+
+/** An image whose picture has loaded. */
+export async function expectPicture(image: Locator) {
+  await expect
+    .poll(() => image.evaluate((element: HTMLImageElement) => element.naturalWidth))
+    .toBeGreaterThan(0);
 }

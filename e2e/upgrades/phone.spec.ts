@@ -71,7 +71,7 @@ test.describe(() => {
     await test.step('set-aside work waits for Retry, and then arrives too', async () => {
       await button(page, 'Needs a look').click();
       await expect(text(page, 'The strike plate needed filing')).toBeVisible();
-      await expect(page.getByRole('img', { name: `Photo for ${TASKS.photo.title}` })).toBeVisible();
+      await expect(button(page, `View photo 1 of ${TASKS.photo.title}`)).toBeVisible();
       expect((await onServer('setAside')).tasks).toMatchObject([{ result: null }, { photos: [] }]);
       await call('PATCH /jobs/:id', {
         id: was.jobs.setAside,

@@ -9,10 +9,13 @@ import { currentJob, refreshJob } from './edits';
 const JOB_DELAY_MS = 250;
 /** A manager hears of every change in the organization, so lists are fetched at most this often. */
 const LISTS_DELAY_MS = 1_000;
+/** More jobs than this, as after a bulk assignment, come in a sync's pages. */
+const MOST_SINGLE_FETCHES = 3;
 
 interface JobEvent {
   jobId: string;
   version?: number;
+  assigneeId?: string | null;
   draft?: boolean;
 }
 
@@ -24,31 +27,35 @@ export interface Realtime {
 }
 
 export function createRealtime(catchUp: () => void): Realtime {
-  const timers = new Map<string, ReturnType<typeof setTimeout>>();
+  const timers = new Map<() => void, ReturnType<typeof setTimeout>>();
   let socket: Socket<ServerEvents> | undefined;
   let closed = false;
 
-  /** Runs the latest action given under a key, once, a while after the first. */
-  const actions = new Map<string, () => unknown>();
-  function soon(key: string, delayMs: number, action: () => unknown): void {
-    actions.set(key, action);
-    if (timers.has(key)) return;
+  /** The latest version announced of each job that this phone holds or should. */
+  const announced = new Map<string, number>();
+
+  /** Runs an action once, a while after it is first asked for. */
+  function soon(action: () => void, delayMs: number): void {
+    if (timers.has(action)) return;
     const run = (): void => {
-      actions.get(key)?.();
-      actions.delete(key);
-      timers.delete(key);
+      timers.delete(action);
+      action();
     };
-    timers.set(key, setTimeout(run, delayMs));
+    timers.set(action, setTimeout(run, delayMs));
   }
 
-  function onJobChanged({ jobId, version = Infinity, draft }: JobEvent): void {
-    if (!draft) soon('lists', LISTS_DELAY_MS, markListsStale);
-    if (currentJob(jobId)) {
-      soon(jobId, JOB_DELAY_MS, () => (currentJob(jobId)?.version ?? 0) < version && refreshJob(jobId));
-    } else if (!draft) {
-      // A job that the phone does not hold may be a new assignment.
-      soon('assignments', LISTS_DELAY_MS, () => sync.forMember()?.pull());
-    }
+  function fetchAnnounced(): void {
+    const stale = [...announced].filter(([jobId, version]) => (currentJob(jobId)?.version ?? -1) < version);
+    announced.clear();
+    if (stale.length > MOST_SINGLE_FETCHES) void sync.forMember()?.pull();
+    else for (const [jobId] of stale) void refreshJob(jobId);
+  }
+
+  function onJobChanged({ jobId, version = Infinity, assigneeId, draft }: JobEvent): void {
+    if (!draft) soon(markListsStale, LISTS_DELAY_MS);
+    if (!currentJob(jobId) && assigneeId !== sync.session.getState().member?.id) return;
+    announced.set(jobId, Math.max(version, announced.get(jobId) ?? 0));
+    soon(fetchAnnounced, JOB_DELAY_MS);
   }
 
   function onOrganizationChanged(): void {
@@ -70,10 +77,10 @@ export function createRealtime(catchUp: () => void): Realtime {
         ),
     });
     socket.on('connect', catchUp);
-    socket.on('organization:updated', () => soon('organization', JOB_DELAY_MS, onOrganizationChanged));
+    socket.on('organization:updated', () => soon(onOrganizationChanged, JOB_DELAY_MS));
     socket.on('job:updated', onJobChanged);
     socket.on('pairing:updated', onJobChanged);
-    socket.on('qa:submitted', () => soon('lists', LISTS_DELAY_MS, markListsStale));
+    socket.on('qa:submitted', () => soon(markListsStale, LISTS_DELAY_MS));
   }
 
   return {

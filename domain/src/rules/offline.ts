@@ -28,7 +28,7 @@ export function turnOf({ status, scheduledDate }: Dated, today: string): number 
 export function isDraftChange(before: JobDetail, after: JobDetail): boolean {
   const outline = (job: JobDetail): object => ({
     ...job,
-    tasks: job.tasks.map(({ result, photos, updatedAt, ...task }) => task),
+    tasks: job.tasks.map((task) => ({ ...task, result: null, photos: [], updatedAt: '' })),
   });
   return !isEqual(before, after) && isEqual(outline(before), outline(after));
 }

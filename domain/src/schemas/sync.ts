@@ -59,6 +59,7 @@ export interface ServerEvents {
     projectId: string;
     status: JobStatus;
     version: number;
+    assigneeId: string | null;
     /** Only ticks, text or photos changed, so every list is as it was. */
     draft?: true;
   }) => void;

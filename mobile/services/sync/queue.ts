@@ -1,11 +1,11 @@
 import { type Intent, kindOf, taskIdOf } from '@smart-home/domain/edits/edit';
 import { isDone, isDraft } from '@smart-home/domain/edits/task';
-import { findTask } from '@smart-home/domain/rules/jobs';
+import { findTask, taskIn } from '@smart-home/domain/rules/jobs';
 import { Refusal } from '@smart-home/domain/rules/refusal';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import isEqual from 'fast-deep-equal';
 import type { Context } from './context';
-import { applyQueued } from './replay';
+import { applyQueued, withQueuedEdits } from './replay';
 import type { Sender } from './sender';
 import { isWaiting, type QueuedEdit } from './state';
 
@@ -78,6 +78,19 @@ export function createQueue(context: Context, sender: Sender): Queue {
     return queued;
   }
 
+  /** The ticks or text that came only with a Done, as a draft to stand in its place. */
+  function draftLeftBy(done: QueuedEdit): QueuedEdit[] {
+    const { jobId, edit } = done;
+    if (!isDone(edit) || !edit.result) return [];
+    const copy = records.cache.get(jobId);
+    const earlier = records.queueOf(jobId).filter(({ order }) => order < done.order);
+    const before = copy && taskIn(withQueuedEdits(copy, earlier, context.member), edit.taskId);
+    if (isEqual(before?.result, edit.result)) return [];
+    return [
+      { ...done, id: context.ports.newId(), edit: { ...edit, status: undefined }, expectsUploads: false },
+    ];
+  }
+
   return {
     jobOf,
     add,
@@ -89,12 +102,8 @@ export function createQueue(context: Context, sender: Sender): Queue {
       const dropEdits = sender.withdraw(editId);
       const [held] = dropEdits;
       if (!held) return false;
-      const { jobId, edit } = held;
-      // The ticks or text that came with a Done stay, as a draft in its place.
-      const draft = edit.kind === 'task' && edit.result && { ...edit, status: undefined };
-      const queue = draft ? [{ ...held, id: context.ports.newId(), edit: draft, expectsUploads: false }] : [];
-      records.change({ queue, dropEdits });
-      sender.schedule(jobId, DRAFT_DELAY_MS);
+      records.change({ queue: draftLeftBy(held), dropEdits });
+      sender.schedule(held.jobId, DRAFT_DELAY_MS);
       return true;
     },
   };

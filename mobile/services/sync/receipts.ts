@@ -8,6 +8,7 @@ import { photoIdOf, type QueuedEdit } from './state';
 
 /** The server remembers an edit's key for 30 days. */
 const KEPT_MS = 14 * 86_400_000;
+const SPOT_CHECKS = 3;
 
 /** Work that the server has taken. If it later does not know the id, it was restored from a backup. */
 export interface Receipt {
@@ -32,10 +33,17 @@ export function withReceipt(receipts: Receipt[], added: Receipt): Receipt[] {
   return [added, ...others].sort((a, b) => b.sentAt - a.sentAt).slice(0, MOST_RECEIPTS);
 }
 
-/** A restore loses the newest work, so the newest checked receipt speaks for all that are older. */
+/**
+ * A restore loses the newest work, so the newest checked receipts speak for all that are older. A few are asked
+ * about, of each sort, as a lost reply or another phone's pairing is noted later than it happened.
+ */
 export function toCheck(receipts: Receipt[]): Receipt[] {
-  const newest = receipts.find(({ checked }) => checked);
-  return receipts.filter((receipt) => !receipt.checked || receipt === newest);
+  const newest = (online: boolean): Receipt[] =>
+    receipts.filter((receipt) => receipt.checked && !!receipt.online === online).slice(0, SPOT_CHECKS);
+  return [...receipts.filter(({ checked }) => !checked), ...newest(false), ...newest(true)].slice(
+    0,
+    MOST_RECEIPTS,
+  );
 }
 
 /** The member's new pairings and move-ins, which never pass through the queue, each as its task's Done. */

@@ -1,9 +1,10 @@
 import { taskIdOf } from '@smart-home/domain/edits/edit';
-import { taskIn } from '@smart-home/domain/rules/jobs';
+import type { Task } from '@smart-home/domain/schemas/task';
 import type { Context } from './context';
 import { isCurrent, type Receipt } from './receipts';
 import { SERVER_RESTORED } from './refusals';
 import { unlessGone } from './requestError';
+import { photoIdOf } from './state';
 
 /**
  * Takes the server's answer about the receipts that it was asked for. Work that it took and no longer knows is
@@ -15,22 +16,29 @@ export async function setAsideForgotten(
   forgottenIds: string[],
   refresh: (jobId: string) => Promise<void>,
 ): Promise<boolean> {
-  const isKnown = ({ queued }: Receipt): boolean => !forgottenIds.includes(queued.id);
-  const forgotten = asked.filter((receipt) => !isKnown(receipt) && isCurrent(receipt, serverNow()));
+  const taskOf = ({ queued }: Receipt): Task | undefined =>
+    records.cache.get(queued.jobId)?.tasks.find(({ id }) => id === taskIdOf(queued.edit));
+  // A backup made between a photo's two calls knows its edit, but has no file.
+  const lacksFile = (receipt: Receipt): boolean =>
+    !!taskOf(receipt)?.photos.some(
+      ({ id, uploadState }) => id === photoIdOf(receipt.queued) && uploadState === 'pending',
+    );
+  const isKnown = (receipt: Receipt): boolean =>
+    !forgottenIds.includes(receipt.queued.id) && !lacksFile(receipt);
+  const forgotten = records
+    .receipts()
+    .filter((receipt) => !isKnown(receipt) && isCurrent(receipt, serverNow()));
   // The copies on the phone still show that work, and would pass for proof that it arrived.
   for (const jobId of new Set(forgotten.map(({ queued }) => queued.jobId))) {
     await refresh(jobId).catch(unlessGone);
   }
-  const wasRestored = forgotten.some(({ queued, online }) => {
-    const job = records.cache.get(queued.jobId);
-    return !online || (job && taskIn(job, taskIdOf(queued.edit)));
-  });
+  const wasRestored = forgotten.some((receipt) => !receipt.online || taskOf(receipt));
   if (wasRestored)
     records.change({ queue: forgotten.map(({ queued }) => ({ ...queued, setAside: SERVER_RESTORED })) });
 
   const receipts = records
     .receipts()
-    .filter((receipt) => isKnown(receipt) && isCurrent(receipt, serverNow()));
+    .filter((receipt) => !forgotten.includes(receipt) && isCurrent(receipt, serverNow()));
   records.setReceipts(
     receipts.map((receipt) => {
       const checked = !wasRestored && (receipt.checked || asked.includes(receipt));
