@@ -41,6 +41,7 @@ test('events go only to those who may see the job, and to the installer who lost
     projectId: job.projectId,
     status: 'submitted',
     version,
+    assigneeId: colleague.id,
   };
   for (const listener of [manager, owner, heir])
     await expect.poll(() => about(listener, job).at(-1)).toEqual(handover);

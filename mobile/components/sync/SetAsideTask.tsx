@@ -1,7 +1,6 @@
 import { canWork, taskIn } from '@smart-home/domain/rules/jobs';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
-import type { ReactElement } from 'react';
-import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { lazy, type ReactElement, Suspense } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column, Hairline, Row } from '@/components/ui/Layout';
@@ -12,6 +11,9 @@ import { workReplacedBy } from '@/services/sync/recovery';
 import { useRetry } from './useRetry';
 import { distinct, type WorkLine } from './wording';
 import { WorkContent, WorkSummary } from './WorkContent';
+
+// The sheet is part of the app's start, and the viewer's gesture libraries are not.
+const PhotoGrid = lazy(async () => ({ default: (await import('@/components/photos/PhotoGrid')).PhotoGrid }));
 
 /** A job's set-aside work, or one task's, and how the confirmation names it. */
 export interface Discarding {
@@ -52,7 +54,7 @@ export function SetAsideTask({ jobId, job, line, showReasons, isOneOfMany, onDis
       ))}
       <WorkContent texts={texts} items={items} heading={current && 'Yours, set aside'} />
       {current && <WorkContent {...current} heading="On the task now" />}
-      <PhotoGrid photos={photos} title={title} />
+      <Suspense>{photos.length > 0 && <PhotoGrid photos={photos} title={title} />}</Suspense>
       <Problem message={problem ?? moving.problem} />
       {canReplace && (
         <Button
