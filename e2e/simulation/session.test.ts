@@ -168,3 +168,16 @@ test.each([false, true])(
     expect([phone.files.size, phone.keychain.token]).toEqual([0, null]);
   },
 );
+
+test('a removed member’s phone says why, and keeps nothing', async () => {
+  const { job, taskId, phone } = await field.working(TASKS.photo);
+  await phone.member.addPhoto(job.id, taskId, 'camera');
+  await field.crew.admin.call('DELETE /members/:id', { id: field.crew.installer.id });
+  await phone.runSync();
+  expect(phone.sync.session.getState()).toMatchObject({
+    state: 'signedOut',
+    reason: expect.stringContaining('removed'),
+  });
+  await expect.poll(() => [...phone.stored.keys()].filter((key) => key.includes('member'))).toEqual([]);
+  expect(phone.files.size).toBe(0);
+});

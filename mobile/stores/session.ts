@@ -17,6 +17,7 @@ let lastAccount: Account | undefined;
 // A restored session can be refused before its first screen has finished rendering.
 sync.session.subscribe((session) => {
   if (session.state === 'signedIn') lastAccount = session;
+  if (session.reason) pruneCopies().catch(() => undefined);
 });
 
 function accountOf(session: SessionState): Account {

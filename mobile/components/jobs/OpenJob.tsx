@@ -16,8 +16,9 @@ interface Props {
 /** A screen about one job, titled with its unit. It draws from the phone's store, so it never waits for a cached job. */
 export function OpenJob({ jobId, back, children }: Props): ReactElement {
   const { job, error, gone, retry } = useOpenJob(jobId);
+  const label = (job ?? gone)?.unitLabel;
   return (
-    <Frame title={job ? unitName(job.unitLabel) : 'Job'} back={back}>
+    <Frame title={label ? unitName(label) : 'Job'} back={back}>
       {gone ? <JobGone {...gone} /> : <Loaded from={{ data: job, error, refetch: retry }}>{children}</Loaded>}
     </Frame>
   );

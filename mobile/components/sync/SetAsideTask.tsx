@@ -3,11 +3,13 @@ import type { JobDetail } from '@smart-home/domain/schemas/job';
 import { lazy, type ReactElement, Suspense } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Loading } from '@/components/ui/EmptyState';
 import { Column, Hairline, Row } from '@/components/ui/Layout';
 import { Problem } from '@/components/ui/Notice';
 import { useAction } from '@/hooks/useAction';
 import { memberSync } from '@/services/edits';
 import { workReplacedBy } from '@/services/sync/recovery';
+import { WHOLE_JOB } from '@/services/sync/state';
 import { useRetry } from './useRetry';
 import { distinct, type WorkLine } from './wording';
 import { WorkContent, WorkSummary } from './WorkContent';
@@ -54,7 +56,11 @@ export function SetAsideTask({ jobId, job, line, showReasons, isOneOfMany, onDis
       ))}
       <WorkContent texts={texts} items={items} heading={current && 'Yours, set aside'} />
       {current && <WorkContent {...current} heading="On the task now" />}
-      <Suspense>{photos.length > 0 && <PhotoGrid photos={photos} title={title} />}</Suspense>
+      {photos.length > 0 && (
+        <Suspense fallback={<Loading />}>
+          <PhotoGrid photos={photos} title={title} />
+        </Suspense>
+      )}
       <Problem message={problem ?? moving.problem} />
       {canReplace && (
         <Button
@@ -77,8 +83,13 @@ export function SetAsideTask({ jobId, job, line, showReasons, isOneOfMany, onDis
       ))}
       {isOneOfMany && job && (
         <Row>
-          <Button variant="link" label="Discard" name={`Discard ${title}`} onPress={onDiscard} />
-          {!current && (
+          <Button
+            variant="link"
+            label={current ? 'Discard yours' : 'Discard'}
+            name={`Discard ${title}`}
+            onPress={onDiscard}
+          />
+          {!current && (task || part === WHOLE_JOB) && (
             <Button
               variant="link"
               label="Retry"

@@ -18,7 +18,7 @@ export function useRetry(jobId: string): Retry {
     void run(async () => {
       setNote(undefined);
       const sent = await memberSync().retry(jobId, only);
-      if (sent === 0) throw new Error('This work was not sent. See what is in its way, above.');
+      if (sent === 0) throw new Error('This work was not sent, for the reasons above');
       setNote('The rest is on its way. What is left here was not sent.');
     });
   return { retry, busy, problem, note };

@@ -1,7 +1,7 @@
 import type { Role, Session } from '@smart-home/domain/schemas/account';
 import { jwtDecode } from 'jwt-decode';
 import type { TokenStore } from './ports';
-import { hasStatus, signedOut } from './requestError';
+import { hasStatus, RequestError, signedOut } from './requestError';
 import type { Api, Transport } from './transport';
 
 /** A token this close to expiry is renewed first, so that a slow upload does not outlive it. */
@@ -23,7 +23,8 @@ interface Options {
   tokenStore: TokenStore;
   serverNow: () => number;
   onRenewed: (session: Session) => void;
-  onRefused: () => void;
+  /** `removal` is the server's word that the membership has ended. */
+  onRefused: (removal?: string) => void;
 }
 
 export function readClaims(accessToken: string): { role: Role; exp: number } {
@@ -40,7 +41,7 @@ export function createLogin(options: Options): Login {
     if (ended) throw signedOut();
   }
 
-  async function askForSession(): Promise<Session | null> {
+  async function askForSession(): Promise<Session | RequestError | null> {
     const refreshToken = await tokenStore.read();
     assertActive();
     if (refreshToken === null) return null;
@@ -48,7 +49,7 @@ export function createLogin(options: Options): Login {
     try {
       return await transport()('POST /auth/refresh', { body });
     } catch (error) {
-      if (hasStatus(error, 401)) return null;
+      if (hasStatus(error, 401)) return error;
       throw error;
     }
   }
@@ -56,6 +57,10 @@ export function createLogin(options: Options): Login {
   async function renew(): Promise<string> {
     const session = await askForSession();
     assertActive();
+    if (session instanceof RequestError) {
+      onRefused(session.code === 'member_removed' ? session.message : undefined);
+      throw signedOut();
+    }
     // Tabs share one cookie, which may be someone else's by now.
     if (session?.member.id !== memberId) {
       onRefused();

@@ -12,7 +12,14 @@ export interface Account {
 }
 
 export type SessionState =
-  { state: 'loading' | 'signedOut'; member: null; organization: null } | ({ state: 'signedIn' } & Account);
+  | {
+      state: 'loading' | 'signedOut';
+      member: null;
+      organization: null;
+      /** Why the server ended the membership. */
+      reason?: string;
+    }
+  | ({ state: 'signedIn'; reason?: undefined } & Account);
 
 export interface Reason {
   code: FailureCode;

@@ -95,7 +95,7 @@ export function createSync(ports: Ports): SyncService {
       tokenStore: ports.tokenStore,
       serverNow: clock.now,
       onRenewed: (renewed) => updateAccount(accountOf(renewed)),
-      onRefused: () => void forget(),
+      onRefused: (removal) => void (removal ? erase(member.id, removal) : forget()).catch(() => undefined),
     });
     const memberSync = createMemberSync({
       member,
@@ -110,23 +110,32 @@ export function createSync(ports: Ports): SyncService {
     });
     active = { login, memberSync };
     memberSync.absorb(records);
-    session.setState({ state: 'signedIn', ...account });
+    session.setState({ state: 'signedIn', ...account }, true);
   }
 
-  function close(): void {
+  function close(reason?: string): void {
     if (!active) return;
     active.memberSync.close();
     leaving = active.login.end();
     active = undefined;
-    session.setState(SIGNED_OUT);
+    session.setState({ ...SIGNED_OUT, reason });
     store.setState(EMPTY_STATE);
   }
 
-  async function forget(): Promise<void> {
+  async function forget(reason?: string): Promise<void> {
     active?.memberSync.forgetCache();
-    close();
+    close(reason);
     disk.write(DEVICE + ACCOUNT, undefined);
     await Promise.allSettled([disk.flush(), ports.tokenStore.clear()]);
+  }
+
+  async function erase(memberId: string, reason?: string): Promise<void> {
+    if (session.getState().member?.id === memberId) await forget(reason);
+    const edits = (await disk.read(folderOf(memberId) + EDIT)).values() as Iterable<QueuedEdit>;
+    await Promise.allSettled(
+      [...edits].flatMap((queued) => photoIdOf(queued) ?? []).map(ports.photoFiles.remove),
+    );
+    await disk.erase(folderOf(memberId));
   }
 
   async function run(): Promise<void> {
@@ -164,14 +173,7 @@ export function createSync(ports: Ports): SyncService {
       disk.write(DEVICE + ACCOUNT, account);
       await open(account, reply.accessToken);
     },
-    async erase(memberId) {
-      if (session.getState().member?.id === memberId) await forget();
-      const edits = (await disk.read(folderOf(memberId) + EDIT)).values() as Iterable<QueuedEdit>;
-      await Promise.allSettled(
-        [...edits].flatMap((queued) => photoIdOf(queued) ?? []).map(ports.photoFiles.remove),
-      );
-      await disk.erase(folderOf(memberId));
-    },
+    erase,
     setInBackground(inBackground) {
       device.setState({ inBackground });
       if (!inBackground) return;
