@@ -10,7 +10,7 @@ import { markListsStale } from './staleLists';
 const BEAT_MS = 5_000;
 const BEATS_WITHOUT_SOCKET = 3;
 /** A fetch that followed an event may have failed. */
-const BEATS_WITH_SOCKET = 24;
+const BEATS_WITH_SOCKET = 60;
 const AFTER_FIRST_PAINT_MS = 1_000;
 
 const isOnline = (): boolean => sync.device.getState().online;

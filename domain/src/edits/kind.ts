@@ -18,6 +18,8 @@ export type Unstamped<Each> = Each extends unknown ? Omit<Each, 'reviewRound' | 
 /** How one queued edit reaches the server. */
 export interface Delivery {
   jobId: string;
+  /** The phone's copy of the job, whose revision `call` names. */
+  held?: JobDetail;
   /** Sends under the edit's idempotency key. */
   call: Call;
   /** Sends the file that the phone keeps for an announced photo. */

@@ -41,8 +41,8 @@ export const task: EditKind<TaskEdit, typeof input> = {
     return { ...items, ...intent, reviewRound: job.reviewRound, updatedAt: nextStamp(seen, now) };
   },
   apply,
-  send: async (edit, { call }) =>
-    (await call('PATCH /tasks/:id', { id: edit.taskId, body: omit(edit, 'kind', 'taskId') })).job,
+  send: async (edit, { call, held }) =>
+    wholeJobOf(await call('PATCH /tasks/:id', { id: edit.taskId, body: omit(edit, 'kind', 'taskId') }), held),
   isAlreadySo(job, edit) {
     const current = taskIn(job, edit.taskId);
     if (!current) return false;
@@ -79,6 +79,12 @@ export function isDraft(edit: Edit): edit is TaskEdit & { status: undefined } {
 /** The stamp for a new edit: the corrected clock, and always later than the version it changes. */
 export function nextStamp({ updatedAt }: Pick<Task, 'updatedAt'>, now: number): string {
   return new Date(Math.max(now, Date.parse(updatedAt) + 1)).toISOString();
+}
+
+/** A reply lists no tasks when the others are as the phone holds them. */
+export function wholeJobOf({ job, ...edited }: Task & { job: JobDetail }, held?: JobDetail): JobDetail {
+  if (!held || job?.tasks.length !== 0) return job;
+  return { ...job, tasks: held.tasks.map((other) => (other.id === edited.id ? edited : other)) };
 }
 
 function apply(job: JobDetail, edit: TaskEdit, actor: Actor): JobDetail {

@@ -23,8 +23,6 @@ export const syncInput = z.object({
 
 /** What a phone lacks for working offline. */
 export const syncSchema = z.object({
-  member: memberSchema,
-  organization: organizationSchema,
   /** The member's own jobs that are unfinished or dated today, most urgent first. Left out if `digest` fits. */
   jobIds: z.array(z.string()).optional(),
   /** The `revisionOf` each of them. */
@@ -34,7 +32,9 @@ export const syncSchema = z.object({
   /** Whether it lacks more than those. */
   more: z.boolean(),
   libraryDigest: z.string(),
-  /** Both are left out if `libraryDigest` fits. Installers get no templates. */
+  /** These four are left out if `libraryDigest` fits. Installers get no templates. */
+  member: memberSchema.optional(),
+  organization: organizationSchema.optional(),
   guides: z.array(guideSchema).optional(),
   templates: z.array(templateSchema).optional(),
   /** Those of `acknowledged` that the server does not know, as after a restore. */

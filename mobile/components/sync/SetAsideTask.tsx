@@ -1,9 +1,9 @@
 import { canWork, taskIn } from '@smart-home/domain/rules/jobs';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
-import { lazy, type ReactElement, Suspense } from 'react';
+import type { ReactElement } from 'react';
+import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Loading } from '@/components/ui/EmptyState';
 import { Column, Hairline, Row } from '@/components/ui/Layout';
 import { Problem } from '@/components/ui/Notice';
 import { useAction } from '@/hooks/useAction';
@@ -13,9 +13,6 @@ import { WHOLE_JOB } from '@/services/sync/state';
 import { useRetry } from './useRetry';
 import { distinct, type WorkLine } from './wording';
 import { WorkContent, WorkSummary } from './WorkContent';
-
-// The sheet is part of the app's start, and the viewer's gesture libraries are not.
-const PhotoGrid = lazy(async () => ({ default: (await import('@/components/photos/PhotoGrid')).PhotoGrid }));
 
 /** A job's set-aside work, or one task's, and how the confirmation names it. */
 export interface Discarding {
@@ -56,11 +53,7 @@ export function SetAsideTask({ jobId, job, line, showReasons, isOneOfMany, onDis
       ))}
       <WorkContent texts={texts} items={items} heading={current && 'Yours, set aside'} />
       {current && <WorkContent {...current} heading="On the task now" />}
-      {photos.length > 0 && (
-        <Suspense fallback={<Loading />}>
-          <PhotoGrid photos={photos} title={title} />
-        </Suspense>
-      )}
+      <PhotoGrid photos={photos} title={title} />
       <Problem message={problem ?? moving.problem} />
       {canReplace && (
         <Button

@@ -8,8 +8,8 @@ import { useGround } from '@/components/ui/Ground';
 import { Touch } from '@/components/ui/Touch';
 import { color, radius, size, space } from '@/constants/theme';
 import { useOnline, useUnsentCount } from '@/hooks/useSync';
+import { useLaterCode } from '@/later/load';
 import { useDeviceStore, useSyncStore } from '@/stores/sync';
-import { SyncSheet } from './SyncSheet';
 
 interface Props {
   count: number;
@@ -31,6 +31,7 @@ export function SyncIndicator(): ReactElement {
 
 const SyncButton = memo(function SyncButton({ count, delayed, needsLook }: Props): ReactElement {
   const [open, setOpen] = useState(false);
+  const later = useLaterCode();
   const ground = useGround();
   const { Icon, label, ink, spelled } = needsLook
     ? { Icon: CloudAlert, label: 'Needs a look', ink: color.accent, spelled: true }
@@ -51,7 +52,7 @@ const SyncButton = memo(function SyncButton({ count, delayed, needsLook }: Props
           )}
         </View>
       </Touch>
-      {open && <SyncSheet onClose={() => setOpen(false)} />}
+      {open && later && <later.SyncSheet onClose={() => setOpen(false)} />}
     </>
   );
 });

@@ -61,7 +61,8 @@ export function createPuller(context: Context, onAccount: (account: Account) => 
     const acknowledged = asked.map(({ queued }) => queued.id);
     const body = { size: 0, digest: digestOf(own), libraryDigest: records.libraryDigest(), acknowledged };
     const reply = await api('POST /sync', { body });
-    onAccount(reply);
+    if (reply.member && reply.organization)
+      onAccount({ member: reply.member, organization: reply.organization });
 
     const { jobIds = own.map(({ id }) => id), revisions, guides, templates, libraryDigest } = reply;
     const stale = jobIds.filter((id, index) => {

@@ -1,5 +1,6 @@
 import type { AnyInput, Call, RouteName } from '@smart-home/domain/api/call';
 import { kindOf } from '@smart-home/domain/edits/edit';
+import { revisionOf } from '@smart-home/domain/rules/digest';
 import type { Context } from './context';
 import type { Puller } from './pull';
 import { isAlreadySo } from './refusals';
@@ -53,9 +54,11 @@ export function createSender(context: Context, { refresh }: Puller): Sender {
     context.unsent.delete(queued.id);
     try {
       const { edit, jobId, id: idempotencyKey } = queued;
-      const call = ((name: RouteName, input: AnyInput) => api(name, { ...input, idempotencyKey })) as Call;
       const held = records.cache.get(jobId);
-      const job = await kindOf(edit).send(edit, { jobId, call, upload: (id) => uploads(jobId, id) });
+      const heldRevision = held && revisionOf(held);
+      const call = ((name: RouteName, input: AnyInput) =>
+        api(name, { ...input, idempotencyKey, heldRevision })) as Call;
+      const job = await kindOf(edit).send(edit, { jobId, held, call, upload: (id) => uploads(jobId, id) });
       // The server names no job only for the removal of a photo that it never knew.
       if (job === null) return records.change({ dropEdits: [queued] });
       if (job?.id !== jobId) throw noReply();

@@ -4,7 +4,7 @@ import type { Session } from '@smart-home/domain/schemas/account';
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createClock } from './clock';
-import { createDisk, decode } from './disk';
+import { createDisk, decode, type Disk } from './disk';
 import { EDIT, folderOf } from './records';
 import { createLogin, type Login, readClaims } from './login';
 import type { Ports } from './ports';
@@ -48,6 +48,8 @@ export interface SyncService {
   /** Starts sending the queue, and resolves when the server's changes are in. Never rejects. */
   run: () => Promise<void>;
   flush: () => Promise<void>;
+  /** For drafts, which are kept under their member's folder. */
+  disk: Pick<Disk, 'read' | 'write'>;
   /** Follows a write that another browser tab made to the shared storage. */
   notice: (key: string, text: string | null) => void;
 }
@@ -149,6 +151,7 @@ export function createSync(ports: Ports): SyncService {
     store,
     device,
     run,
+    disk,
     flush: disk.flush,
     serverNow: clock.now,
     forMember: () => active?.memberSync,

@@ -13,6 +13,8 @@ const UPLOAD: RouteName = 'PUT /photos/:id/file';
 interface Options {
   /** How long the call may show no sign of life. */
   timeoutMs?: number;
+  /** The `revisionOf` the phone's copy of the job, which lets the server leave out what has not changed. */
+  heldRevision?: string;
   onTimeout?: () => void;
   /** For an upload. */
   onProgress?: (sent: number, total: number) => void;
@@ -40,6 +42,7 @@ export function createTransport(ports: Ports, { onReach, onServerTime }: Observe
     const headers = { ...ports.tokenStore.headers };
     if (accessToken) headers.Authorization = `Bearer ${accessToken}`;
     if (input.idempotencyKey) headers['Idempotency-Key'] = input.idempotencyKey;
+    if (input.heldRevision) headers['X-Held-Revision'] = input.heldRevision;
 
     const { timeoutMs = TIMEOUT_MS } = input;
     const abort = new AbortController();

@@ -18,6 +18,8 @@ export const syncHandlers = {
     const lacking = isCurrent ? [] : kept.filter(({ id, version }) => body.known[id] !== version);
     const templates = hasRole(caller.role, 'manager') ? await templatesOf(db, caller.orgId).execute() : [];
     const library = {
+      member: caller,
+      organization: await readOrganization(context, caller.orgId),
       guides: await readGuides(db, caller.orgId),
       templates: await withTemplateTasks(db, templates),
     };
@@ -26,8 +28,6 @@ export const syncHandlers = {
       .digest('base64url')
       .slice(0, 16);
     return {
-      member: caller,
-      organization: await readOrganization(context, caller.orgId),
       ...(!isCurrent && { jobIds: kept.map(({ id }) => id), revisions: kept.map(revisionOf) }),
       jobs: await loadJobs(
         db,

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { groupDigests, groupOf } from '@smart-home/domain/rules/digest';
+import { wholeJobOf } from '@smart-home/domain/edits/task';
+import { groupDigests, groupOf, revisionOf } from '@smart-home/domain/rules/digest';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { editTask } from '../../client/actions';
+import { editTask, LATEST } from '../../client/actions';
 import { createCrew, TASKS } from '../../testing/crew';
 import { listen } from '../../testing/events';
 import { startTestServer } from '../../testing/server';
@@ -81,6 +82,21 @@ test('the event of a tick says that no list has changed', async () => {
   await editTask(crew.installer, tasks[0], { status: 'done' });
   await expect.poll(() => listener.events.map(({ draft }) => draft)).toEqual([undefined, true, undefined]);
   listener.close();
+});
+
+test('a task edit’s reply leaves out the other tasks only for a caller who holds them', async () => {
+  const crew = await createCrew(server);
+  const job = await crew.addJob({ tasks: [TASKS.note, TASKS.note] });
+  const edit = (text) =>
+    crew.installer.call('PATCH /tasks/:id', {
+      id: job.tasks[0].id,
+      body: { result: { text }, updatedAt: LATEST, reviewRound: 0 },
+      headers: { 'x-held-revision': revisionOf(job) },
+    });
+  const short = await edit('First');
+  expect(short.job.tasks).toEqual([]);
+  expect(wholeJobOf(short, job)).toEqual(await crew.installer.call('GET /jobs/:id', { id: job.id }));
+  expect((await edit('Second')).job.tasks).toHaveLength(2);
 });
 
 test('replies are compressed', async () => {
