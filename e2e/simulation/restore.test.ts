@@ -1,28 +1,12 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
-import { backup, restore } from '../../server/src/cli/backup';
+import { expect, test } from 'vitest';
 import { editTask } from '../../server/src/client/actions';
 import { TASKS } from '../../server/src/testing/crew';
 import type { Phone } from './phone';
 import { kinds, useField } from './setUp';
+import { takeBackup } from './world';
 
 const field = useField();
 const HOUR_MS = 3_600_000;
-
-/** Takes a backup, and gives the function that puts it back. */
-async function takeBackup() {
-  const { server } = field;
-  const folder = await mkdtemp(join(tmpdir(), 'smart-home-backup-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
-  await backup(server.settings, folder);
-  return () =>
-    server.restart(async () => {
-      await rm(server.settings.dataDir, { recursive: true });
-      await restore(server.settings, folder);
-    });
-}
 
 async function finishAndSubmit(phone: Phone, jobId: string) {
   const [note, checklist] = phone.state.jobs[jobId]!.tasks;
@@ -45,7 +29,7 @@ test.each([0, 8])(
     const { job, phone } = await field.working(TASKS.note, TASKS.checklist);
     phone.member.startJob(kept.id);
     await phone.runSync();
-    const putBack = await takeBackup();
+    const putBack = await takeBackup(field.server);
     await finishAndSubmit(phone, job.id);
     await putBack();
     for (let change = 0; change < changes; change += 1) {
@@ -71,7 +55,7 @@ test('work is kept though the backup knows neither the phone’s token nor the j
   const job = await crew.addJob({ tasks: [TASKS.note, TASKS.checklist], assignee: null });
   const assign = () =>
     crew.manager.call('PATCH /jobs/:id', { id: job.id, body: { assigneeId: crew.installer.id } });
-  const putBack = await takeBackup();
+  const putBack = await takeBackup(field.server);
   await assign();
   const phone = await field.phoneOf();
   await finishAndSubmit(phone, job.id);
@@ -95,7 +79,7 @@ test('a unit that lost only a pairing is named, and others’ lost work just lea
   await crew.link();
   const other = await crew.addJob();
   const { job, phone } = await field.working(TASKS.pairing);
-  const putBack = await takeBackup();
+  const putBack = await takeBackup(field.server);
   await crew.finishTasks(job);
   await editTask(crew.manager, other.tasks[0]!, { result: { text: 'The manager’s' } });
   await phone.runSync();
@@ -115,7 +99,7 @@ test('a photo whose file came after the backup is set aside, though the server k
   const { job, taskId, phone } = await field.working(TASKS.photo);
   let putBack;
   phone.network = async (packet) => {
-    if (packet.method === 'PUT') putBack = await takeBackup();
+    if (packet.method === 'PUT') putBack = await takeBackup(field.server);
     return phone.direct(packet);
   };
   await phone.member.addPhoto(job.id, taskId, 'camera');

@@ -62,7 +62,12 @@ test('a photo that was announced but never arrived is no evidence', () => {
 });
 
 test('a rejected pairing is finished with a note only while its device is paired', () => {
-  const task = (state) => aTask('pairing', { status: 'rejected', qaComment: 'Loose', pairings: [{ state }] });
+  const task = (state) =>
+    aTask('pairing', {
+      status: 'rejected',
+      qaComment: 'Loose',
+      pairings: [{ state, deviceCategory: 'lock' }],
+    });
   const done = { status: 'done', result: { text: 'Tightened' } };
   expect(patch(aJob([task('paired')]), done).tasks[0].status).toBe('done');
   expect(() => patch(aJob([task('paired')]), { status: 'done' })).toThrow(refused('task_incomplete'));
