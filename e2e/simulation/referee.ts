@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import type { Edit } from '@smart-home/domain/edits/edit';
+import { wholeJobOf } from '@smart-home/domain/edits/task';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { QueuedEdit, SyncState } from '../../mobile/services/sync/state';
 import type { Answer, Packet, Phone } from './phone';
@@ -128,7 +129,8 @@ export class Referee {
       return assert.ok(!(isRepeat && isRefused), `A repeat of ${method} ${path} was refused: ${answer.body}`);
     }
     const reply = JSON.parse(answer.body);
-    const job: JobDetail | null = 'job' in reply ? reply.job : reply;
+    const job: JobDetail | null =
+      method === 'PATCH' ? wholeJobOf(reply, this.latest(reply.jobId)) : 'job' in reply ? reply.job : reply;
     if (!job) return;
     this.ledger.accepted.add(write);
     this.everAccepted.add(write);
