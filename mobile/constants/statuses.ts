@@ -32,6 +32,8 @@ export function taskLook({ status, waiver }: Pick<Task, 'status' | 'waiver'>): S
   return status === 'done' && waiver ? WAIVED : TASK_STATUS[status];
 }
 
+export const ON_HOLD: StatusLook = { label: 'On hold', tone: 'pending' };
+export const SENT_BACK: StatusLook = { label: 'Sent back', tone: 'failed' };
 export const WAITING_TO_SEND: StatusLook = { label: 'Waiting to send', tone: 'pending' };
 
 export const ROLE_NAME: Record<Role, string> = { installer: 'Installer', manager: 'Manager', admin: 'Admin' };

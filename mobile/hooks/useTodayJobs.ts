@@ -1,17 +1,9 @@
-import { jobsInView } from '@smart-home/domain/rules/views';
+import { todayJobs, type TodayJobs } from '@smart-home/domain/rules/today';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import { useMemo } from 'react';
 import { useToday } from './useSync';
 
-export interface TodayJobs {
-  today: JobDetail[];
-  attention: JobDetail[];
-}
-
-export function useTodayJobs(jobs: JobDetail[]): TodayJobs {
+export function useTodayJobs(jobs: JobDetail[], waitingIds: string[]): TodayJobs {
   const date = useToday();
-  return useMemo(
-    () => ({ today: jobsInView(jobs, 'today', date), attention: jobsInView(jobs, 'attention', date) }),
-    [jobs, date],
-  );
+  return useMemo(() => todayJobs(jobs, date, waitingIds), [jobs, date, waitingIds]);
 }

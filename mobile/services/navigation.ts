@@ -17,6 +17,11 @@ export function openTask({ jobId, id }: { jobId: string; id: string }): void {
   router.push(`/jobs/${jobId}/tasks/${id}`);
 }
 
+export function openTroubleshoot({ jobId, id }: { jobId: string; id: string }): void {
+  shieldTap();
+  router.push(`/jobs/${jobId}/troubleshoot/${id}`);
+}
+
 /** Opens a top-level screen with only Today beneath it, so Back leads home and old screens do not pile up. */
 export function openSection(href: Href): void {
   shieldTap();

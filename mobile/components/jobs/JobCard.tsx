@@ -1,34 +1,42 @@
+import { isOnlyMoveInLeft, isSentBack, type ListedJob } from '@smart-home/domain/rules/today';
 import { countOf, unitName } from '@smart-home/domain/rules/wording';
-import type { Job } from '@smart-home/domain/schemas/job';
 import { memo, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressLine } from '@/components/ui/ProgressLine';
 import { openJob } from '@/services/navigation';
-import { JobTag } from './JobTag';
+import { JobTags } from './JobTag';
 
 interface Props {
-  job: Job;
+  job: ListedJob;
   /** Text at the right of the footer, such as a date or an installer. */
   aside?: string;
 }
 
-export function taskCount({ tasksDone, tasksTotal }: Job): string {
+export function taskCount(job: ListedJob): string {
+  const { tasksDone, tasksTotal } = job;
+  if (isOnlyMoveInLeft(job)) return 'Only the move-in is left';
   return tasksTotal === 0 ? 'No tasks yet' : `${tasksDone} of ${countOf(tasksTotal, 'task')} done`;
 }
 
 export const JobCard = memo(function JobCard({ job, aside }: Props): ReactElement {
+  const [note] = job.notes.trim().split('\n');
   return (
-    <Card onPress={() => openJob(job.id)} tone={job.status === 'rejected' ? 'failed' : undefined}>
+    <Card onPress={() => openJob(job.id)} tone={isSentBack(job) ? 'failed' : undefined}>
       <Column gap="xs">
         <Row spread>
           <AppText variant="title">{unitName(job.unitLabel)}</AppText>
-          <JobTag job={job} />
+          <JobTags job={job} />
         </Row>
         <AppText ink="muted" numberOfLines={2}>
           {job.propertyName}
         </AppText>
+        {note ? (
+          <AppText variant="caption" numberOfLines={1}>
+            {note}
+          </AppText>
+        ) : null}
       </Column>
       <ProgressLine done={job.tasksDone} total={job.tasksTotal} />
       <Row spread wrap>

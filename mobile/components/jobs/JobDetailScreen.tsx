@@ -1,18 +1,25 @@
+import { canHold } from '@smart-home/domain/rules/jobs';
+import { nextStep } from '@smart-home/domain/rules/nextStep';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import { useLocalSearchParams } from 'expo-router';
 import { memo, type ReactElement, useDeferredValue } from 'react';
+import { UnitDevices } from '@/components/pairing/UnitDevices';
+import { UndoBar } from '@/components/tasks/UndoBar';
 import { AppText } from '@/components/ui/AppText';
-import { Column, Row, SectionTitle } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressLine } from '@/components/ui/ProgressLine';
 import { Pane } from '@/components/ui/Screen';
+import { JobHistory } from '@/components/waysForward/JobHistory';
+import { useMember } from '@/stores/session';
+import { HoldButton } from './HoldButton';
 import { taskCount } from './JobCard';
 import { JobFacts } from './JobFacts';
-import { JobTag } from './JobTag';
+import { JobTags } from './JobTag';
 import { NextStepButton } from './NextStepButton';
+import { NextUnitButton, useNextUnit } from './NextUnitButton';
 import { OpenJob } from './OpenJob';
-import { ReviewHistory } from './ReviewHistory';
-import { TaskRow } from './TaskRow';
+import { TaskRows } from './TaskRows';
 
 export function JobDetailScreen(): ReactElement {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
@@ -29,31 +36,41 @@ function DeferredPane({ job }: { job: JobDetail }): ReactElement {
 }
 
 const JobPane = memo(function JobPane({ job }: { job: JobDetail }): ReactElement {
-  const rejected = job.tasks.filter(({ status }) => status === 'rejected');
-  const others = job.tasks.filter(({ status }) => status !== 'rejected');
+  const mine = useMember().id === job.assigneeId;
+  const footer = (
+    <>
+      <UndoBar jobId={job.id} />
+      {mine && canHold(job) && !job.hold && nextStep(job).kind !== 'submit' && <HoldButton job={job} />}
+      <NextStepButton job={job} />
+      {job.status === 'submitted' && <Onward job={job} />}
+    </>
+  );
   return (
-    <Pane footer={<NextStepButton job={job} />}>
+    <Pane footer={footer}>
       <Column gap="sm">
         <AppText variant="page">{job.propertyName}</AppText>
         <Row spread>
           <AppText ink="muted">{taskCount(job)}</AppText>
-          <JobTag job={job} />
+          <JobTags job={job} />
         </Row>
         <ProgressLine done={job.tasksDone} total={job.tasksTotal} />
       </Column>
-      {rejected.length > 0 && <SectionTitle>Sent back by QA</SectionTitle>}
-      {rejected.map((task) => (
-        <TaskRow key={task.id} task={task} />
-      ))}
-      {job.notes !== '' && <Notice tone="progress" title="Manager’s notes" message={job.notes} />}
-      <JobFacts job={job} />
-      {others.length > 0 && <SectionTitle>{rejected.length > 0 ? 'Other tasks' : 'Tasks'}</SectionTitle>}
-      <Column gap="sm">
-        {others.map((task) => (
-          <TaskRow key={task.id} task={task} />
-        ))}
-      </Column>
-      <ReviewHistory reviews={job.reviews} />
+      {job.hold && (
+        <Notice tone="pending" title="Why it is on hold" message={job.hold.reason}>
+          <AppText variant="caption">A new date, or any work on the unit, ends the hold.</AppText>
+        </Notice>
+      )}
+      <TaskRows job={job}>
+        {job.notes !== '' && <Notice tone="progress" title="Manager’s notes" message={job.notes} />}
+        <JobFacts job={job} />
+      </TaskRows>
+      <UnitDevices job={job} />
+      <JobHistory job={job} />
     </Pane>
   );
 });
+
+function Onward({ job }: { job: JobDetail }): ReactElement | undefined {
+  const next = useNextUnit(job);
+  return next && <NextUnitButton next={next} />;
+}

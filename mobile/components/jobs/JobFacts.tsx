@@ -1,12 +1,14 @@
+import { isMoveIn } from '@smart-home/domain/rules/taskTypes';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import Calendar from 'lucide-react-native/icons/calendar';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
+import { moveInSummary } from '@/components/moveIn/wording';
 import { Facts } from '@/components/ui/Facts';
 import { useToday } from '@/hooks/useSync';
-import { fullDate, nearDate } from '@/services/format';
+import { nearDate } from '@/services/format';
 import { useMember } from '@/stores/session';
 
 export function JobFacts({ job }: { job: JobDetail }): ReactElement {
@@ -29,9 +31,9 @@ export function JobFacts({ job }: { job: JobDetail }): ReactElement {
 }
 
 function moveInStatus({ moveIn, status, tasks }: JobDetail): string {
-  if (moveIn?.state === 'done') return `Done, for ${fullDate(moveIn.moveInDate)}`;
-  if (moveIn?.state === 'pending') return 'Waiting for the platform';
-  if (moveIn?.state === 'failed') return 'Refused by the platform';
-  if (tasks.every(({ type }) => type !== 'move_in')) return 'Not part of this job';
+  const moveIns = tasks.filter(isMoveIn);
+  if (moveIns.length > 0 && moveIns.every(({ waiver }) => waiver)) return 'Waived';
+  if (moveIn) return moveInSummary(moveIn);
+  if (moveIns.length === 0) return 'Not part of this job';
   return status === 'approved' ? 'Ready' : 'After QA approval';
 }

@@ -3,12 +3,12 @@ import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Tag } from '@/components/ui/Tag';
 import { Touch } from '@/components/ui/Touch';
 import type { StatusLook } from '@/constants/statuses';
-import { color, grounds, radius, size, space } from '@/constants/theme';
+import { color, grounds, radius, size, space, tones } from '@/constants/theme';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
 import { PhotoViewer } from './PhotoViewer';
 
@@ -23,14 +23,25 @@ interface Props {
   /** What they are photos of. */
   title: string;
   showState?: boolean;
+  /** How many more are being saved. Each has a tile already. */
+  saving?: number;
+  /** Those that QA marked wrong. */
+  wrongIds?: string[];
   onRemove?: (photo: Photo) => void;
 }
 
 /** Thumbnails that open full screen. */
-export function PhotoGrid({ photos, title, showState, onRemove }: Props): ReactElement | null {
+export function PhotoGrid({
+  photos,
+  title,
+  showState,
+  saving = 0,
+  wrongIds = [],
+  onRemove,
+}: Props): ReactElement | null {
   const [viewing, setViewing] = useState<number>();
   const [removing, setRemoving] = useState<Photo>();
-  if (photos.length === 0) return null;
+  if (photos.length + saving === 0) return null;
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
@@ -41,8 +52,13 @@ export function PhotoGrid({ photos, title, showState, onRemove }: Props): ReactE
             style={styles.tile}
           >
             <Thumbnail photo={photo} />
+            {wrongIds.includes(photo.id) && <View style={styles.wrong} />}
           </Touch>
-          {showState && <Tag {...UPLOAD_STATE[photo.uploadState]} />}
+          {wrongIds.includes(photo.id) ? (
+            <Tag label="Marked wrong" tone="failed" />
+          ) : (
+            showState && <Tag {...UPLOAD_STATE[photo.uploadState]} />
+          )}
           {onRemove && (
             <Touch
               aria-label={`Remove photo ${index + 1}`}
@@ -54,6 +70,14 @@ export function PhotoGrid({ photos, title, showState, onRemove }: Props): ReactE
               </View>
             </Touch>
           )}
+        </View>
+      ))}
+      {Array.from({ length: saving }, (_, index) => photos.length + index + 1).map((number) => (
+        <View key={number} style={styles.cell}>
+          <View style={styles.tile}>
+            <ActivityIndicator aria-label={`Saving photo ${number}`} color={tones.progress} />
+          </View>
+          <Tag label="Saving" tone="waiting" />
         </View>
       ))}
       {viewing !== undefined && (
@@ -101,6 +125,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.control,
     backgroundColor: color.raised,
+  },
+  wrong: {
+    ...StyleSheet.absoluteFill,
+    borderWidth: 3,
+    borderColor: tones.failed,
+    borderRadius: radius.control,
   },
   preview: { width: 160, alignSelf: 'center' },
   remove: {

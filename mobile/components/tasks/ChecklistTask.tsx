@@ -6,25 +6,16 @@ import { Column } from '@/components/ui/Layout';
 import { buzz } from '@/services/haptics';
 import { currentJob, editTask } from '@/services/edits';
 import { DoneButton } from './DoneButton';
-import type { TaskProps } from './runner';
+import { type TaskProps, useLatest } from './runner';
 import { TaskFrame } from './TaskFrame';
 
 export function ChecklistTask({ job, task }: TaskProps<'checklist'>): ReactElement {
   const open = canWork(job, task);
-  const checked = ticks(task);
   return (
     <TaskFrame job={job} task={task} footer={open ? <DoneButton task={task} /> : undefined}>
       <Column gap="sm">
         {task.config.items.map((item, index) => (
-          <Item
-            key={index}
-            jobId={job.id}
-            taskId={task.id}
-            index={index}
-            label={item}
-            checked={checked[index] === true}
-            open={open}
-          />
+          <Item key={index} jobId={job.id} taskId={task.id} index={index} label={item} open={open} />
         ))}
       </Column>
     </TaskFrame>
@@ -36,12 +27,12 @@ interface ItemProps {
   taskId: string;
   index: number;
   label: string;
-  checked: boolean;
   open: boolean;
 }
 
-// It reads the other ticks when tapped, so a tick redraws one row however long the list is.
-const Item = memo(function Item({ jobId, taskId, index, label, checked, open }: ItemProps): ReactElement {
+// It follows its own tick and reads the others when tapped, so a tick redraws one row however long the list is.
+const Item = memo(function Item({ jobId, taskId, index, label, open }: ItemProps): ReactElement {
+  const checked = useLatest(jobId, taskId, ({ result }) => result?.checked?.[index]) === true;
   const toggle = (): void => {
     const task = currentJob(jobId)?.tasks.find(({ id }) => id === taskId);
     if (task?.type !== 'checklist') return;

@@ -8,6 +8,7 @@ import { Problem } from '@/components/ui/Notice';
 import { useAction } from '@/hooks/useAction';
 import { buzz } from '@/services/haptics';
 import { editTask } from '@/services/edits';
+import { changePicked, usePicked } from '@/stores/pickedPhotos';
 import { useAdvance } from './runner';
 
 interface Props {
@@ -18,7 +19,7 @@ interface Props {
 
 /** Finishes the task and opens the next. Tapped too early, it says what is missing until that is put right. */
 export function DoneButton({ task, caveat }: Props): ReactElement {
-  const { jobId, id } = task;
+  const { jobId, id, title } = task;
   const advance = useAdvance();
   const { run, problem } = useAction();
   const [asking, setAsking] = useState(false);
@@ -28,13 +29,15 @@ export function DoneButton({ task, caveat }: Props): ReactElement {
   const finish = useCallback(() => {
     setAsking(false);
     void run(() => {
-      editTask(jobId, id, { status: 'done' });
+      if (!usePicked.getState()[id]?.saving) editTask(jobId, id, { status: 'done' });
+      else if (ready) changePicked({ id, jobId, title }, () => ({ doneWaits: true, refusals: [] }));
+      else throw new Error('Too few photos');
       buzz('success');
       advance();
     });
-  }, [run, advance, jobId, id]);
+  }, [run, advance, jobId, id, title, ready]);
   // Memoized, so ticks and keystrokes do not redraw it. Guarded, because a rejected task can open
-  // ready to finish, and a double tap on the previous task's Done would finish it too.
+  // ready to finish, and a second tap from habit would finish it unread.
   const button = useMemo(
     () => (
       <Button

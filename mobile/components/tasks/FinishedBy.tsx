@@ -9,7 +9,8 @@ export function FinishedBy({ task }: { task: Task }): ReactElement | null {
   if (task.completedAt === null) return null;
   return (
     <AppText variant="caption" ink="muted">
-      Finished by {task.completedByName} · {dateTime(task.completedAt, organization)}
+      {task.waiver ? 'Waived' : 'Finished'} by {task.completedByName} ·{' '}
+      {dateTime(task.completedAt, organization)}
     </AppText>
   );
 }

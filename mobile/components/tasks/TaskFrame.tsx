@@ -10,12 +10,15 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Pane } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
-import { TASK_STATUS } from '@/constants/statuses';
+import { Rulings } from '@/components/waysForward/Rulings';
+import { type StatusLook, taskLook } from '@/constants/statuses';
 import { TASK_TYPE } from '@/constants/taskTypes';
 import { FinishedBy } from './FinishedBy';
 import { QaComment } from './QaComment';
+import { remarksOn } from './remarks';
 import { type TaskProps, useAdvance } from './runner';
 import { TaskTools } from './TaskTools';
+import { UndoBar } from './UndoBar';
 
 interface Props extends TaskProps {
   children: ReactNode;
@@ -23,13 +26,14 @@ interface Props extends TaskProps {
   footer?: ReactNode;
 }
 
-/** What every task type shares: its heading, QA's comment, Troubleshoot and Mark blocked, and the pinned footer. */
+/** What every task type shares: its heading, what people have said about it, its tools and the pinned footer. */
 export function TaskFrame({ job, task, children, footer }: Props): ReactElement {
   const advance = useAdvance();
   const refusal = workRefusal(job, task);
   const pinned = (
     <>
-      {!refusal && <TaskTools id={task.id} jobId={job.id} blocked={task.status === 'blocked'} />}
+      <UndoBar jobId={job.id} />
+      <TaskTools job={job} task={task} />
       {footer ?? (
         <Button
           label={nextOpenTask(job, task.id) ? 'Next task' : 'Continue'}
@@ -48,33 +52,37 @@ export function TaskFrame({ job, task, children, footer }: Props): ReactElement 
             number={job.tasks.findIndex(({ id }) => id === task.id) + 1}
             total={job.tasks.length}
             type={task.type}
-            status={task.status}
+            look={taskLook(task)}
             title={task.title}
           />
           <FinishedBy task={task} />
         </Column>
-        {task.blockReason !== null && (
-          <Notice tone="pending" title="Why it is blocked" message={task.blockReason} />
+        {task.instructions !== '' && (
+          <Notice tone="progress" title="Instructions" message={task.instructions} />
         )}
+        {remarksOn({ job, task }).map(({ title, words, tone }) => (
+          <Notice key={title} tone={tone} title={title} message={words} />
+        ))}
         {refusal && task.status !== 'done' && !isMoveIn(task) && (
           <Notice tone="waiting" message={refusal.message} />
         )}
         {children}
+        <Rulings job={job} task={task} />
       </Pane>
     </>
   );
 }
 
-type HeadingProps = Pick<Task, 'type' | 'status' | 'title'> & { number: number; total: number };
+type HeadingProps = Pick<Task, 'type' | 'title'> & { look: StatusLook; number: number; total: number };
 
-const Heading = memo(function Heading({ number, total, type, status, title }: HeadingProps): ReactElement {
+const Heading = memo(function Heading({ number, total, type, look, title }: HeadingProps): ReactElement {
   return (
     <>
       <Row spread>
         <AppText variant="caption" ink="muted">
           {`Task ${number} of ${total} · ${TASK_TYPE[type].label}`}
         </AppText>
-        <Tag {...TASK_STATUS[status]} />
+        <Tag {...look} />
       </Row>
       <AppText role="heading" aria-level={2} variant="page">
         {title}

@@ -1,39 +1,57 @@
+import { canWork } from '@smart-home/domain/rules/jobs';
+import { blockRefusal } from '@smart-home/domain/rules/moveIn';
+import { hasRole } from '@smart-home/domain/rules/roles';
+import { sendBackRefusal } from '@smart-home/domain/rules/sendBack';
+import type { Role } from '@smart-home/domain/schemas/account';
 import type { Task } from '@smart-home/domain/schemas/task';
-import { router } from 'expo-router';
 import { memo, type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { editTask } from '@/services/edits';
-import { BlockSheet } from './BlockSheet';
-import { useAdvance } from './runner';
+import { openTroubleshoot } from '@/services/navigation';
+import { useMember } from '@/stores/session';
+import { shieldTap } from '@/stores/tapShield';
+import { ReasonSheet } from './ReasonSheet';
+import { blockForm, redoForm } from './reasons';
+import { type TaskProps, useAdvance } from './runner';
 
-type Props = Pick<Task, 'id' | 'jobId'> & { blocked: boolean };
+const LABELS = { block: 'Mark blocked', resume: 'Resume', redo: 'Ask to redo' };
+type Tool = keyof typeof LABELS;
 
-/** Troubleshoot, and Mark blocked or Resume. */
-export const TaskTools = memo(function TaskTools({ id, jobId, blocked }: Props): ReactElement {
+/** What this member can do about a task that has gone wrong. A manager sends a done one back instead of asking. */
+export function toolFor({ job, task }: TaskProps, role: Role): Tool | undefined {
+  if (task.status === 'done') {
+    return sendBackRefusal(job, task) || task.redoRequest || hasRole(role, 'manager') ? undefined : 'redo';
+  }
+  if (!canWork(job, task)) return undefined;
+  if (task.status === 'blocked') return 'resume';
+  return blockRefusal(job, task) ? undefined : 'block';
+}
+
+/** Troubleshoot, beside Mark blocked, Resume or Ask to redo. */
+export function TaskTools({ job, task }: TaskProps): ReactElement | null {
+  const tool = toolFor({ job, task }, useMember().role);
+  if (!canWork(job, task) && sendBackRefusal(job, task)) return null;
+  return <Tools id={task.id} jobId={job.id} title={task.title} tool={tool} />;
+}
+
+type Props = Pick<Task, 'id' | 'jobId' | 'title'> & { tool: Tool | undefined };
+
+const Tools = memo(function Tools({ tool, ...task }: Props): ReactElement {
   const advance = useAdvance();
-  const [blocking, setBlocking] = useState(false);
+  const [asking, setAsking] = useState<Tool>();
+  const close = (): void => setAsking(undefined);
+  const press = (): void => {
+    shieldTap();
+    if (tool === 'resume') editTask(task.jobId, task.id, { status: 'todo' });
+    else setAsking(tool);
+  };
   return (
     <Row>
-      <Button
-        grow
-        variant="secondary"
-        label="Troubleshoot"
-        onPress={() => router.push(`/jobs/${jobId}/troubleshoot/${id}`)}
-      />
-      {blocked ? (
-        <Button
-          grow
-          variant="secondary"
-          label="Resume"
-          onPress={() => editTask(jobId, id, { status: 'todo' })}
-        />
-      ) : (
-        <Button grow variant="secondary" label="Mark blocked" onPress={() => setBlocking(true)} />
-      )}
-      {blocking && (
-        <BlockSheet jobId={jobId} taskId={id} onClose={() => setBlocking(false)} onBlocked={advance} />
-      )}
+      <Button grow variant="secondary" label="Troubleshoot" onPress={() => openTroubleshoot(task)} />
+      {tool && <Button grow variant="secondary" label={LABELS[tool]} onPress={press} />}
+      {asking === 'block' && <ReasonSheet form={blockForm(task)} onClose={close} onSaved={advance} />}
+      {asking === 'redo' && <ReasonSheet form={redoForm(task)} onClose={close} />}
     </Row>
   );
 });

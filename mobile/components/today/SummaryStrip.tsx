@@ -1,16 +1,16 @@
 import { openTasks } from '@smart-home/domain/rules/jobs';
+import { isSentBack, type TodayJobs } from '@smart-home/domain/rules/today';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Ground } from '@/components/ui/Ground';
 import { color, radius, space } from '@/constants/theme';
-import type { TodayJobs } from '@/hooks/useTodayJobs';
 
 export function SummaryStrip({ today, attention }: TodayJobs): ReactElement {
   const figures = {
     Jobs: today.length,
     'Tasks left': today.reduce((sum, job) => sum + openTasks(job).length, 0),
-    'Sent back': [...today, ...attention].filter(({ status }) => status === 'rejected').length,
+    'Sent back': [...today, ...attention].filter(isSentBack).length,
   };
   return (
     <Ground value="blue">

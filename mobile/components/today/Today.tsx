@@ -1,26 +1,41 @@
+import { hasRole } from '@smart-home/domain/rules/roles';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { Fragment, memo, type ReactElement, useDeferredValue, useState } from 'react';
+import {
+  type ComponentType,
+  Fragment,
+  lazy,
+  memo,
+  type ReactElement,
+  Suspense,
+  useDeferredValue,
+  useState,
+} from 'react';
 import { JobCard } from '@/components/jobs/JobCard';
+import { UndoBar, useLastUndoable } from '@/components/tasks/UndoBar';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FoldRow } from '@/components/ui/FoldRow';
 import { SectionTitle } from '@/components/ui/Layout';
 import { NotLoaded } from '@/components/ui/Loaded';
+import { Problem } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useTodayJobs } from '@/hooks/useTodayJobs';
-import { useFirstSync, useMyJobs, useToday } from '@/hooks/useSync';
+import { useFirstSync, useMyJobs, useToday, useWaitingJobIds } from '@/hooks/useSync';
 import { nearDate } from '@/services/format';
 import { openSection } from '@/services/navigation';
 import { syncNow } from '@/services/edits';
+import { useMember } from '@/stores/session';
 import { SummaryStrip } from './SummaryStrip';
 
-type Item = JobDetail | 'empty' | 'attention' | 'ready';
+type Item = JobDetail | 'empty' | 'attention' | 'ready' | 'crew';
 
 interface Props {
   jobs: JobDetail[];
+  waitingIds: string[];
+  canUndo: boolean;
   firstSync: ReturnType<typeof useFirstSync>;
 }
 
@@ -30,14 +45,30 @@ const keyOf = (item: Item): string => (typeof item === 'string' ? item : item.id
 
 const NO_REPLY = { message: 'The server did not answer, so your jobs are not on this phone yet.' };
 
+// Installers never load it. If it cannot be fetched, a manager's own jobs must still show.
+const CrewDay = lazy<ComponentType>(() =>
+  import('./CrewDay').then(
+    (loaded) => ({ default: loaded.CrewDay }),
+    () => ({ default: () => <Problem message="The crew’s units did not load. Open the app again." /> }),
+  ),
+);
+
 export function Today(): ReactElement {
   // Today stays mounted beneath the Task Runner. Deferring lets a tap there draw first.
-  return <TodayList jobs={useDeferredValue(useMyJobs())} firstSync={useDeferredValue(useFirstSync())} />;
+  return (
+    <TodayList
+      jobs={useDeferredValue(useMyJobs())}
+      waitingIds={useDeferredValue(useWaitingJobIds())}
+      canUndo={useLastUndoable() !== undefined}
+      firstSync={useDeferredValue(useFirstSync())}
+    />
+  );
 }
 
-const TodayList = memo(function TodayList({ jobs, firstSync }: Props): ReactElement {
+const TodayList = memo(function TodayList({ jobs, waitingIds, canUndo, firstSync }: Props): ReactElement {
   const date = useToday();
-  const { today, attention } = useTodayJobs(jobs);
+  const { today, attention } = useTodayJobs(jobs, waitingIds);
+  const isManager = hasRole(useMember().role, 'manager');
   const [readyOpen, setReadyOpen] = useState(false);
 
   // Units can stand empty for weeks, so those waiting for a resident fold into one row.
@@ -49,14 +80,25 @@ const TodayList = memo(function TodayList({ jobs, firstSync }: Props): ReactElem
   // Counted before unfolding, so that the tap does not swap the list and lose its place.
   const long = items.length + ready.length > MOST_DRAWN_AT_ONCE;
   if (readyOpen) items.push(...ready);
+  if (isManager) items.push('crew');
 
   const renderItem = ({ item }: { item: Item }): ReactElement => {
     switch (item) {
       case 'empty':
         return (
-          <EmptyState icon={CalendarCheck} title="No jobs scheduled today">
+          <EmptyState
+            icon={CalendarCheck}
+            title="No jobs scheduled today"
+            message={isManager ? 'None of today’s units is assigned to you.' : undefined}
+          >
             <Button variant="link" label="Open Schedule" onPress={() => openSection('/schedule')} />
           </EmptyState>
+        );
+      case 'crew':
+        return (
+          <Suspense>
+            <CrewDay />
+          </Suspense>
         );
       case 'attention':
         return <SectionTitle>Needs attention</SectionTitle>;
@@ -92,8 +134,9 @@ const TodayList = memo(function TodayList({ jobs, firstSync }: Props): ReactElem
     );
   }
   const summary = <SummaryStrip today={today} attention={attention} />;
+  const footer = canUndo && <UndoBar />;
   return long ? (
-    <Screen title="Today" scroll={false}>
+    <Screen title="Today" scroll={false} footer={footer}>
       <CardList
         data={items}
         renderItem={renderItem}
@@ -103,7 +146,7 @@ const TodayList = memo(function TodayList({ jobs, firstSync }: Props): ReactElem
       />
     </Screen>
   ) : (
-    <Screen title="Today">
+    <Screen title="Today" footer={footer}>
       {summary}
       {items.map((item) => (
         <Fragment key={keyOf(item)}>{renderItem({ item })}</Fragment>

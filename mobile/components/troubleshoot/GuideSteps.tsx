@@ -1,10 +1,9 @@
-import { canWork } from '@smart-home/domain/rules/jobs';
 import { LIMITS } from '@smart-home/domain/rules/limits';
 import { blockerNote } from '@smart-home/domain/rules/troubleshoot';
 import type { Guide, TroubleshootLog } from '@smart-home/domain/schemas/troubleshoot';
 import { type ReactElement, useRef, useState } from 'react';
-import { BlockSheet } from '@/components/tasks/BlockSheet';
 import type { TaskProps } from '@/components/tasks/runner';
+import { toolFor } from '@/components/tasks/TaskTools';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { CheckRow } from '@/components/ui/CheckRow';
@@ -16,26 +15,41 @@ import { TextField } from '@/components/ui/TextField';
 import { useAction } from '@/hooks/useAction';
 import { capitalized } from '@/services/format';
 import { goBack } from '@/services/navigation';
+import { changeDraft, draftAt } from '@/stores/drafts';
+import { useMember } from '@/stores/session';
+import { shieldTap } from '@/stores/tapShield';
 import { showToast } from '@/stores/toast';
+import { FollowUp, type Offer, REASON_FORMS } from './FollowUp';
 import { useTroubleshooting } from './useTroubleshooting';
 
 export function GuideSteps({ job, task }: TaskProps): ReactElement {
-  const { guides, guide, openGuide, tried, toggle, record } = useTroubleshooting(task);
+  const { guides, guide, openGuide, tried, toggle, note, setNote, record } = useTroubleshooting(task);
   const { run, problem } = useAction();
-  const [note, setNote] = useState('');
-  const [blocking, setBlocking] = useState(false);
+  const tool = toolFor({ job, task }, useMember().role);
+  const [offer, setOffer] = useState<Offer>();
   const recorded = useRef(false);
-  const taskPath = `/jobs/${job.id}/tasks/${task.id}` as const;
   const lastPairing = task.pairings.at(-1);
+
+  const leave = (): void => {
+    shieldTap();
+    goBack(`/jobs/${job.id}/tasks/${task.id}`);
+  };
 
   const finish = (outcome: TroubleshootLog['outcome']): Promise<void> =>
     run(() => {
       if (recorded.current) return;
-      record(outcome, note);
+      record(outcome);
       recorded.current = true;
-      if (outcome === 'unresolved' && canWork(job, task)) return setBlocking(true);
+      shieldTap();
+      if (outcome === 'resolved' && tool === 'resume') return setOffer(tool);
+      if (outcome === 'unresolved' && (tool === 'block' || tool === 'redo')) {
+        // A reason that the installer has begun is theirs, as is that of a task that is blocked already.
+        const { place } = REASON_FORMS[tool](task);
+        if (!draftAt(place)?.text) changeDraft(place, { text: blockerNote(tried, note) });
+        return setOffer(tool);
+      }
       showToast('Troubleshooting recorded');
-      goBack(taskPath);
+      leave();
     });
 
   const footer = (
@@ -62,7 +76,7 @@ export function GuideSteps({ job, task }: TaskProps): ReactElement {
         <AppText ink="muted">Troubleshoot “{task.title}”. Tick each step that you try.</AppText>
       </Column>
       {lastPairing?.state === 'failed' && (
-        <Notice tone="failed" title="Last pairing" message={lastPairing.message} />
+        <Notice tone="pending" title="Last pairing" message={lastPairing.message} />
       )}
       <Column gap="sm">
         {guide.steps.map((step, index) => (
@@ -76,15 +90,7 @@ export function GuideSteps({ job, task }: TaskProps): ReactElement {
         value={note}
         onChangeText={setNote}
       />
-      {blocking && (
-        <BlockSheet
-          jobId={job.id}
-          taskId={task.id}
-          draft={blockerNote(tried, note)}
-          onClose={() => goBack(taskPath)}
-          onBlocked={() => showToast('Marked blocked')}
-        />
-      )}
+      {offer && <FollowUp offer={offer} task={task} onClose={leave} />}
     </Pane>
   );
 }

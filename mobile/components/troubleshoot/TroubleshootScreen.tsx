@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import ListX from 'lucide-react-native/icons/list-x';
 import type { ReactElement } from 'react';
 import { OpenJob } from '@/components/jobs/OpenJob';
+import { KeptDrafts } from '@/components/tasks/KeptDrafts';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Pane } from '@/components/ui/Screen';
 import { GuideSteps } from './GuideSteps';
 
 export function TroubleshootScreen(): ReactElement {
@@ -14,7 +16,10 @@ export function TroubleshootScreen(): ReactElement {
         return task ? (
           <GuideSteps job={job} task={task} />
         ) : (
-          <EmptyState icon={ListX} title="This task was removed" />
+          <Pane>
+            <EmptyState icon={ListX} title="This task was removed" />
+            <KeptDrafts jobId={jobId} taskId={taskId} />
+          </Pane>
         );
       }}
     </OpenJob>

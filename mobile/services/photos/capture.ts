@@ -1,51 +1,27 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { roomForPhotos } from '@smart-home/domain/edits/addPhoto';
-import { findTask } from '@smart-home/domain/rules/jobs';
-import { countOf } from '@smart-home/domain/rules/wording';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { usePicked } from '@/stores/pickedPhotos';
 import { sync } from '../device';
-import { currentJob, memberSync } from '../edits';
-import { resizePhoto } from './resize';
+import { roomLeft, takeIn, type Target } from './intake';
 
 /** Where the open picker's photos belong, in case Android kills the app meanwhile. */
 const TARGET_KEY = 'v1/pickerTarget';
 
-interface Target {
-  memberId: string | undefined;
-  jobId: string;
-  taskId: string;
-}
+/** 0.1.0 saved no source. */
+type SavedTarget = Omit<Target, 'source'> & Partial<Target> & { memberId: string | undefined };
 
 const memberId = (): string | undefined => sync.session.getState().member?.id;
 
-function roomLeft({ jobId, taskId }: Target): number {
-  const job = currentJob(jobId);
-  if (!job) throw new Error('This job is no longer on this phone');
-  return roomForPhotos(job, findTask(job, taskId));
-}
-
-async function keepAll({ jobId, taskId }: Target, assets: ImagePicker.ImagePickerAsset[]): Promise<void> {
-  const { addPhoto } = memberSync();
-  let unreadable = 0;
-  // One at a time: a decoded photo takes tens of megabytes.
-  for (const asset of assets) {
-    const uri = await resizePhoto(asset.uri).catch(() => null);
-    if (uri) await addPhoto(jobId, taskId, uri);
-    else unreadable += 1;
-  }
-  if (unreadable > 0) {
-    throw new Error(`${countOf(unreadable, 'file')} could not be read as a photo. Use a JPEG or PNG.`);
-  }
-}
-
+/** What becomes of each picked photo is told in `usePicked`. */
 export async function addPhotos(
   jobId: string,
   taskId: string,
-  source: 'camera' | 'library',
-): Promise<'added' | 'cancelled' | 'denied'> {
-  const target: Target = { memberId: memberId(), jobId, taskId };
-  const room = roomLeft(target);
+  source: Target['source'],
+): Promise<'picked' | 'cancelled' | 'denied'> {
+  const target = { memberId: memberId(), jobId, taskId, source };
+  // To the picker, a limit of 0 is no limit.
+  const room = Math.max(1, roomLeft(target) - (usePicked.getState()[taskId]?.saving ?? 0));
   // The system's library picker needs no permission.
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
   if (Platform.OS === 'android') {
@@ -56,6 +32,7 @@ export async function addPhotos(
       ? ImagePicker.launchCameraAsync({ mediaTypes: 'images' })
       : ImagePicker.launchImageLibraryAsync({
           mediaTypes: 'images',
+          exif: true,
           allowsMultipleSelection: room > 1,
           selectionLimit: room,
         });
@@ -64,8 +41,8 @@ export async function addPhotos(
     throw new Error(`${message}. Choose one from the library.`, { cause });
   });
   if (result.canceled) return 'cancelled';
-  await keepAll(target, result.assets);
-  return 'added';
+  await takeIn(target, result.assets);
+  return 'picked';
 }
 
 /** Adds the photo that was taken while Android had killed the app. */
@@ -75,6 +52,6 @@ export async function recoverPhotos(): Promise<void> {
     AsyncStorage.getItem(TARGET_KEY),
   ]);
   if (!saved || !result || !('assets' in result) || !result.assets) return;
-  const target = JSON.parse(saved) as Target;
-  if (target.memberId === memberId()) await keepAll(target, result.assets);
+  const target = JSON.parse(saved) as SavedTarget;
+  if (target.memberId === memberId()) await takeIn({ source: 'camera', ...target }, result.assets);
 }

@@ -1,11 +1,13 @@
 import { findTask } from '@smart-home/domain/rules/jobs';
 import type { TaskEditInput } from '@smart-home/domain/edits/task';
 import type { TroubleshootLogInput } from '@smart-home/domain/edits/troubleshoot';
+import type { Photo } from '@smart-home/domain/schemas/photo';
 import type { Context } from './context';
 import type { Queue } from './queue';
 import { photoIdOf } from './state';
 
 export type TaskChange = Pick<TaskEditInput, 'status' | 'result' | 'blockReason'>;
+type PhotoFacts = Pick<Photo, 'takenAt' | 'source' | 'digest'>;
 
 /** What an installer does to a job. Each shows at once, or throws the rule's Refusal. */
 export interface Edits extends Pick<Queue, 'undo'> {
@@ -13,7 +15,7 @@ export interface Edits extends Pick<Queue, 'undo'> {
   submitJob: (jobId: string) => void;
   editTask: (jobId: string, taskId: string, change: TaskChange) => void;
   /** Takes over the JPEG at `uri`. */
-  addPhoto: (jobId: string, taskId: string, uri: string) => Promise<void>;
+  addPhoto: (jobId: string, taskId: string, uri: string, facts?: PhotoFacts) => Promise<void>;
   removePhoto: (jobId: string, taskId: string, photoId: string) => void;
   logTroubleshooting: (jobId: string, log: Omit<TroubleshootLogInput, 'id'>) => void;
   /** "Can't do this unit". */
@@ -33,7 +35,7 @@ export function createEdits({ ports, records, serverNow }: Context, queue: Queue
       const add = status === 'done' ? queue.addUndoable : queue.add;
       add(jobId, { kind: 'task', taskId, ...change });
     },
-    async addPhoto(jobId, taskId, uri) {
+    async addPhoto(jobId, taskId, uri, facts) {
       const id = ports.newId();
       await ports.photoFiles.keep(id, uri).catch((cause: unknown) => {
         throw new Error('The photo could not be saved: this phone is out of storage. Free some space.', {
@@ -43,8 +45,8 @@ export function createEdits({ ports, records, serverNow }: Context, queue: Queue
       try {
         // Only a name: iOS moves the documents folder when the app is updated.
         const localUri = `${id}.jpg`;
-        const takenAt = new Date(serverNow()).toISOString();
-        queue.add(jobId, { kind: 'addPhoto', id, taskId, takenAt, localUri });
+        const addedAt = new Date(serverNow()).toISOString();
+        queue.add(jobId, { kind: 'addPhoto', id, taskId, takenAt: addedAt, addedAt, localUri, ...facts });
       } catch (error) {
         await ports.photoFiles.remove(id);
         throw error;

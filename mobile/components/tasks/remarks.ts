@@ -1,0 +1,28 @@
+import { declinedRedo } from '@smart-home/domain/rules/redo';
+import { taskLook } from '@/constants/statuses';
+import type { Tone } from '@/constants/theme';
+import type { TaskProps } from './runner';
+
+export interface Remark {
+  title: string;
+  words: string;
+  tone: Tone;
+}
+
+/** What someone has said about a task's present state. QA's comment is shown apart. */
+export function remarksOn({ job, task }: TaskProps): Remark[] {
+  const { blockReason, waiver, redoRequest } = task;
+  const { tone } = taskLook(task);
+  const declined = declinedRedo(job, task);
+  const remarks: (Remark | '' | null | undefined)[] = [
+    blockReason && { title: 'Why it is blocked', words: blockReason, tone },
+    waiver && { title: 'Why it is waived', words: waiver, tone },
+    redoRequest && { title: 'Asked to redo', words: redoRequest.reason, tone: 'pending' },
+    declined && {
+      title: `${declined.memberName} declined the redo`,
+      words: declined.reason,
+      tone: 'progress',
+    },
+  ];
+  return remarks.flatMap((remark) => remark || []);
+}
