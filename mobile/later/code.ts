@@ -2,3 +2,4 @@
 export { zodResolver } from '@hookform/resolvers/zod';
 export { loginInput, magicLinkInput } from '@smart-home/domain/schemas/account';
 export { SyncSheet } from '@/components/sync/SyncSheet';
+export { CrewDay } from '@/components/today/CrewDay';

@@ -1,21 +1,10 @@
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Task } from '@smart-home/domain/schemas/task';
-import isEqual from 'fast-deep-equal';
-import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { type Remark, remarksOn } from '@/components/tasks/remarks';
-import { AppText } from '@/components/ui/AppText';
-import { Column, Row, SectionTitle } from '@/components/ui/Layout';
-import { Tag } from '@/components/ui/Tag';
-import { Touch } from '@/components/ui/Touch';
+import type { ReactElement, ReactNode } from 'react';
+import { remarksOn } from '@/components/tasks/remarks';
+import { Column, SectionTitle } from '@/components/ui/Layout';
 import { Rulings } from '@/components/waysForward/Rulings';
-import { type StatusLook, taskLook } from '@/constants/statuses';
-import { TASK_TYPE } from '@/constants/taskTypes';
-import { color, radius, space, tones } from '@/constants/theme';
-import { openTask } from '@/services/navigation';
-import { usePicked } from '@/stores/pickedPhotos';
-
-const SAVING: StatusLook = { label: 'Saving photos', tone: 'pending' };
+import { TaskRow } from './TaskRow';
 
 /** A job's tasks. With `children`, those that were sent back come before them, and the rest after. */
 export function TaskRows({ job, children }: { job: JobDetail; children?: ReactNode }): ReactElement {
@@ -43,45 +32,3 @@ export function TaskRows({ job, children }: { job: JobDetail; children?: ReactNo
   );
 }
 
-const TaskRow = memo(function TaskRow({ task, remarks }: { task: Task; remarks: Remark[] }): ReactElement {
-  const Icon = TASK_TYPE[task.type].icon;
-  const look = usePicked((picked) => picked[task.id]?.saving) ? SAVING : taskLook(task);
-  const needsWork = task.status === 'rejected' || task.status === 'blocked';
-  return (
-    <Touch
-      onPress={() => openTask(task)}
-      style={[styles.row, needsWork && { borderColor: tones[look.tone] }]}
-    >
-      <Column gap="sm">
-        <Row gap="md">
-          <Icon aria-hidden size={20} color={tones[look.tone]} />
-          <AppText variant="strong" style={styles.title}>
-            {task.title}
-          </AppText>
-          <Tag {...look} />
-        </Row>
-        {task.status === 'rejected' && <AppText tone="failed">{task.qaComment}</AppText>}
-        {remarks.map(({ title, words, tone }) => (
-          // The badge already says what a reason in its own colour is about.
-          <AppText key={title} tone={tone}>
-            {tone === taskLook(task).tone ? words : `${title}: ${words}`}
-          </AppText>
-        ))}
-      </Column>
-    </Touch>
-  );
-}, isEqual);
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 56,
-    justifyContent: 'center',
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderWidth: 1,
-    borderColor: color.border,
-    borderRadius: radius.card,
-    backgroundColor: color.card,
-  },
-  title: { flex: 1 },
-});

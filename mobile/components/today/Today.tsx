@@ -2,16 +2,7 @@ import { hasRole } from '@smart-home/domain/rules/roles';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import {
-  type ComponentType,
-  Fragment,
-  lazy,
-  memo,
-  type ReactElement,
-  Suspense,
-  useDeferredValue,
-  useState,
-} from 'react';
+import { Fragment, memo, type ReactElement, useDeferredValue, useState } from 'react';
 import { JobCard } from '@/components/jobs/JobCard';
 import { UndoBar, useLastUndoable } from '@/components/tasks/UndoBar';
 import { Button } from '@/components/ui/Button';
@@ -20,10 +11,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { FoldRow } from '@/components/ui/FoldRow';
 import { SectionTitle } from '@/components/ui/Layout';
 import { NotLoaded } from '@/components/ui/Loaded';
-import { Problem } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useTodayJobs } from '@/hooks/useTodayJobs';
 import { useFirstSync, useMyJobs, useToday, useWaitingJobIds } from '@/hooks/useSync';
+import { useLaterCode } from '@/later/load';
 import { nearDate } from '@/services/format';
 import { openSection } from '@/services/navigation';
 import { syncNow } from '@/services/edits';
@@ -44,14 +35,6 @@ const MOST_DRAWN_AT_ONCE = 16;
 const keyOf = (item: Item): string => (typeof item === 'string' ? item : item.id);
 
 const NO_REPLY = { message: 'The server did not answer, so your jobs are not on this phone yet.' };
-
-// Installers never load it. If it cannot be fetched, a manager's own jobs must still show.
-const CrewDay = lazy<ComponentType>(() =>
-  import('./CrewDay').then(
-    (loaded) => ({ default: loaded.CrewDay }),
-    () => ({ default: () => <Problem message="The crew’s units did not load. Open the app again." /> }),
-  ),
-);
 
 export function Today(): ReactElement {
   // Today stays mounted beneath the Task Runner. Deferring lets a tap there draw first.
@@ -95,11 +78,7 @@ const TodayList = memo(function TodayList({ jobs, waitingIds, canUndo, firstSync
           </EmptyState>
         );
       case 'crew':
-        return (
-          <Suspense>
-            <CrewDay />
-          </Suspense>
-        );
+        return <Crew />;
       case 'attention':
         return <SectionTitle>Needs attention</SectionTitle>;
       case 'ready':
@@ -154,3 +133,9 @@ const TodayList = memo(function TodayList({ jobs, waitingIds, canUndo, firstSync
     </Screen>
   );
 });
+
+/** Its code comes after the first screen, which installers share. */
+function Crew(): ReactElement | null {
+  const later = useLaterCode();
+  return later ? <later.CrewDay /> : null;
+}
