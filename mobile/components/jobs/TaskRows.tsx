@@ -31,4 +31,3 @@ export function TaskRows({ job, children }: { job: JobDetail; children?: ReactNo
     </Column>
   );
 }
-

@@ -17,7 +17,12 @@ const mockUpload = jest.fn();
 const mockResize = jest.fn();
 const mockWritten = jest.fn();
 // Black, transparent; half-transparent red, blue.
-const mockPng = encode([Uint8Array.of(0, 0, 0, 255, 0, 0, 0, 0, 255, 0, 0, 128, 0, 0, 255, 255).buffer], 2, 2, 0);
+const mockPng = encode(
+  [Uint8Array.of(0, 0, 0, 255, 0, 0, 0, 0, 255, 0, 0, 128, 0, 0, 255, 255).buffer],
+  2,
+  2,
+  0,
+);
 
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async () => 'token',
@@ -36,7 +41,10 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: {
     manipulate(uri: string) {
       const [width, height] = uri.endsWith('.bmp') ? [2, 2] : uri.split('x').map(Number);
-      const saveAsync = async ({ format }) => (mockFiles.add(`cache/${uri}.${format}`), { uri: `cache/${uri}.${format}` });
+      const saveAsync = async ({ format }) => (
+        mockFiles.add(`cache/${uri}.${format}`),
+        { uri: `cache/${uri}.${format}` }
+      );
       const context = {
         release() {},
         resize: (size: object) => (mockResize(size), context),
@@ -57,7 +65,8 @@ jest.mock('expo-file-system', () => {
       return mockFiles.has(this.uri);
     }
     get md5() {
- return this.uri; }
+      return this.uri;
+    }
     create() {}
     bytes = async () => new Uint8Array(mockPng);
     write = (bytes: Uint8Array) => (mockFiles.add(this.uri), mockWritten(bytes));
@@ -132,7 +141,9 @@ test('a file that is no photo is named, and the others are kept', async () => {
 });
 
 test('the same picture is added once, and no full-size original or spare copy is left', async () => {
-  picker.launchImageLibraryAsync.mockResolvedValue(picked('4032x3024', '4032x3024', 'broken', '80x60', '60x80'));
+  picker.launchImageLibraryAsync.mockResolvedValue(
+    picked('4032x3024', '4032x3024', 'broken', '80x60', '60x80'),
+  );
   await addPhotos('job', 'photo', 'library');
   expect(refused()).toMatch(/same picture already.*could not be read.*at most 2 photos/);
   expect([...mockFiles]).toEqual(photos().map(({ id }) => `documents/unsent-photos/${id}.jpg`));
@@ -180,7 +191,11 @@ test('a photo waits in the documents folder, not the cache, until the server has
   await addPhotos('job', 'photo', 'camera');
   const { id } = photos()[0]!;
   const kept = `documents/unsent-photos/${id}.jpg`;
-  mockUpload.mockResolvedValueOnce({ status: 500, headers: SERVER, body: '{"code":"internal","message":"Failed"}' });
+  mockUpload.mockResolvedValueOnce({
+    status: 500,
+    headers: SERVER,
+    body: '{"code":"internal","message":"Failed"}',
+  });
   await memberSync().sendAll();
   expect([...mockFiles]).toEqual([kept]);
 
