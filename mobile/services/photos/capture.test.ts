@@ -2,7 +2,6 @@ import { aJob, aTask } from '@smart-home/domain/testing/builders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { encode } from 'upng-js';
 import { signInWithFixedToken } from '@/testing/fixedSession';
 import { changePicked, usePicked } from '@/stores/pickedPhotos';
 import { useToast } from '@/stores/toast';
@@ -17,11 +16,9 @@ const mockUpload = jest.fn();
 const mockResize = jest.fn();
 const mockWritten = jest.fn();
 // Black, transparent; half-transparent red, blue.
-const mockPng = encode(
-  [Uint8Array.of(0, 0, 0, 255, 0, 0, 0, 0, 255, 0, 0, 128, 0, 0, 255, 255).buffer],
-  2,
-  2,
-  0,
+const mockPng = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAIAAAACCAYAAABytg0kAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAGElEQVQImWNgYGD4zwAC/xkYGhgY/v8HABt5BH1lBkgKAAAAAElFTkSuQmCC',
+  'base64',
 );
 
 jest.mock('expo-secure-store', () => ({
