@@ -8,7 +8,7 @@ import { everyPage } from './paging';
 export function useJobsOfDay(scheduledDate: string, inView: boolean): UseQueryResult<Job[]> {
   return useQuery({
     queryKey: ['jobs', 'day', scheduledDate],
-    queryFn: () => everyPage((page) => api('GET /jobs', { query: { scheduledDate, ...page } })),
+    queryFn: () => everyPage((page) => api('GET /jobs', { query: { ...{ scheduledDate }, ...page } })),
     enabled: inView,
     meta: LIVE,
   });

@@ -3,7 +3,6 @@ import { nextStep } from '@smart-home/domain/rules/nextStep';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import { useLocalSearchParams } from 'expo-router';
 import { memo, type ReactElement, useDeferredValue } from 'react';
-import { UnitDevices } from '@/components/pairing/UnitDevices';
 import { UndoBar } from '@/components/tasks/UndoBar';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
@@ -64,7 +63,6 @@ const JobPane = memo(function JobPane({ job }: { job: JobDetail }): ReactElement
         {job.notes !== '' && <Notice tone="progress" title="Manager’s notes" message={job.notes} />}
         <JobFacts job={job} />
       </TaskRows>
-      <UnitDevices job={job} />
       <JobHistory job={job} />
     </Pane>
   );

@@ -5,7 +5,6 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
-import { moveInSummary } from '@/components/moveIn/wording';
 import { Facts } from '@/components/ui/Facts';
 import { useToday } from '@/hooks/useSync';
 import { nearDate } from '@/services/format';
@@ -33,7 +32,7 @@ export function JobFacts({ job }: { job: JobDetail }): ReactElement {
 function moveInStatus({ moveIn, status, tasks }: JobDetail): string {
   const moveIns = tasks.filter(isMoveIn);
   if (moveIns.length > 0 && moveIns.every(({ waiver }) => waiver)) return 'Waived';
-  if (moveIn) return moveInSummary(moveIn);
+  if (moveIn) return { done: 'Done', pending: 'Waiting for the platform' }[moveIn.state as 'done'] ?? 'Refused by the platform';
   if (moveIns.length === 0) return 'Not part of this job';
   return status === 'approved' ? 'Ready' : 'After QA approval';
 }

@@ -1,5 +1,4 @@
 import { canWork } from '@smart-home/domain/rules/jobs';
-import { blockRefusal } from '@smart-home/domain/rules/moveIn';
 import { hasRole } from '@smart-home/domain/rules/roles';
 import { sendBackRefusal } from '@smart-home/domain/rules/sendBack';
 import type { Role } from '@smart-home/domain/schemas/account';
@@ -25,7 +24,7 @@ export function toolFor({ job, task }: TaskProps, role: Role): Tool | undefined 
   }
   if (!canWork(job, task)) return undefined;
   if (task.status === 'blocked') return 'resume';
-  return blockRefusal(job, task) ? undefined : 'block';
+  return 'block';
 }
 
 /** Troubleshoot, beside Mark blocked, Resume or Ask to redo. */
