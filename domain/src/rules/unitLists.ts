@@ -1,10 +1,13 @@
 import { LIMITS } from './limits';
+import { readRows, tidy } from './pastedRows';
 import { unitKey } from './unitLabels';
+import { readTable, sourcesOf, type UnitSource, unitsIn } from './unitTables';
 
 const TOO_MANY = `Add at most ${LIMITS.bulkJobs} units at once`;
 
-/** Far more text than the most units that can be added need, so anything longer is refused unread. */
-const LONGEST_LIST = 100_000;
+/** Room for a wide table of the most units that can be added. Anything longer is refused unread. */
+const LONGEST_LIST = 200_000;
+const MOST_COLUMNS = 100;
 
 /** The labels that a field holds, or why it gives none. */
 export interface UnitReading {
@@ -14,29 +17,51 @@ export interface UnitReading {
 
 const refused = (problem: string): UnitReading => ({ labels: [], problem });
 
-/** Drops invisible marks, and folds every kind of space into a plain one. */
-function tidy(text: string): string {
-  return text
-    .replace(/\p{Cf}/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
-}
-
 export function readUnit(text: string): UnitReading {
   return { labels: [tidy(text)].filter(Boolean) };
 }
 
-const TAB_OR_LINE_END = /[\t-\r\u0085\u2028\u2029]/;
-// A cell in spreadsheet quotes (="0103" keeps the zero there), or all up to the next comma or semicolon.
-const CELL = / ?=?"((?:[^"]|"")*)" ?(?=[,;]|$)|[^,;]+/g;
+export interface UnitChoice {
+  source: UnitSource;
+  heading?: string;
+  /** The first few units that it gives. */
+  sample: string[];
+}
 
-/** A pasted list. Every cell is one label as written: `0103` keeps its zero and `1-101` is no range. */
-export function readUnitList(text: string): UnitReading {
+export interface ListReading extends UnitReading {
+  /** The ways to read text that has several columns. With none taken, there are no labels yet. */
+  choices?: UnitChoice[];
+  source?: UnitSource;
+  /** What the titles, headings and totals would have added. */
+  skipped?: string[];
+  /** How many rows have nothing in the chosen column. */
+  blankRows?: number;
+}
+
+/** A pasted list or table. A label stays as written: `0103` keeps its zero and `1-101` is no range. */
+export function readUnitList(text: string, chosen?: UnitSource): ListReading {
   if (text.length > LONGEST_LIST) return refused(`This list is too long. ${TOO_MANY}.`);
-  const cells = text.split(TAB_OR_LINE_END).flatMap((row) => [...tidy(row).matchAll(CELL)]);
-  // A quote that has no partner on its line wrapped a cell of several lines.
-  const labels = cells.map(([cell, quoted]) => quoted?.replace(/""/g, '"') ?? cell.replace(/^ ?"|" ?$/g, ''));
-  return { labels: labels.map(tidy).filter(Boolean) };
+  const pasted = readRows(text);
+  if (pasted.brokenRow)
+    return refused(`Row ${pasted.brokenRow} has a quote (") that does not close its cell`);
+  const table = readTable(pasted.rows);
+  if (table.body.length === 0 && table.others.length > 0)
+    return refused('This has only titles and headings, and no units');
+  const { choices, likely } = sourcesOf(table, pasted);
+  const source = chosen !== undefined && choices.includes(chosen) ? chosen : likely;
+  return {
+    labels: source === undefined ? [] : unitsIn(table.body, source),
+    skipped: source === undefined ? [] : unitsIn(table.others, source),
+    blankRows: typeof source === 'number' ? table.body.filter(({ cells }) => !cells[source]).length : 0,
+    source,
+    choices: choices
+      .filter((each) => typeof each !== 'number' || each < MOST_COLUMNS)
+      .map((each) => ({
+        source: each,
+        heading: typeof each === 'number' ? tidy(table.heading?.cells[each] ?? '') : undefined,
+        sample: unitsIn(table.body.slice(0, 10), each).slice(0, 3),
+      })),
+  };
 }
 
 /** Counts up the one number in which two labels differ: B-08 to B-10 is B-08, B-09 and B-10. */
@@ -66,6 +91,8 @@ export function readUnitRange(from: string, to: string): UnitReading {
   return { labels: Array.from({ length: count }, (_, step) => labelAt(step)) };
 }
 
+const AMOUNT = /^\d+(?:\.0+|(?:[, ]\d{3})+(?:\.\d+)?|\.\d+e\+?\d+)$/i;
+
 export interface UnitPreview {
   /** What would be added, in the order given. */
   fresh: string[];
@@ -73,6 +100,8 @@ export interface UnitPreview {
   existing: string[];
   /** Those of `fresh` that have no number while others do: likely a heading, or a column of names. */
   doubtful: string[];
+  /** Those of `fresh` that a spreadsheet seems to have written as amounts: 101.0 or 1,203. */
+  formatted: string[];
   /** Why `fresh` cannot be added as it stands. */
   problem?: string;
 }
@@ -91,7 +120,8 @@ export function previewUnits(labels: string[], inProject: string[]): UnitPreview
   const existing = distinct.filter((label) => taken.has(unitKey(label)));
   const hasNumber = (label: string): boolean => /\p{N}/u.test(label);
   const doubtful = distinct.some(hasNumber) ? fresh.filter((label) => !hasNumber(label)) : [];
-  return { fresh, repeated: [...repeated], existing, doubtful, problem: additionProblem(fresh) };
+  const formatted = fresh.filter((label) => AMOUNT.test(label));
+  return { fresh, repeated: [...repeated], existing, doubtful, formatted, problem: additionProblem(fresh) };
 }
 
 function additionProblem(labels: string[]): string | undefined {
