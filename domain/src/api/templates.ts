@@ -1,6 +1,6 @@
 import { listOf, pageQuery } from '../schemas/fields';
-import { selectedJobsInput } from '../schemas/job';
-import { appliedTemplateSchema, templateInput, templateSchema } from '../schemas/template';
+import { bulkOutcomeSchema, selectedJobsInput } from '../schemas/job';
+import { templateChanges, templateInput, templateSchema } from '../schemas/template';
 import { nothing, type Routes } from './route';
 
 const access = 'manager';
@@ -11,11 +11,17 @@ export const templateRoutes = {
   'GET /templates/:id': { summary: 'Read a template', access, reply },
   'POST /templates': { summary: 'Create a template', access, body: templateInput, reply },
   'PUT /templates/:id': { summary: 'Replace a template', access, body: templateInput, reply },
+  'PATCH /templates/:id': {
+    summary: 'Change a template’s name or tasks',
+    access,
+    body: templateChanges,
+    reply,
+  },
   'DELETE /templates/:id': { summary: 'Delete a template', access, reply: nothing },
   'POST /templates/:id/apply': {
     summary: 'Append a template’s tasks to jobs that have not started',
     access,
     body: selectedJobsInput,
-    reply: appliedTemplateSchema,
+    reply: bulkOutcomeSchema,
   },
 } satisfies Routes;

@@ -21,3 +21,8 @@ export function assigned<Item extends Job>(job: Item, to: Assignment): Item {
   const hold = job.scheduledDate === to.scheduledDate ? job.hold : null;
   return { ...job, ...to, hold, status: hasStarted(job) ? job.status : planned };
 }
+
+/** Unfinished, and nobody on the team has it. The count on Projects is tested against this. */
+export function needsInstaller(job: Pick<Job, 'status' | 'assigneeId' | 'needsReassigning'>): boolean {
+  return job.status !== 'completed' && (job.assigneeId === null || job.needsReassigning);
+}

@@ -1,17 +1,38 @@
 import type { JobDetail } from '../schemas/job';
-import { residentRefusal } from './jobs';
+import { hasStarted, residentRefusal } from './jobs';
 import { Refusal } from './refusal';
 import { hasWork } from './tasks';
-import { unitName } from './wording';
+import { countOf, unitName } from './wording';
 
 /** A job is the only record of what the platform holds for its unit, so it stays while there is any. */
 export function deleteRefusal(job: JobDetail): Refusal | null {
-  const hasDevice = job.tasks.some(({ pairings }) => pairings.some(({ state }) => state !== 'failed'));
-  if (!hasDevice && job.strayDevices.length === 0) return residentRefusal(job);
-  return new Refusal('wrong_state', `${unitName(job.unitLabel)} has a paired device. Remove that first.`);
+  const refused = (why: string): Refusal => new Refusal('wrong_state', `${unitName(job.unitLabel)} ${why}`);
+  const has = (wanted: string): boolean =>
+    job.tasks.some(({ pairings }) => pairings.some(({ state }) => state === wanted));
+  const resident = residentRefusal(job);
+  if (resident) return resident;
+  if (has('pending')) return refused('is pairing a device. Cancel that first.');
+  if (has('paired'))
+    return refused('has a paired device. Delete its task, then remove the device from the job.');
+  return job.strayDevices.length > 0 ? refused('has a paired device. Open the job to remove it.') : null;
 }
 
-/** The titles of the tasks whose work goes with the job. */
-export function workInJob(job: JobDetail): string[] {
-  return job.tasks.filter(hasWork).map(({ title }) => title);
+/** Nothing of an installer's goes with the job or its tasks, so a selection's Delete or Clear tasks may take it. */
+export function isUntouched(job: JobDetail): boolean {
+  return !hasStarted(job) && !job.tasks.some(hasWork);
+}
+
+/** Names the work that goes with a job. Null when it can be deleted with no such warning. */
+export function deleteWarning(job: JobDetail): string | null {
+  if (isUntouched(job)) return null;
+  const photos = job.tasks.flatMap((task) => task.photos).length;
+  const titles = job.tasks.filter(hasWork).map(({ title }) => `“${title}”`);
+  const lost = [
+    titles.length > 0 && `the work on ${titles.join(', ')}`,
+    photos > 0 && countOf(photos, 'photo'),
+    job.reviews.length > 0 && countOf(job.reviews.length, 'review'),
+    job.history.length > 0 && 'its history',
+  ].filter(Boolean);
+  const started = `${unitName(job.unitLabel)} has started`;
+  return lost.length > 0 ? `${started}. Deleting it discards ${lost.join('; ')}` : started;
 }

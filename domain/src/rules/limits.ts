@@ -2,6 +2,7 @@
 export const LIMITS = {
   name: 120,
   unitLabel: 40,
+  search: 120,
   checklistItem: 200,
   checklistItems: 50,
   comment: 1000,

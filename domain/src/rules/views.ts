@@ -12,11 +12,12 @@ export function isInView(job: Pick<Job, 'scheduledDate' | 'status'>, view: JobVi
     case 'today':
       return date === today;
     case 'upcoming':
-      return date !== null && date > today;
+      return date !== null && date > today && status !== 'completed';
     case 'past':
       return earlier || status === 'completed';
     case 'attention': {
-      const leftBehind = earlier && (status === 'scheduled' || status === 'in_progress');
+      // A started job whose date was cleared would otherwise be in no list.
+      const leftBehind = (earlier || date === null) && (status === 'scheduled' || status === 'in_progress');
       return date !== today && (status === 'rejected' || status === 'approved' || leftBehind);
     }
   }

@@ -62,6 +62,9 @@ export const jobsQuery = pageQuery.extend({
   projectId: id.optional(),
   propertyId: id.optional(),
   status: jobStatus.optional(),
+  scheduledDate: calendarDate.optional(),
+  /** Part of a unit's label or of an installer's name, a date, or one of those and a date. */
+  search: text(LIMITS.search).optional(),
 });
 export type JobsQuery = z.infer<typeof jobsQuery>;
 
@@ -83,18 +86,32 @@ export const selectedJobsInput = z.object({
 
 export const assignInput = selectedJobsInput.extend({ assigneeId: id, scheduledDate: calendarDate });
 
+export const rescheduleInput = selectedJobsInput.extend({ scheduledDate: calendarDate.nullable() });
+
+/** How many jobs of a selection an action reached, and how many it left alone. */
+export const bulkOutcomeSchema = z.object({ applied: z.int(), skipped: z.int() });
+export type BulkOutcome = z.infer<typeof bulkOutcomeSchema>;
+
+export const jobFieldsInput = z.object({
+  unitLabel,
+  assigneeId: id.nullable(),
+  scheduledDate: calendarDate.nullable(),
+  notes: text(LIMITS.note),
+  tasks: taskListInput,
+});
+
 /** The Job Editor's save. A field that is left out stays as it is. */
-export const jobInput = z
-  .object({
-    unitLabel,
-    assigneeId: id.nullable(),
-    scheduledDate: calendarDate.nullable(),
-    notes: text(LIMITS.note),
-    tasks: taskListInput,
+export const jobInput = jobFieldsInput
+  .extend({
     /** Allows replacing or deleting tasks that have work on them. */
     confirmed: z.boolean(),
     /** Why those tasks go, for the job's history. */
     reason: text(LIMITS.comment).trim(),
+    /** The changed fields as they were when the editor opened: see `rules/merging.ts`. */
+    base: jobFieldsInput.partial(),
   })
   .partial();
 export type JobInput = z.infer<typeof jobInput>;
+
+/** A job that has started is deleted only with `confirmed`. */
+export const deleteJobQuery = z.object({ confirmed: z.stringbool().optional() });

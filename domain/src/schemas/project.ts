@@ -21,17 +21,23 @@ export const propertyInput = z.object({
 });
 export type PropertyInput = z.infer<typeof propertyInput>;
 
+export const propertyChanges = propertyInput.extend({ base: propertyInput.partial() }).partial();
+
 export const projectSchema = z.object({
   id: z.string(),
   orgId: z.string(),
   propertyId: z.string(),
   propertyName: z.string(),
+  propertyUnitCount: z.int(),
   name: z.string(),
   deadline: z.string(),
   status: z.enum(['active', 'completed', 'archived']),
   createdAt: z.string(),
   jobsTotal: z.int(),
   jobsCompleted: z.int(),
+  /** Through QA: approved or completed. */
+  jobsInstalled: z.int(),
+  jobsNeedingInstaller: z.int(),
   percentComplete: z.int(),
   overdue: z.boolean(),
 });
@@ -44,3 +50,8 @@ export const projectInput = z.object({
   deadline: calendarDate,
 });
 export type ProjectInput = z.infer<typeof projectInput>;
+
+export const projectFieldsInput = projectInput.pick({ name: true, deadline: true });
+export const projectChanges = projectFieldsInput
+  .extend({ archived: z.boolean(), base: projectFieldsInput.partial() })
+  .partial();

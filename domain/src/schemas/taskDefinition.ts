@@ -26,7 +26,7 @@ const checklistConfig = z.object({
 
 const noConfig = z.object({}).prefault({});
 
-/** `id` names an existing task of the job that is being edited. */
+/** `id` names an existing task of the job or template that is being edited. */
 const common = {
   id: id.optional(),
   title: line('Give the task a title'),

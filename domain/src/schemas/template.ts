@@ -26,5 +26,4 @@ export const templateInput = z.object({
 });
 export type TemplateInput = z.infer<typeof templateInput>;
 
-export const appliedTemplateSchema = z.object({ applied: z.int(), skipped: z.int() });
-export type AppliedTemplate = z.infer<typeof appliedTemplateSchema>;
+export const templateChanges = templateInput.extend({ base: templateInput.partial() }).partial();

@@ -25,5 +25,7 @@ export interface PlanningTables {
     type: TaskType;
     config: Json;
   };
+  /** The files of deleted jobs, until they are swept. */
+  deletedPhotos: { file: string; orgId: string; deletedAt: string };
   guides: { id: string; orgId: string; deviceCategory: string | null; title: string; steps: Json };
 }

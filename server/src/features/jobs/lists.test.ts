@@ -1,3 +1,4 @@
+import { matchesSearch, readSearch } from '@smart-home/domain/rules/search';
 import { compareText, compareUnits } from '@smart-home/domain/rules/unitLabels';
 import { JOB_VIEWS, jobsInView } from '@smart-home/domain/rules/views';
 import fc from 'fast-check';
@@ -104,14 +105,19 @@ test('every view, filter and total agrees with the domain’s rule', async () =>
     { status: 'rejected' },
     { projectId: projects[0].id },
     { propertyId: projects[1].propertyId },
+    { scheduledDate: crew.date(1) },
+    ...['03', '1_1', 'mia', 'ian tomorrow', 'Jul 21'].map((search) => ({ search })),
   ];
   const byUnit = (a, b) => compareUnits(a.unitLabel, b.unitLabel) || compareText(a.id, b.id);
   for (const member of [installer, manager]) {
     for (const view of [undefined, ...JOB_VIEWS]) {
       for (const filter of filters) {
         const own = member === installer || view === 'today' || view === 'attention';
-        const wanted = Object.entries({ ...filter, ...(own && { assigneeId: member.id }) });
-        const matching = jobs.filter((job) => wanted.every(([key, value]) => job[key] === value));
+        const { search = '', ...fields } = filter;
+        const wanted = Object.entries({ ...fields, ...(own && { assigneeId: member.id }) });
+        const matching = jobs
+          .filter((job) => wanted.every(([key, value]) => job[key] === value))
+          .filter((job) => matchesSearch(job, readSearch(search, crew.date())));
         const expected = view ? jobsInView(matching, view, crew.date()) : matching.sort(byUnit);
         const listed = await pages(member, { ...filter, ...(view && { view }) }, 7);
         expect(

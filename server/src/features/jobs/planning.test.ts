@@ -128,7 +128,7 @@ test('replacing a task that has work on it needs a confirmation', async () => {
   expect(replacement.result).toBeNull();
 });
 
-test('a submitted job keeps its tasks and cannot be deleted, but its notes can change', async () => {
+test('a submitted job keeps its tasks and is not deleted unasked, but its notes can change', async () => {
   const job = await crew.submit(await crew.addJob());
   expect(
     (await manager.send('PATCH /jobs/:id', { id: job.id, body: { tasks: [], confirmed: true } })).status,

@@ -3,9 +3,11 @@ import type { Handlers } from '../../http/handler';
 import { transaction } from '../../http/transaction';
 import { lockProject } from '../projects/queries';
 import { assertJobVisible, lockJobFor, lockSelection, readSelection } from './access';
-import { assignJobs, deleteJob, editJob } from './edit';
+import { deleteJob } from './deleting';
+import { editJob } from './edit';
 import { listJobs } from './lists';
 import { loadJob } from './load';
+import { assignJobs, clearTasks, deleteJobs, rescheduleJobs, unassignJobs } from './selection';
 import { addUnits } from './units';
 
 export const jobHandlers = {
@@ -28,6 +30,26 @@ export const jobHandlers = {
     reply: async ({ db, body }) => wholeList(await readSelection(db, body.jobIds)),
   }),
 
+  'POST /jobs/reschedule': transaction({
+    act: ({ tx, caller, body }) => rescheduleJobs(tx, caller.orgId, body.jobIds, body.scheduledDate),
+    reply: (_, counts) => counts,
+  }),
+
+  'POST /jobs/unassign': transaction({
+    act: ({ tx, caller, body }) => unassignJobs(tx, caller.orgId, body.jobIds),
+    reply: (_, counts) => counts,
+  }),
+
+  'POST /jobs/clear-tasks': transaction({
+    act: ({ tx, caller, body }) => clearTasks(tx, caller.orgId, body.jobIds),
+    reply: (_, counts) => counts,
+  }),
+
+  'POST /jobs/delete': transaction({
+    act: ({ tx, caller, body }) => deleteJobs(tx, caller.orgId, body.jobIds),
+    reply: (_, counts) => counts,
+  }),
+
   'PATCH /jobs/:id': transaction({
     load: ({ tx, caller, id }) => lockJobFor(tx, caller, id),
     act: ({ tx, caller, body, actor }, job) => editJob(tx, caller.orgId, job, body, actor),
@@ -36,7 +58,8 @@ export const jobHandlers = {
 
   // It has no `load`, because a repeat finds no job and must still succeed.
   'DELETE /jobs/:id': transaction({
-    act: async ({ tx, caller, id }) => deleteJob(tx, caller.orgId, await lockJobFor(tx, caller, id)),
+    act: async ({ tx, caller, id, query }) =>
+      deleteJob(tx, caller.orgId, await lockJobFor(tx, caller, id), query.confirmed),
     reply: () => ({}),
   }),
 } satisfies Handlers;

@@ -87,7 +87,7 @@ export function readTotals(db: Db, filter: TallyFilter, today: string): Promise<
     )
     .select([
       sumOf(sql`case when day <= ${ANY_DATE} then total end`).as('all'),
-      sumOf(sql`case when day > ${today} then total end`).as('upcoming'),
+      sumOf(sql`case when day > ${today} and not ${completed} then total end`).as('upcoming'),
       // Past is every dated job and every completed one, less those still to be done today or later.
       sumOf(sql`case
         when day = ${ANY_DATE} or day = ${UNDATED} and ${completed} then total
@@ -97,6 +97,18 @@ export function readTotals(db: Db, filter: TallyFilter, today: string): Promise<
       ),
     ])
     .executeTakeFirstOrThrow();
+}
+
+export async function daysWithJobs(db: Db, orgId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('jobTallies')
+    .select('day')
+    .distinct()
+    .where((eb) => eb.and({ scope: orgId, propertyId: ANY_PROPERTY }))
+    .where('day', '>', ANY_DATE)
+    .where('total', '>', sql.lit(0))
+    .execute();
+  return rows.map(({ day }) => day);
 }
 
 export function propertiesWorkedBy(

@@ -39,6 +39,7 @@ export async function assertUnitsFree(
 /** Adds a job for each label to a locked project, and gives their ids. */
 export async function addUnits(tx: Tx, project: Tables['projects'], labels: string[]): Promise<string[]> {
   const { id: projectId, orgId, propertyId } = project;
+  if (project.status === 'archived') throw errors.wrongState('This project is archived. Restore it first.');
   await assertUnitsFree(tx.db, projectId, labels, 'unitLabels');
   const rows = labels.map((unitLabel) => ({
     id: randomUUID(),

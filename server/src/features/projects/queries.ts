@@ -1,6 +1,7 @@
 import { isOverdue, percentComplete, projectStatus } from '@smart-home/domain/rules/projects';
 import type { List, PageQuery } from '@smart-home/domain/schemas/fields';
 import type { Project, Property } from '@smart-home/domain/schemas/project';
+import { type RawBuilder, sql } from 'kysely';
 import { countRows, listed, offsetOf } from '../../db/rows';
 import type { Db, Tables } from '../../db/schema';
 import type { Tx } from '../../db/write';
@@ -16,19 +17,32 @@ export function readProperty(db: Db, orgId: string, id: string): Promise<Propert
     .executeTakeFirstOrThrow(() => errors.notFound('property'));
 }
 
+// Literals, so that the index of unfinished jobs is used.
+const countUnfinished = (condition: RawBuilder<unknown>) =>
+  sql<number>`(select count(*) from jobs
+    where jobs."projectId" = projects.id and jobs.status <> 'completed' and ${condition})`;
+
 const projectsOf = (db: Db, orgId: string) =>
   db
     .selectFrom('projects')
     .innerJoin('properties', 'properties.id', 'projects.propertyId')
     .selectAll('projects')
-    .select('properties.name as propertyName')
+    .select([
+      'properties.name as propertyName',
+      'properties.unitCount as propertyUnitCount',
+      sql<number>`"jobsCompleted" + ${countUnfinished(sql`jobs.status = 'approved'`)}`.as('jobsInstalled'),
+      // The SQL form of the domain's `needsInstaller`.
+      countUnfinished(
+        sql`coalesce("assigneeId", '') not in (select id from members where "orgId" = ${orgId} and active = 1)`,
+      ).as('jobsNeedingInstaller'),
+    ])
     .where('projects.orgId', '=', orgId);
 
-function toProject(row: ProjectRow & { propertyName: string }, today: string): Project {
+function toProject(row: Omit<Project, 'percentComplete' | 'overdue'>, today: string): Project {
   return { ...row, percentComplete: percentComplete(row), overdue: isOverdue(row, today) };
 }
 
-/** Active projects first, by deadline. */
+/** Active, completed, then archived, each by deadline. */
 export async function listProjects(
   db: Db,
   orgId: string,
@@ -36,6 +50,7 @@ export async function listProjects(
   today: string,
 ): Promise<List<Project>> {
   const rows = await projectsOf(db, orgId)
+    .orderBy(sql`status = 'archived'`)
     .orderBy('status')
     .orderBy('deadline')
     .orderBy('projects.id')

@@ -3,7 +3,8 @@ import { hasStarted } from '@smart-home/domain/rules/jobs';
 import { LIMITS } from '@smart-home/domain/rules/limits';
 import { newTask } from '@smart-home/domain/rules/taskList';
 import { unitName } from '@smart-home/domain/rules/wording';
-import type { AppliedTemplate, Template } from '@smart-home/domain/schemas/template';
+import type { BulkOutcome } from '@smart-home/domain/schemas/job';
+import type { Template } from '@smart-home/domain/schemas/template';
 import { batches } from '../../db/rows';
 import type { Tx } from '../../db/write';
 import { errors } from '../../http/errors';
@@ -12,7 +13,7 @@ import { recordChanges } from '../jobs/changes';
 import { taskColumns } from '../jobs/rows';
 
 /** Appends copies of the template's tasks to each job that has not started. */
-export async function applyTemplate(tx: Tx, template: Template, jobIds: string[]): Promise<AppliedTemplate> {
+export async function applyTemplate(tx: Tx, template: Template, jobIds: string[]): Promise<BulkOutcome> {
   const selected = await lockSelection(tx, template.orgId, jobIds);
   const jobs = selected.filter((job) => !hasStarted(job));
   const added = template.tasks.length;

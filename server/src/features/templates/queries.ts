@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { type Changes, mergeOrRefuse, templateFields } from '@smart-home/domain/rules/merging';
 import type { Template, TemplateInput } from '@smart-home/domain/schemas/template';
 import type { SelectQueryBuilder } from 'kysely';
 import { groupBy } from '../../db/rows';
 import type { Db, Tables } from '../../db/schema';
 import type { Tx } from '../../db/write';
 import { errors } from '../../http/errors';
+import { organizationChanged } from '../organizations/changed';
 
 type TemplateRow = Tables['templates'];
 
@@ -50,24 +52,29 @@ export async function createTemplate(
     .insertInto('templates')
     .values({ id, orgId, name: input.name, createdBy, updatedAt: tx.now })
     .execute();
-  await insertTasks(tx, id, input);
+  await insertTasks(tx, id, input.tasks, []);
+  organizationChanged(tx, orgId);
   return id;
 }
 
-export async function replaceTemplate(
+export async function editTemplate(
   tx: Tx,
   orgId: string,
   id: string,
-  input: TemplateInput,
+  changes: Changes<TemplateInput>,
 ): Promise<void> {
-  const { numUpdatedRows } = await tx.db
-    .updateTable('templates')
-    .set({ name: input.name, updatedAt: tx.now })
-    .where((eb) => eb.and({ id, orgId }))
-    .executeTakeFirstOrThrow();
-  if (!numUpdatedRows) throw errors.notFound('template');
+  // This also holds the template, so that what is read next stays true.
+  const own = tx.db.updateTable('templates').where((eb) => eb.and({ id, orgId }));
+  await own.set({ updatedAt: tx.now }).execute();
+  const template = await readTemplate(tx.db, orgId, id);
+  const { name, tasks } = mergeOrRefuse(templateFields(template), changes);
+  if (tasks.length === 0) {
+    throw errors.invalidField('tasks', 'Someone else deleted the other tasks meanwhile. Add at least one.');
+  }
+  await own.set({ name }).execute();
   await tx.db.deleteFrom('templateTasks').where('templateId', '=', id).execute();
-  await insertTasks(tx, id, input);
+  await insertTasks(tx, id, tasks, template.tasks);
+  organizationChanged(tx, orgId);
 }
 
 export async function deleteTemplate(tx: Tx, orgId: string, id: string): Promise<void> {
@@ -76,17 +83,29 @@ export async function deleteTemplate(tx: Tx, orgId: string, id: string): Promise
     .where((eb) => eb.and({ id, orgId }))
     .executeTakeFirstOrThrow();
   if (!numDeletedRows) throw errors.notFound('template');
+  organizationChanged(tx, orgId);
 }
 
-async function insertTasks(tx: Tx, templateId: string, { tasks }: TemplateInput): Promise<void> {
-  const rows = tasks.map(({ title, instructions = '', type, config }, position) => ({
-    id: randomUUID(),
-    templateId,
-    position,
-    title,
-    instructions,
-    type,
-    config: JSON.stringify(config),
-  }));
+/** A task that the template had keeps its id, by which a colleague's open editor knows it. */
+async function insertTasks(
+  tx: Tx,
+  templateId: string,
+  tasks: TemplateInput['tasks'],
+  earlier: Template['tasks'],
+): Promise<void> {
+  const unused = new Map(earlier.map((task) => [task.id, task]));
+  const rows = tasks.map(({ id = '', title, instructions, type, config }, position) => {
+    const old = unused.get(id);
+    unused.delete(id);
+    return {
+      id: old?.id ?? randomUUID(),
+      templateId,
+      position,
+      title,
+      instructions: instructions ?? old?.instructions ?? '',
+      type,
+      config: JSON.stringify(config),
+    };
+  });
   await tx.db.insertInto('templateTasks').values(rows).execute();
 }

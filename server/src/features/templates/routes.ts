@@ -5,8 +5,8 @@ import { applyTemplate } from './apply';
 import {
   createTemplate,
   deleteTemplate,
+  editTemplate,
   readTemplate,
-  replaceTemplate,
   templatesOf,
   withTemplateTasks,
 } from './queries';
@@ -25,7 +25,12 @@ export const templateHandlers = {
   }),
 
   'PUT /templates/:id': transaction({
-    act: ({ tx, caller, id, body }) => replaceTemplate(tx, caller.orgId, id, body),
+    act: ({ tx, caller, id, body }) => editTemplate(tx, caller.orgId, id, body),
+    reply: ({ db, caller, id }) => readTemplate(db, caller.orgId, id),
+  }),
+
+  'PATCH /templates/:id': transaction({
+    act: ({ tx, caller, id, body }) => editTemplate(tx, caller.orgId, id, body),
     reply: ({ db, caller, id }) => readTemplate(db, caller.orgId, id),
   }),
 

@@ -11,6 +11,7 @@ export const templateSamples: Samples<typeof templateRoutes> = async ({ manager,
     'GET /templates/:id': { id },
     'POST /templates': { body },
     'PUT /templates/:id': { id, body },
+    'PATCH /templates/:id': { id, body: { ...body, base: body } },
     'DELETE /templates/:id': { id },
     'POST /templates/:id/apply': { id, body: { jobIds: [fresh.id] } },
   };
