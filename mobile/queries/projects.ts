@@ -1,7 +1,10 @@
 import { LIMITS } from '@smart-home/domain/rules/limits';
 import type { Project, Property } from '@smart-home/domain/schemas/project';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Loadable } from '@/components/ui/Loaded';
 import { api } from '@/services/http';
+import { markListsStale } from '@/services/staleLists';
+import { hasStatus } from '@/services/sync/requestError';
 import { type Body, invalidate, LIVE, queryClient } from './client';
 import { type PagedList, usePagedList } from './paging';
 
@@ -24,12 +27,32 @@ export async function createProperty(
   return property;
 }
 
+export const readProperty = (id: string): Promise<Property> => api('GET /properties/:id', { id });
+
+export function useProperty(id: string): UseQueryResult<Property> {
+  return useQuery({ queryKey: [PROPERTIES, id], queryFn: () => readProperty(id) });
+}
+
+export async function updateProperty(id: string, body: Body<'PATCH /properties/:id'>): Promise<void> {
+  queryClient.setQueryData([PROPERTIES, id], await api('PATCH /properties/:id', { id, body }));
+  // Its name is in every list of jobs and projects.
+  markListsStale('all');
+}
+
 export function useProjects(): PagedList<Project> {
   return usePagedList([PROJECTS], (query) => api('GET /projects', { query }), LIVE);
 }
 
-export function useProject(id: string): UseQueryResult<Project> {
-  return useQuery({ queryKey: [PROJECTS, id], queryFn: () => api('GET /projects/:id', { id }), meta: LIVE });
+export const readProject = (id: string): Promise<Project> => api('GET /projects/:id', { id });
+
+/** A project that a colleague has deleted is not shown from the cache. */
+export function useProject(id: string): Loadable<Project> {
+  const { data, error, refetch } = useQuery({
+    queryKey: [PROJECTS, id],
+    queryFn: () => readProject(id),
+    meta: LIVE,
+  });
+  return { data: hasStatus(error, 404) ? undefined : data, error, refetch };
 }
 
 /** Lets Project Detail open at once with a project that is already loaded. */
@@ -48,3 +71,8 @@ export const createProject = (body: Body<'POST /projects'>, idempotencyKey: stri
 
 export const updateProject = (id: string, body: Body<'PATCH /projects/:id'>): Promise<Project> =>
   api('PATCH /projects/:id', { id, body }).then(saved);
+
+export async function deleteProject(id: string, idempotencyKey: string): Promise<void> {
+  await api('DELETE /projects/:id', { id, idempotencyKey });
+  await queryClient.invalidateQueries({ queryKey: [PROJECTS], exact: true });
+}

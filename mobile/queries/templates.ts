@@ -4,15 +4,19 @@ import type { Loadable } from '@/components/ui/Loaded';
 import { useTemplates } from '@/hooks/useSync';
 import { syncNow } from '@/services/edits';
 import { api } from '@/services/http';
+import type { Body } from './client';
 
 // The list of templates lives in the sync cache, so each write ends with a sync.
 
-/** Saving replaces the whole template, so the editor starts from the server's copy, or offline from the phone's. */
+export const readTemplate = (id: string): Promise<Template> => api('GET /templates/:id', { id });
+
+/** The editor starts from the server's copy, or offline from the phone's. */
 export function useTemplateToEdit(id: string): Loadable<Template> {
   const cached = useTemplates().find((template) => template.id === id);
   const { data, error, refetch, isFetched } = useQuery({
     queryKey: ['template', id],
-    queryFn: () => api('GET /templates/:id', { id }),
+    queryFn: () => readTemplate(id),
+    staleTime: Infinity,
     gcTime: 0,
   });
   return { data: data ?? (isFetched ? cached : undefined), error, refetch };
@@ -21,8 +25,8 @@ export function useTemplateToEdit(id: string): Loadable<Template> {
 export const createTemplate = (body: TemplateInput, idempotencyKey: string): Promise<void> =>
   api('POST /templates', { body, idempotencyKey }).then(syncNow);
 
-export const updateTemplate = (id: string, body: TemplateInput): Promise<void> =>
-  api('PUT /templates/:id', { id, body }).then(syncNow);
+export const updateTemplate = (id: string, body: Body<'PATCH /templates/:id'>): Promise<void> =>
+  api('PATCH /templates/:id', { id, body }).then(syncNow);
 
 export const deleteTemplate = (id: string, idempotencyKey: string): Promise<void> =>
   api('DELETE /templates/:id', { id, idempotencyKey }).then(syncNow);

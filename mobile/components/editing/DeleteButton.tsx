@@ -9,16 +9,31 @@ interface Props {
   label: string;
   question: string;
   consequence: string;
+  disabledBecause?: string;
+  /** For fetching the record again, so that the question is about what is there now. */
+  onAsk?: () => void;
   onDelete: (idempotencyKey: string) => Promise<void>;
 }
 
-export function DeleteButton({ label, question, consequence, onDelete }: Props): ReactElement {
+export function DeleteButton({
+  label,
+  question,
+  consequence,
+  disabledBecause,
+  onAsk,
+  onDelete,
+}: Props): ReactElement {
   const [asking, setAsking] = useState(false);
   const key = useRequestKey();
-  const { run, busy, problem } = useAction();
+  const { run, busy, problem, setProblem } = useAction();
+  const ask = (): void => {
+    setProblem(undefined);
+    setAsking(true);
+    onAsk?.();
+  };
   return (
     <>
-      <Button variant="link" icon={Trash} label={label} onPress={() => setAsking(true)} />
+      <Button variant="link" icon={Trash} label={label} disabledBecause={disabledBecause} onPress={ask} />
       {asking && (
         <ConfirmSheet
           danger

@@ -14,7 +14,9 @@ export function JobEditorScreen(): ReactElement {
     <Frame title="Edit job" back={`/projects/${projectId}`}>
       <Loaded from={job}>
         {(loaded) => (
-          <Loaded from={assignees}>{(options) => <JobForm job={loaded} assignees={options} />}</Loaded>
+          <Loaded from={assignees}>
+            {(options) => <JobForm job={loaded} reread={job.reread} assignees={options} />}
+          </Loaded>
         )}
       </Loaded>
     </Frame>

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { deadlineProblem } from '@smart-home/domain/rules/projects';
-import { projectInput, type Property, propertyInput } from '@smart-home/domain/schemas/project';
+import { projectInput, type Property } from '@smart-home/domain/schemas/project';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -9,7 +9,6 @@ import { FormDate, FormSelect } from '@/components/editing/FormPickers';
 import { SaveButton } from '@/components/editing/SaveButton';
 import { useLeaveGuard } from '@/components/editing/useLeaveGuard';
 import { useRequestKey } from '@/components/editing/useRequestKey';
-import { wholeNumber } from '@/components/editing/wholeNumber';
 import { FormText } from '@/components/ui/FormText';
 import { SectionTitle } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
@@ -18,10 +17,8 @@ import { Segments } from '@/components/ui/Segments';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useToday } from '@/hooks/useSync';
 import { createProject, createProperty, useProperties } from '@/queries/projects';
+import { PropertyFields, typedProperty } from './PropertyFields';
 
-const typedProperty = propertyInput.extend({
-  unitCount: z.string().transform(wholeNumber).pipe(propertyInput.shape.unitCount),
-});
 const newProjectInput = z.discriminatedUnion('source', [
   projectInput.extend({
     source: z.literal('existing'),
@@ -93,17 +90,7 @@ function NewProjectForm({ properties }: { properties: Property[] }): ReactElemen
           options={properties.map(({ id, name, city }) => ({ value: id, label: `${name}, ${city}` }))}
         />
       ) : (
-        <>
-          <FormText control={control} name="property.name" label="Property name" autoCapitalize="words" />
-          <FormText
-            control={control}
-            name="property.addressLine"
-            label="Street address"
-            autoCapitalize="words"
-          />
-          <FormText control={control} name="property.city" label="City" autoCapitalize="words" />
-          <FormText control={control} name="property.unitCount" label="Number of units" inputMode="numeric" />
-        </>
+        <PropertyFields control={control} prefix="property." />
       )}
       {question}
     </Pane>

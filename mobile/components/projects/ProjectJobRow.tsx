@@ -1,3 +1,4 @@
+import { needsInstaller } from '@smart-home/domain/rules/assigning';
 import { unitName } from '@smart-home/domain/rules/wording';
 import type { Job } from '@smart-home/domain/schemas/job';
 import { router } from 'expo-router';
@@ -10,6 +11,7 @@ import { CheckMark } from '@/components/ui/CheckRow';
 import { Column, Row } from '@/components/ui/Layout';
 import { Tag } from '@/components/ui/Tag';
 import { Touch } from '@/components/ui/Touch';
+import type { StatusLook } from '@/constants/statuses';
 import { color, grounds, radius, space } from '@/constants/theme';
 import { nearDate } from '@/services/format';
 
@@ -20,6 +22,16 @@ interface Props {
   onSelect: (jobs: Job[], on: boolean) => void;
 }
 
+function tagsOf(job: Job): StatusLook[] {
+  // Its group already says so of an unassigned job.
+  const lacksInstaller = job.status !== 'unassigned' && needsInstaller(job);
+  return [
+    job.hold && 'On hold',
+    job.tasksBlocked > 0 && 'Blocked',
+    job.needsReassigning ? 'Needs reassigning' : lacksInstaller && 'Needs an installer',
+  ].flatMap((label) => (label ? { label, tone: 'pending' } : []));
+}
+
 export const ProjectJobRow = memo(function ProjectJobRow({
   job,
   today,
@@ -28,6 +40,7 @@ export const ProjectJobRow = memo(function ProjectJobRow({
 }: Props): ReactElement {
   const unit = unitName(job.unitLabel);
   const plan = [job.assigneeName, job.scheduledDate && nearDate(job.scheduledDate, today)].filter(Boolean);
+  const tags = tagsOf(job);
   return (
     <View style={[styles.row, selected && styles.selected]}>
       <Touch
@@ -47,12 +60,14 @@ export const ProjectJobRow = memo(function ProjectJobRow({
               {taskCount(job)}
             </AppText>
           </Row>
-          {plan.length > 0 && (
-            <Row spread wrap style={styles.line}>
-              <AppText variant="caption" ink="muted">
+          {(plan.length > 0 || tags.length > 0) && (
+            <Row wrap style={styles.line}>
+              <AppText variant="caption" ink="muted" style={styles.plan}>
                 {plan.join(' · ')}
               </AppText>
-              {job.needsReassigning && <Tag tone="pending" label="Needs reassigning" />}
+              {tags.map((tag) => (
+                <Tag key={tag.label} {...tag} />
+              ))}
             </Row>
           )}
         </Column>
@@ -81,5 +96,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     paddingRight: space.sm,
   },
+  plan: { flexGrow: 1 },
   line: { rowGap: space.xs },
 });

@@ -1,7 +1,8 @@
 import { JOB_STATUSES } from '@smart-home/domain/rules/jobs';
 import type { Job, JobStatus } from '@smart-home/domain/schemas/job';
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import { type ReactElement, useMemo } from 'react';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { CardList } from '@/components/ui/CardList';
@@ -16,11 +17,16 @@ import { ProjectJobRow } from './ProjectJobRow';
 
 interface Props {
   jobs: Job[];
+  /** `jobs` are those that match a search. */
+  searching: boolean;
   ticked: ReadonlySet<string>;
+  /** These jobs are selected, and no others. */
+  isAllTicked: boolean;
   onSelect: (jobs: Job[], on: boolean) => void;
-  header: ReactElement;
+  onSelectOnly: (jobs: Job[]) => void;
+  header: ReactNode;
   /** Shares the line with "Select all". */
-  action: ReactElement;
+  action: ReactNode;
 }
 
 interface Group {
@@ -36,26 +42,30 @@ function groupedByStatus(jobs: Job[]): (Group | Job)[] {
 }
 
 /** Only the rows in view are drawn, so neither opening nor selecting grows with the project. */
-export function ProjectJobs({ jobs, ticked, onSelect, header, action }: Props): ReactElement {
+export function ProjectJobs(props: Props): ReactElement {
+  const { jobs, searching, ticked, isAllTicked, onSelect, onSelectOnly, header, action } = props;
   const today = useToday();
   const rows = useMemo(() => groupedByStatus(jobs), [jobs]);
 
-  const groupBox = (label: string, group: Job[], tone?: Tone): ReactElement => {
+  const groupBox = ({ id: status, jobs: group }: Group): ReactElement => {
+    const { label, tone } = JOB_STATUS[status];
     const checked = group.every(({ id }) => ticked.has(id));
     return (
-      <Touch
-        role="checkbox"
-        aria-checked={checked}
-        onPress={() => onSelect(group, !checked)}
-        style={styles.group}
-      >
-        <CheckMark checked={checked} />
-        <AppText variant="strong" tone={tone}>
-          {label}
-        </AppText>
-      </Touch>
+      <GroupBox
+        label={`${label} (${group.length})`}
+        tone={tone}
+        checked={checked}
+        onToggle={() => onSelect(group, !checked)}
+      />
     );
   };
+  const selectAll = (
+    <GroupBox
+      label={searching ? `Select all ${jobs.length} found` : 'Select all'}
+      checked={isAllTicked}
+      onToggle={() => onSelectOnly(isAllTicked ? [] : jobs)}
+    />
+  );
 
   return (
     <CardList
@@ -64,7 +74,7 @@ export function ProjectJobs({ jobs, ticked, onSelect, header, action }: Props): 
       getItemType={(row) => ('jobs' in row ? 'group' : 'job')}
       renderItem={({ item }) =>
         'jobs' in item ? (
-          groupBox(`${JOB_STATUS[item.id].label} (${item.jobs.length})`, item.jobs, JOB_STATUS[item.id].tone)
+          groupBox(item)
         ) : (
           <ProjectJobRow job={item} today={today} selected={ticked.has(item.id)} onSelect={onSelect} />
         )
@@ -74,16 +84,42 @@ export function ProjectJobs({ jobs, ticked, onSelect, header, action }: Props): 
       ListHeaderComponent={
         <>
           {header}
-          <Row spread style={styles.tools}>
-            {jobs.length > 0 ? groupBox('Select all', jobs) : <View />}
+          <Row spread style={!searching && styles.tools}>
+            {jobs.length > 0 ? selectAll : <View />}
             {action}
           </Row>
         </>
       }
       ListEmptyComponent={
-        <EmptyState icon={DoorOpen} title="No jobs yet" message="Each unit that you add becomes a job." />
+        searching ? (
+          <EmptyState
+            icon={SearchX}
+            title="No jobs match"
+            message="Try part of a unit, an installer’s name, or a date such as Mar 14."
+          />
+        ) : (
+          <EmptyState icon={DoorOpen} title="No jobs yet" message="Each unit that you add becomes a job." />
+        )
       }
     />
+  );
+}
+
+interface GroupBoxProps {
+  label: string;
+  tone?: Tone;
+  checked: boolean;
+  onToggle: () => void;
+}
+
+function GroupBox({ label, tone, checked, onToggle }: GroupBoxProps): ReactElement {
+  return (
+    <Touch role="checkbox" aria-checked={checked} onPress={onToggle} style={styles.group}>
+      <CheckMark checked={checked} />
+      <AppText variant="strong" tone={tone}>
+        {label}
+      </AppText>
+    </Touch>
   );
 }
 

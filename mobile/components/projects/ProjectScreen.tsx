@@ -1,27 +1,31 @@
+import { matchesSearch, readSearch } from '@smart-home/domain/rules/search';
 import type { Job } from '@smart-home/domain/schemas/job';
 import type { Project } from '@smart-home/domain/schemas/project';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { JobSearchField } from '@/components/editing/JobSearchField';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
-import { Notice } from '@/components/ui/Notice';
 import { Frame, Pane } from '@/components/ui/Screen';
-import { useOnline } from '@/hooks/useSync';
+import { space } from '@/constants/theme';
+import { useOnline, useToday } from '@/hooks/useSync';
 import { useProjectJobs } from '@/queries/jobs';
 import { useProject } from '@/queries/projects';
 import { AddUnitsSheet } from './AddUnitsSheet';
-import { ApplyTemplateSheet } from './ApplyTemplateSheet';
-import { AssignSheet } from './AssignSheet';
+import { RestoreButton } from './ArchiveButton';
 import { type Outcome, OutcomeLine } from './OutcomeLine';
+import { ProjectHeader } from './ProjectHeader';
 import { ProjectJobs } from './ProjectJobs';
-import { ProjectSummary } from './ProjectSummary';
 import { SelectionBar } from './SelectionBar';
+import { SelectionSheet, type SelectionStep } from './SelectionSheet';
 
 const NONE: ReadonlySet<string> = new Set();
+
+/** After these, the jobs stay selected for what comes next: another template, or an installer. */
+const MIDWAY: (SelectionStep | 'add' | undefined)[] = ['add', 'apply', 'clear'];
 
 export function ProjectScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
@@ -38,11 +42,18 @@ export function ProjectScreen(): ReactElement {
 
 function ProjectPane({ project, jobs }: { project: Project; jobs: Job[] }): ReactElement {
   const online = useOnline();
+  const today = useToday();
   const [ticked, setTicked] = useState(NONE);
-  const [sheet, setSheet] = useState<'add' | 'apply' | 'assign'>();
+  const [sheet, setSheet] = useState<SelectionStep | 'add'>();
   const [outcome, setOutcome] = useState<Outcome>();
+  const [typed, setTyped] = useState('');
+  const search = useDeferredValue(typed.trim());
+  const shown = useMemo(() => {
+    const wanted = readSearch(search, today);
+    return search ? jobs.filter((job) => matchesSearch(job, wanted)) : jobs;
+  }, [jobs, search, today]);
   const selected = useMemo(() => jobs.filter(({ id }) => ticked.has(id)), [jobs, ticked]);
-  const orphans = jobs.filter(({ needsReassigning }) => needsReassigning);
+  const hidden = selected.length - shown.filter(({ id }) => ticked.has(id)).length;
 
   const select = useCallback((some: Job[], on: boolean) => {
     setOutcome(undefined);
@@ -52,10 +63,15 @@ function ProjectPane({ project, jobs }: { project: Project; jobs: Job[] }): Reac
       return after;
     });
   }, []);
+  const selectOnly = (some: Job[]): void => {
+    setTicked(NONE);
+    select(some, true);
+  };
   const close = (): void => setSheet(undefined);
   const finish = (result: Outcome): void => {
-    // Jobs that were given tasks stay selected, as assigning them comes next.
-    if (sheet === 'assign') setTicked(NONE);
+    if (!MIDWAY.includes(sheet)) setTicked(NONE);
+    // New units may not match.
+    if (sheet === 'add') setTyped('');
     setOutcome(result);
     close();
   };
@@ -64,12 +80,9 @@ function ProjectPane({ project, jobs }: { project: Project; jobs: Job[] }): Reac
     <>
       {outcome && <OutcomeLine {...outcome} />}
       {selected.length > 0 ? (
-        <SelectionBar
-          count={selected.length}
-          onApply={() => setSheet('apply')}
-          onAssign={() => setSheet('assign')}
-          onClear={() => select(selected, false)}
-        />
+        <SelectionBar jobs={selected} hidden={hidden} onStep={setSheet} onClear={() => selectOnly([])} />
+      ) : project.status === 'archived' ? (
+        <RestoreButton project={project} />
       ) : (
         <Button
           icon={Plus}
@@ -79,31 +92,6 @@ function ProjectPane({ project, jobs }: { project: Project; jobs: Job[] }): Reac
         />
       )}
     </>
-  );
-  const header = (
-    <Column>
-      <Card>
-        <ProjectSummary project={project} />
-      </Card>
-      {orphans.length > 0 && (
-        <Notice
-          tone="pending"
-          title={`${orphans.length} to reassign`}
-          message="Their installer has left the team."
-        >
-          <Row>
-            <Button
-              variant="secondary"
-              label="Select them"
-              onPress={() => {
-                setTicked(NONE);
-                select(orphans, true);
-              }}
-            />
-          </Row>
-        </Notice>
-      )}
-    </Column>
   );
   const edit = (
     <Button
@@ -116,12 +104,35 @@ function ProjectPane({ project, jobs }: { project: Project; jobs: Job[] }): Reac
 
   return (
     <Pane scroll={false} footer={footer}>
-      <ProjectJobs jobs={jobs} ticked={ticked} onSelect={select} header={header} action={edit} />
-      {sheet === 'add' && (
-        <AddUnitsSheet projectId={project.id} jobs={jobs} onDone={finish} onClose={close} />
+      {(jobs.length > 0 || typed !== '') && (
+        <View style={styles.search}>
+          <JobSearchField value={typed} onChange={setTyped} />
+        </View>
       )}
-      {sheet === 'apply' && <ApplyTemplateSheet jobs={selected} onDone={finish} onClose={close} />}
-      {sheet === 'assign' && <AssignSheet jobs={selected} onDone={finish} onClose={close} />}
+      <ProjectJobs
+        // A new search starts at the top.
+        key={search}
+        jobs={shown}
+        searching={search !== ''}
+        ticked={ticked}
+        isAllTicked={hidden === 0 && selected.length === shown.length}
+        onSelect={select}
+        onSelectOnly={selectOnly}
+        // While searching, the matches get the room above the keyboard.
+        header={search ? null : <ProjectHeader project={project} jobs={jobs} onSelect={selectOnly} />}
+        action={search ? null : edit}
+      />
+      {sheet === 'add' ? (
+        <AddUnitsSheet project={project} jobs={jobs} onDone={finish} onClose={close} />
+      ) : (
+        sheet && (
+          <SelectionSheet step={sheet} jobs={selected} onStep={setSheet} onDone={finish} onClose={close} />
+        )
+      )}
     </Pane>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+});

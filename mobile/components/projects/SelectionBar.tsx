@@ -1,26 +1,31 @@
 import { LIMITS } from '@smart-home/domain/rules/limits';
+import type { Job } from '@smart-home/domain/schemas/job';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { useOnline } from '@/hooks/useSync';
+import type { SelectionStep } from './SelectionSheet';
 
 interface Props {
-  count: number;
-  onApply: () => void;
-  onAssign: () => void;
+  jobs: Job[];
+  /** How many of them the search leaves out. */
+  hidden: number;
+  onStep: (step: SelectionStep) => void;
   onClear: () => void;
 }
 
-export function SelectionBar({ count, onApply, onAssign, onClear }: Props): ReactElement {
+export function SelectionBar({ jobs, hidden, onStep, onClear }: Props): ReactElement {
   const tooMany =
-    count > LIMITS.selectedJobs ? `Select at most ${LIMITS.selectedJobs} jobs at once` : undefined;
+    jobs.length > LIMITS.selectedJobs ? `Select at most ${LIMITS.selectedJobs} jobs at once` : undefined;
   const obstacle = useOnline() ? tooMany : 'Planning needs a connection';
   return (
     <Column gap="xs">
       <Row spread>
         <AppText role="status" variant="strong">
-          {count} selected
+          {`${jobs.length} selected${hidden > 0 ? `, ${hidden} not shown` : ''}`}
         </AppText>
         <Button variant="link" label="Clear" name="Clear selection" onPress={onClear} />
       </Row>
@@ -28,8 +33,15 @@ export function SelectionBar({ count, onApply, onAssign, onClear }: Props): Reac
         <AppText ink="muted">{obstacle}</AppText>
       ) : (
         <Row>
-          <Button grow variant="secondary" label="Apply template" onPress={onApply} />
-          <Button grow variant="secondary" label="Assign" onPress={onAssign} />
+          {jobs.every(({ status }) => status === 'approved') ? (
+            <Button grow variant="secondary" label="Close without move-in" onPress={() => onStep('close')} />
+          ) : (
+            <>
+              <Button grow variant="secondary" label="Apply template" onPress={() => onStep('apply')} />
+              <Button grow variant="secondary" label="Assign" onPress={() => onStep('assign')} />
+            </>
+          )}
+          <IconButton icon={Ellipsis} label="More actions" onPress={() => onStep('more')} />
         </Row>
       )}
     </Column>

@@ -1,8 +1,9 @@
 import { JOB_STATUSES } from '@smart-home/domain/rules/jobs';
-import type { Job } from '@smart-home/domain/schemas/job';
+import type { Job, JobStatus } from '@smart-home/domain/schemas/job';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { JobSearchField } from '@/components/editing/JobSearchField';
 import { JobCard } from '@/components/jobs/JobCard';
 import { PropertyChips } from '@/components/jobs/PropertyChips';
 import { AppText } from '@/components/ui/AppText';
@@ -20,6 +21,7 @@ import type { PagedList } from '@/queries/paging';
 import { nearDate } from '@/services/format';
 import { useMember } from '@/stores/session';
 import { type ScheduleFilter, useSchedule, useScheduleProperties } from './useSchedule';
+import { useSettled } from './useSettled';
 
 const STATUSES = [
   { value: undefined, label: 'Any status' },
@@ -31,10 +33,17 @@ const EMPTY = {
   past: { title: 'No past jobs', message: 'Earlier and completed jobs appear here.' },
 };
 
+const ELSEWHERE = {
+  upcoming: 'Today’s jobs are on Today. Earlier and completed ones are under Past.',
+  past: 'Today’s jobs are on Today. Later ones are under Upcoming.',
+};
+
 export function ScheduleScreen(): ReactElement {
   const [filter, setFilter] = useState<ScheduleFilter>({ view: 'upcoming' });
   const { view, propertyId, status } = filter;
-  const list = useSchedule(filter);
+  const [typed, setTyped] = useState('');
+  const search = useSettled(typed.trim()) || undefined;
+  const list = useSchedule({ ...filter, search });
   const properties = useScheduleProperties();
   const today = useToday();
   const member = useMember();
@@ -46,6 +55,12 @@ export function ScheduleScreen(): ReactElement {
     ]
       .filter(Boolean)
       .join(' · ');
+  const isOffered = (value: JobStatus | undefined, tab = view): boolean =>
+    value === 'completed' ? tab === 'past' : value !== 'unassigned' || member.role !== 'installer';
+  const clear = (): void => {
+    setTyped('');
+    setFilter({ view });
+  };
 
   return (
     <Screen title="Schedule" scroll={false}>
@@ -55,12 +70,15 @@ export function ScheduleScreen(): ReactElement {
             tabs
             label="When"
             value={view}
-            onChange={(chosen) => setFilter({ ...filter, view: chosen })}
+            onChange={(chosen) =>
+              setFilter({ propertyId, view: chosen, status: isOffered(status, chosen) ? status : undefined })
+            }
             options={[
               { value: 'upcoming', label: 'Upcoming' },
               { value: 'past', label: 'Past' },
             ]}
           />
+          <JobSearchField value={typed} onChange={setTyped} />
         </View>
         <PropertyChips
           properties={properties}
@@ -69,7 +87,7 @@ export function ScheduleScreen(): ReactElement {
         />
         <Chips
           label="Status"
-          options={STATUSES.filter(({ value }) => value !== 'unassigned' || member.role !== 'installer')}
+          options={STATUSES.filter(({ value }) => isOffered(value))}
           value={status}
           onChange={(chosen) => setFilter({ ...filter, status: chosen })}
         />
@@ -77,16 +95,20 @@ export function ScheduleScreen(): ReactElement {
       <Loaded from={list}>
         {(jobs) => (
           <CardList
-            key={JSON.stringify(filter)}
+            key={JSON.stringify([filter, search])}
             data={jobs}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <JobCard job={item} aside={aside(item)} />}
             onEndReached={list.loadMore}
             ListFooterComponent={<ListEnd list={list} />}
             ListEmptyComponent={
-              propertyId || status ? (
-                <EmptyState icon={CalendarDays} title="No jobs match these filters">
-                  <Button variant="link" label="Clear filters" onPress={() => setFilter({ view })} />
+              propertyId || status || search ? (
+                <EmptyState
+                  icon={CalendarDays}
+                  title="No jobs match these filters"
+                  message={search && ELSEWHERE[view]}
+                >
+                  <Button variant="link" label="Clear filters" onPress={clear} />
                 </EmptyState>
               ) : (
                 <EmptyState icon={CalendarDays} {...EMPTY[view]} />
@@ -114,6 +136,6 @@ function ListEnd({ list }: { list: PagedList<Job> }): ReactElement | null {
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: space.lg, paddingTop: space.lg },
-  tabs: { marginBottom: space.xs },
+  tabs: { gap: space.sm, marginBottom: space.xs },
   note: { padding: space.lg },
 });

@@ -1,3 +1,4 @@
+import { matchesSearch, readSearch } from '@smart-home/domain/rules/search';
 import { jobsInView } from '@smart-home/domain/rules/views';
 import type { Job, JobStatus } from '@smart-home/domain/schemas/job';
 import { useMemo } from 'react';
@@ -10,11 +11,12 @@ export interface ScheduleFilter {
   view: 'upcoming' | 'past';
   propertyId?: string;
   status?: JobStatus;
+  search?: string;
 }
 
 /** The server's pages, with the phone's own copies on top. Offline it is whatever the phone holds. */
-export function useSchedule({ view, propertyId, status }: ScheduleFilter): PagedList<Job> {
-  const list = useJobs({ view, propertyId, status });
+export function useSchedule({ view, propertyId, status, search }: ScheduleFilter): PagedList<Job> {
+  const list = useJobs({ view, propertyId, status, search });
   const mine = useMyJobs();
   const online = useOnline();
   const today = useToday();
@@ -28,10 +30,14 @@ export function useSchedule({ view, propertyId, status }: ScheduleFilter): Paged
       if (listed ? job.version >= listed.version : !online) jobs.set(job.id, job);
     }
     if (online) return [...jobs.values()];
+    const wanted = readSearch(search ?? '', today);
     return jobsInView([...jobs.values()], view, today).filter(
-      (job) => (!propertyId || job.propertyId === propertyId) && (!status || job.status === status),
+      (job) =>
+        (!propertyId || job.propertyId === propertyId) &&
+        (!status || job.status === status) &&
+        matchesSearch(job, wanted),
     );
-  }, [fetched, mine, online, propertyId, status, today, view]);
+  }, [fetched, mine, online, propertyId, search, status, today, view]);
 
   return { ...list, data, loadMore: () => online && list.loadMore() };
 }

@@ -1,4 +1,5 @@
 import { LIMITS } from '@smart-home/domain/rules/limits';
+import type { Task } from '@smart-home/domain/schemas/task';
 import type { TaskDefinition } from '@smart-home/domain/schemas/taskDefinition';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useCallback, useState } from 'react';
@@ -21,6 +22,8 @@ interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   /** The form's list of TaskDrafts. */
   name: Path<Values>;
+  /** A job's tasks as the server has them, with their work. */
+  saved?: Task[];
   /** The screen's scroll view, which a drag moves along at its edges. */
   scrollRef: AnimatedRef<ScrollView>;
 }
@@ -29,6 +32,7 @@ interface Props<Values extends FieldValues, Output> {
 export function TaskListEditor<Values extends FieldValues, Output>({
   control,
   name,
+  saved,
   scrollRef,
 }: Props<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
@@ -49,11 +53,12 @@ export function TaskListEditor<Values extends FieldValues, Output>({
     ({ item }: { item: TaskDraft }) => (
       <DraftRow
         task={item}
+        saved={savedAs(item, saved)}
         onEdit={() => setOpen({ sheet: 'task', key: item.key })}
         onOptions={() => setOpen({ sheet: 'options', key: item.key })}
       />
     ),
-    [],
+    [saved],
   );
 
   return (
@@ -91,13 +96,18 @@ export function TaskListEditor<Values extends FieldValues, Output>({
         }
         onPress={() => setOpen({ sheet: 'task' })}
       />
-      {open?.sheet === 'task' && <TaskSheet task={chosen} onSave={save} onClose={close} />}
+      {open?.sheet === 'task' && (
+        <TaskSheet task={chosen} saved={savedAs(chosen, saved)} onSave={save} onClose={close} />
+      )}
       {open?.sheet === 'options' && chosen && (
         <TaskOptionsSheet task={chosen} tasks={tasks} onChange={field.onChange} onClose={close} />
       )}
     </>
   );
 }
+
+const savedAs = (draft: TaskDraft | undefined, saved: Task[] | undefined): Task | undefined =>
+  saved?.find(({ id }) => id === draft?.id);
 
 const keyOf = ({ key }: TaskDraft): string => key;
 

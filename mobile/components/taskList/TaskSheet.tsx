@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { Task } from '@smart-home/domain/schemas/task';
 import type { TaskDefinition, TaskType } from '@smart-home/domain/schemas/taskDefinition';
 import type { ReactElement } from 'react';
-import { type FieldError, useController, useForm } from 'react-hook-form';
+import { type FieldError, useController, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FormSheet } from '@/components/editing/FormSheet';
 import { AppText } from '@/components/ui/AppText';
@@ -10,17 +11,21 @@ import { Chip, Chips } from '@/components/ui/Chips';
 import { Field } from '@/components/ui/Field';
 import { FormText } from '@/components/ui/FormText';
 import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { TASK_TYPE } from '@/constants/taskTypes';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useGuides } from '@/hooks/useSync';
 import { capitalized } from '@/services/format';
 import { fieldsOf, taskFieldsInput } from './drafts';
+import { effectNotice } from './effects';
 
 const TYPES = Object.keys(TASK_TYPE) as TaskType[];
 
 interface Props {
   /** Left out, the sheet makes a new task. */
   task?: TaskDefinition;
+  /** The job's task that this one stands for. */
+  saved?: Task;
   onSave: (task: TaskDefinition) => void;
   onClose: () => void;
 }
@@ -32,13 +37,14 @@ function itemsProblem(error: FieldError | (FieldError | undefined)[] | undefined
   return `Item ${index + 1}: ${error[index]?.message}`;
 }
 
-export function TaskSheet({ task, onSave, onClose }: Props): ReactElement {
+export function TaskSheet({ task, saved, onSave, onClose }: Props): ReactElement {
   const form = useForm({ resolver: zodResolver(taskFieldsInput), defaultValues: fieldsOf(task) });
   const { control, formState } = form;
   const { submit } = useSubmit(form, onSave);
   const type = useController({ control, name: 'type' }).field;
   const category = useController({ control, name: 'config.deviceCategory' }).field;
   const knownCategories = new Set(useGuides().flatMap(({ deviceCategory }) => deviceCategory ?? []));
+  const typed = taskFieldsInput.safeParse(useWatch({ control })).data;
 
   const settings: Record<TaskType, ReactElement> = {
     checklist: (
@@ -88,7 +94,12 @@ export function TaskSheet({ task, onSave, onClose }: Props): ReactElement {
       title={task ? 'Edit task' : 'New task'}
       dirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={task ? 'Update task' : 'Add to list'} onPress={submit} />}
+      footer={
+        <>
+          {saved && typed && formState.isDirty && <Notice role="status" {...effectNotice(typed, saved)} />}
+          <Button label={task ? 'Update task' : 'Add to list'} onPress={submit} />
+        </>
+      }
     >
       <FormText control={control} name="title" label="Title" />
       <Field label="Type">
@@ -104,6 +115,13 @@ export function TaskSheet({ task, onSave, onClose }: Props): ReactElement {
         </Row>
       </Field>
       <Column style={styles.settings}>{settings[type.value]}</Column>
+      <FormText
+        control={control}
+        name="instructions"
+        label="Instructions (optional)"
+        hint="Shown to the installer and the reviewer, such as what a good photo shows."
+        multiline
+      />
     </FormSheet>
   );
 }

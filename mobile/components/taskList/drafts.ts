@@ -9,12 +9,14 @@ import * as z from 'zod';
 import { wholeNumber } from '@/components/editing/wholeNumber';
 import { TASK_TYPE } from '@/constants/taskTypes';
 import { capitalized } from '@/services/format';
+import { newId } from '@/services/ids';
 
-/** A task in an editor. `key` follows it through reordering; only a job's saved tasks have an `id`. */
+/** A task in an editor. `key` follows it through reordering; only a saved task has an `id`. */
 export type TaskDraft = TaskDefinition & { key: string };
 
-export function draftOf(task: TaskDefinition & { id: string }): TaskDraft {
-  return { ...taskDefinitionInput.parse(task), key: task.id };
+/** A job's or a template's fields, as its form holds them. */
+export function withDrafts<Fields extends { tasks: TaskDefinition[] }>(fields: Fields): Fields {
+  return { ...fields, tasks: fields.tasks.map((task): TaskDraft => ({ ...task, key: task.id ?? newId() })) };
 }
 
 export function taskSummary({ type, config }: TaskDefinition): string {
@@ -37,6 +39,7 @@ export function taskSummary({ type, config }: TaskDefinition): string {
 /** The task sheet's fields. It keeps those of every type, so trying another type loses nothing. */
 export interface TaskFields {
   title: string;
+  instructions: string;
   type: TaskType;
   config: Record<'items' | 'minPhotos' | 'maxPhotos' | 'deviceCategory', string>;
 }
@@ -52,6 +55,7 @@ export function fieldsOf(task: TaskDefinition | undefined): TaskFields {
   const { items, minPhotos, maxPhotos, deviceCategory } = { ...BLANK_CONFIG, ...task?.config };
   return {
     title: task?.title ?? '',
+    instructions: task?.instructions ?? '',
     type: task?.type ?? 'checklist',
     config: {
       items: items.join('\n'),

@@ -1,27 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Template, templateInput } from '@smart-home/domain/schemas/template';
+import { templateFields } from '@smart-home/domain/rules/merging';
+import { type Template, type TemplateInput, templateInput } from '@smart-home/domain/schemas/template';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
+import type * as z from 'zod';
 import { DeleteButton } from '@/components/editing/DeleteButton';
 import { SaveButton } from '@/components/editing/SaveButton';
+import { useEditSubmit } from '@/components/editing/useEditSubmit';
 import { useLeaveGuard } from '@/components/editing/useLeaveGuard';
 import { useRequestKey } from '@/components/editing/useRequestKey';
-import { draftOf } from '@/components/taskList/drafts';
+import { withDrafts } from '@/components/taskList/drafts';
 import { TaskListEditor } from '@/components/taskList/TaskListEditor';
 import { FormText } from '@/components/ui/FormText';
 import { Pane } from '@/components/ui/Screen';
-import { useSubmit } from '@/hooks/useSubmit';
-import { createTemplate, deleteTemplate, updateTemplate } from '@/queries/templates';
+import { createTemplate, deleteTemplate, readTemplate, updateTemplate } from '@/queries/templates';
 import { goBack } from '@/services/navigation';
 
+const toForm: (fields: TemplateInput) => z.input<typeof templateInput> = withDrafts;
+
 export function TemplateForm({ template }: { template?: Template }): ReactElement {
-  const [defaultValues] = useState(() => ({
-    name: template?.name ?? '',
-    tasks: template?.tasks.map(draftOf) ?? [],
-  }));
-  const form = useForm({ resolver: zodResolver(templateInput), defaultValues });
+  const [opened] = useState(() => (template ? templateFields(template) : { name: '', tasks: [] }));
+  const form = useForm({ resolver: zodResolver(templateInput), defaultValues: toForm(opened) });
   const { question, release } = useLeaveGuard(form.formState.isDirty);
   const scrollRef = useAnimatedRef<ScrollView>();
   const key = useRequestKey();
@@ -30,9 +31,16 @@ export function TemplateForm({ template }: { template?: Template }): ReactElemen
     release();
     goBack('/templates');
   };
-  const saving = useSubmit(form, (values) =>
-    (template ? updateTemplate(template.id, values) : createTemplate(values, key)).then(finish),
-  );
+  const saving = useEditSubmit(form, {
+    opened,
+    read: async () => (template ? templateFields(await readTemplate(template.id)) : opened),
+    toForm,
+    send: ({ base, ...changed }) =>
+      (template
+        ? updateTemplate(template.id, { ...changed, base })
+        : createTemplate({ ...opened, ...changed }, key)
+      ).then(finish),
+  });
 
   return (
     <Pane scrollRef={scrollRef} footer={<SaveButton label="Save template" {...saving} />}>
@@ -51,6 +59,7 @@ export function TemplateForm({ template }: { template?: Template }): ReactElemen
           onDelete={(deleteKey) => deleteTemplate(template.id, deleteKey).then(finish)}
         />
       )}
+      {saving.conflictSheet}
       {question}
     </Pane>
   );

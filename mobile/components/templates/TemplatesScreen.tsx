@@ -22,7 +22,7 @@ export function TemplatesScreen(): ReactElement {
   const templates = useTemplates();
   const firstSync = useFirstSync();
   const online = useOnline();
-  // No event announces a colleague's new template.
+  // With no socket, a colleague's new template would wait for the next poll.
   useEffect(() => void syncNow(), []);
   return (
     <Screen
