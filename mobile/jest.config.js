@@ -9,6 +9,7 @@ function project({ watchPlugins, ...preset }) {
     ),
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [...preset.setupFiles, '<rootDir>/testing/nativeModules.ts'],
+    setupFilesAfterEnv: [...(preset.setupFilesAfterEnv ?? []), '<rootDir>/testing/modalWatch.tsx'],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^lucide-react-native/icons/(.*)$':
