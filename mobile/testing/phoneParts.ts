@@ -59,7 +59,10 @@ export const imageManipulator = {
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
     manipulate(uri: string) {
-      const saveAsync = async () => (files.set('cache/saved.jpg', files.get(uri)), { uri: 'cache/saved.jpg' });
+      const saveAsync = async () => (
+        files.set('cache/saved.jpg', files.get(uri)),
+        { uri: 'cache/saved.jpg' }
+      );
       return { release() {}, renderAsync: async () => ({ width: 64, height: 48, saveAsync, release() {} }) };
     },
   },

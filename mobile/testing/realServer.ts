@@ -17,7 +17,7 @@ export async function startRealServer() {
   };
   const details = await nextMessage();
 
-  jest.replaceProperty(Constants, 'expoConfig', { ...Constants.expoConfig, extra: { apiUrl: details.url } });
+  Constants.expoConfig.extra = { apiUrl: details.url };
   // The phone's fetch is a native module. Node's own takes its place.
   const nodeFetch = runInThisContext('fetch');
   let signal = true;

@@ -7,7 +7,8 @@ export const press = async (name: string | RegExp, role = 'button') =>
 export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
-export const see = async (text: string | RegExp) => expect((await screen.findAllByText(text))[0]).toBeVisible();
+export const see = async (text: string | RegExp) =>
+  expect((await screen.findAllByText(text))[0]).toBeVisible();
 
 /** Stands in for Android's Back, which asks the newest listener first. Call it before rendering. */
 export function watchBack() {

@@ -25,7 +25,8 @@ afterAll(async () => {
   await server.stop();
 });
 
-const serverHas = (status) => waitFor(async () => expect((await server.job()).status).toBe(status), { interval: 200 });
+const serverHas = (status) =>
+  waitFor(async () => expect((await server.job()).status).toBe(status), { interval: 200 });
 
 async function signIn(email) {
   await type('Email', email);
@@ -41,6 +42,8 @@ async function fromMenu(row) {
 
 test('a unit goes from sign-in through its tasks and a review to move-in', async () => {
   const back = watchBack();
+  // Replies and timers arrive when they will, not inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   // Expo Router's renderRouter would stop the clock, which a real server does not share.
   render(<ExpoRoot context={getMockContext('./app')} location="/" />);
   await signIn(server.installer);
@@ -62,14 +65,15 @@ test('a unit goes from sign-in through its tasks and a review to move-in', async
   await see('1 of 1');
   await back();
   await press('Done');
-  await see('Connect to pair');
+  await press('Finish and upload later');
+  await type('Note', 'Fitted');
 
   server.setSignal(true);
+  await screen.findByRole('button', { name: 'Synced' });
+  await press('Done');
   await type('Serial or code', 'LK-20419');
   await press('Pair device');
   await press(/^(Next task|Continue)$/);
-  await type('Note', 'Fitted');
-  await press('Done');
   await press('Submit for QA');
   await serverHas('submitted');
   await press('Back to Today');
@@ -104,5 +108,9 @@ test('a unit goes from sign-in through its tasks and a review to move-in', async
   await see('Resident moved in');
 
   const { status, tasks } = await server.job();
-  expect([status, tasks[1].photos[0].uploadState, tasks[3].result.text]).toEqual(['completed', 'uploaded', 'Fitted']);
+  expect([status, tasks[1].photos[0].uploadState, tasks[3].result.text]).toEqual([
+    'completed',
+    'uploaded',
+    'Fitted',
+  ]);
 }, 600_000);
