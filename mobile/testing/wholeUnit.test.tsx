@@ -83,11 +83,17 @@ test('a unit goes from sign-in through its tasks and a review to move-in', async
   await fromMenu(/^Team/);
   await press('Invite a member');
   await type('Email', 'noor@example.com');
-  await back();
-  await press('Keep editing');
   await press('Send invite');
   await screen.findByLabelText('Invite link');
   await back();
+
+  await fromMenu('Templates');
+  await press('New template');
+  await press('Add task');
+  await type('Title', 'Test the bell');
+  await back();
+  await press('Discard');
+  await press('Back');
 
   await fromMenu(/^QA Queue/);
   await press(/Unit 101/);
