@@ -1,22 +1,19 @@
+import accents400 from '@fontsource/inter/files/inter-latin-ext-400-normal.woff2';
+import accents600 from '@fontsource/inter/files/inter-latin-ext-600-normal.woff2';
+import accents700 from '@fontsource/inter/files/inter-latin-ext-700-normal.woff2';
+import latin400 from '@fontsource/inter/files/inter-latin-400-normal.woff2';
+import latin600 from '@fontsource/inter/files/inter-latin-600-normal.woff2';
+import latin700 from '@fontsource/inter/files/inter-latin-700-normal.woff2';
+import vietnamese400 from '@fontsource/inter/files/inter-vietnamese-400-normal.woff2';
+import vietnamese600 from '@fontsource/inter/files/inter-vietnamese-600-normal.woff2';
+import vietnamese700 from '@fontsource/inter/files/inter-vietnamese-700-normal.woff2';
 import ranges from '@fontsource/inter/unicode.json';
 
 // A browser fetches a part only when a letter in its range is drawn. Other scripts use the system's font.
 const PARTS: Record<string, Partial<Record<keyof typeof ranges, string>>> = {
-  'Inter-Regular': {
-    'latin-ext': require('@fontsource/inter/files/inter-latin-ext-400-normal.woff2'),
-    vietnamese: require('@fontsource/inter/files/inter-vietnamese-400-normal.woff2'),
-    latin: require('@fontsource/inter/files/inter-latin-400-normal.woff2'),
-  },
-  'Inter-SemiBold': {
-    'latin-ext': require('@fontsource/inter/files/inter-latin-ext-600-normal.woff2'),
-    vietnamese: require('@fontsource/inter/files/inter-vietnamese-600-normal.woff2'),
-    latin: require('@fontsource/inter/files/inter-latin-600-normal.woff2'),
-  },
-  'Inter-Bold': {
-    'latin-ext': require('@fontsource/inter/files/inter-latin-ext-700-normal.woff2'),
-    vietnamese: require('@fontsource/inter/files/inter-vietnamese-700-normal.woff2'),
-    latin: require('@fontsource/inter/files/inter-latin-700-normal.woff2'),
-  },
+  'Inter-Regular': { 'latin-ext': accents400, vietnamese: vietnamese400, latin: latin400 },
+  'Inter-SemiBold': { 'latin-ext': accents600, vietnamese: vietnamese600, latin: latin600 },
+  'Inter-Bold': { 'latin-ext': accents700, vietnamese: vietnamese700, latin: latin700 },
 };
 
 for (const [family, parts] of Object.entries(PARTS)) {

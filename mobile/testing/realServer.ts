@@ -8,7 +8,7 @@ const ROOT = join(__dirname, '../..');
 
 /** Starts the real server and points the app at it. Call it before any of the app's modules is loaded. */
 export async function startRealServer() {
-  const child = fork('e2e/support/nativeServer.ts', { cwd: ROOT, execArgv: ['--import', 'tsx'] });
+  const child = fork('e2e/nativeServer.ts', { cwd: ROOT, execArgv: ['--import', 'tsx'] });
   const exited = once(child, 'exit');
   const nextMessage = async () => {
     const [message] = await Promise.race([once(child, 'message'), exited.then(() => [])]);

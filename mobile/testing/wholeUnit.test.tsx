@@ -13,7 +13,7 @@ jest.mock('expo-image-picker', () => jest.requireActual('./phoneParts').imagePic
 jest.mock('expo-secure-store', () => jest.requireActual('./phoneParts').secureStore);
 
 // With a cold cache, opening a screen also compiles it.
-configure({ asyncUtilTimeout: Number(process.env.WAIT ?? 120_000) });
+configure({ asyncUtilTimeout: 120_000 });
 
 let server;
 beforeAll(async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+// eslint-disable-next-line no-restricted-imports -- the last test shows that the watch on Modals works
 import { Modal, TextInput } from 'react-native';
 import { modals } from '@/testing/modalWatch';
 import { watchBack } from '@/testing/steps';

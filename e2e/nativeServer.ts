@@ -1,6 +1,6 @@
 // A real server with a crew and one unit, for the app's Jest run, which starts this in a process of its own.
-import { createCrew, PASSWORD, TASKS, testJpeg } from '../../server/src/testing/crew';
-import { startTestServer } from '../../server/src/testing/server';
+import { createCrew, PASSWORD, TASKS, testJpeg } from '../server/src/testing/crew';
+import { startTestServer } from '../server/src/testing/server';
 
 // From midday, the crew's day cannot end during the run.
 const server = await startTestServer({ now: '2027-03-10T18:00:00Z' });
