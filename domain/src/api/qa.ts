@@ -1,6 +1,6 @@
 import { listOf } from '../schemas/fields';
 import { jobDetailSchema, jobSchema } from '../schemas/job';
-import { blockedTaskSchema, judgedReviewSchema, qaQuery } from '../schemas/qa';
+import { blockedTaskSchema, evidenceLogSchema, qaQuery } from '../schemas/qa';
 import { reviewInput } from '../schemas/review';
 import type { Routes } from './route';
 
@@ -20,14 +20,14 @@ export const qaRoutes = {
     reply: listOf(blockedTaskSchema),
   },
   'POST /jobs/:id/review': {
-    summary: 'Approve or reject each task of a submitted job',
+    summary: 'Approve or reject each task of a submitted job. A task with no verdict is approved, unless it is flagged.',
     access,
     body: reviewInput,
     reply: jobDetailSchema,
   },
   'GET /jobs/:id/reviews': {
-    summary: 'List a job’s decisions, each with the tasks as they were judged',
+    summary: 'List a job’s decisions and send-backs, each with the tasks as they were judged',
     access: 'installer',
-    reply: listOf(judgedReviewSchema),
+    reply: evidenceLogSchema,
   },
 } satisfies Routes;

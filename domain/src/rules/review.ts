@@ -1,14 +1,17 @@
+import type { HistoryEntry } from '../schemas/history';
 import type { JobDetail } from '../schemas/job';
-import type { Review, ReviewInput, Verdict } from '../schemas/review';
+import type { Review, ReviewInput, Verdict, VerdictInput } from '../schemas/review';
 import type { Task } from '../schemas/task';
 import { findTask, installTasks, withTasks } from './jobs';
+import { LIMITS } from './limits';
 import { Refusal } from './refusal';
+import { forRework } from './rework';
 import { assertRound } from './rounds';
-import { type Actor, reopen } from './tasks';
+import type { Actor } from './tasks';
 
 /**
  * One QA decision. Tasks with no verdict count as approved; one rejected task rejects the job.
- * The decision is appended to `reviews`.
+ * The decision is appended to `reviews`. See `flags.ts` for the tasks that need a verdict.
  */
 export function reviewJob(job: JobDetail, input: ReviewInput, actor: Actor): JobDetail {
   assertUndecided(job, input.reviewRound);
@@ -30,6 +33,7 @@ export function reviewJob(job: JobDetail, input: ReviewInput, actor: Actor): Job
   const completes = outcome === 'approved' && tasks.every(({ status }) => status === 'done');
   return {
     ...withTasks(job, tasks),
+    assigneeId: (outcome === 'rejected' && input.assigneeId) || job.assigneeId,
     status: completes ? 'completed' : outcome,
     completedAt: completes ? actor.now : null,
     reviewRound: review.round,
@@ -47,13 +51,30 @@ function assertUndecided(job: JobDetail, seenRound: number): void {
   if (job.status !== 'submitted') throw new Refusal('wrong_state', 'This job is not waiting for QA');
 }
 
-/** A rejection needs a comment: names the first task whose rejection has none. */
-export function commentProblem(job: JobDetail, given: ReviewInput['verdicts']): string | undefined {
-  const silent = given.find(({ verdict, comment }) => verdict === 'rejected' && !comment?.trim());
-  return silent && `Say what to redo in “${findTask(job, silent.taskId).title}”`;
+/** A rejection needs a comment that fits: names the first task whose rejection has none. */
+export function commentProblem(job: JobDetail, given: VerdictInput[]): string | undefined {
+  for (const { taskId, verdict, comment } of given) {
+    if (verdict !== 'rejected') continue;
+    const { title } = findTask(job, taskId);
+    if (!comment?.trim()) return `Say what to redo in “${title}”`;
+    if (comment.length > LIMITS.comment) {
+      return `Shorten the comment on “${title}” to ${LIMITS.comment} characters`;
+    }
+  }
+  return undefined;
 }
 
-function fullVerdicts(job: JobDetail, given: ReviewInput['verdicts']): Verdict[] {
+/** The exceptions that no review has seen yet. */
+export function sinceLastReview({ history, reviews }: JobDetail): HistoryEntry[] {
+  return history.filter(({ round }) => round >= (reviews.at(-1)?.round ?? 0));
+}
+
+/** Nobody would see a task that is sent back. */
+export function lacksInstaller(job: Pick<JobDetail, 'assigneeId' | 'needsReassigning'>): boolean {
+  return job.assigneeId === null || job.needsReassigning;
+}
+
+function fullVerdicts(job: JobDetail, given: VerdictInput[]): Verdict[] {
   const tasks = installTasks(job);
   const byTask = new Map(given.map((verdict) => [verdict.taskId, verdict]));
   if (byTask.size < given.length) throw new Refusal('invalid_input', 'A task has more than one verdict');
@@ -62,14 +83,22 @@ function fullVerdicts(job: JobDetail, given: ReviewInput['verdicts']): Verdict[]
   }
   const problem = commentProblem(job, given);
   if (problem) throw new Refusal('invalid_input', problem);
-  return tasks.map(({ id, title }) => {
-    const { verdict = 'approved', comment, photoIds } = byTask.get(id) ?? {};
-    return { taskId: id, title, verdict, comment: comment || null, ...(photoIds && { photoIds }) };
-  });
+  return tasks.map((task) => fullVerdict(task, byTask.get(task.id)));
+}
+
+function fullVerdict({ id, title, photos }: Task, given: VerdictInput | undefined): Verdict {
+  const { verdict = 'approved', comment, photoIds: marked = [] } = given ?? {};
+  const full = { taskId: id, title, verdict, comment: comment || null };
+  if (marked.length === 0) return full;
+  const photoIds = photos.map((photo) => photo.id).filter((photoId) => marked.includes(photoId));
+  if (verdict !== 'rejected' || photoIds.length < new Set(marked).size) {
+    throw new Refusal('invalid_input', `Only the photos of “${title}” can be marked, and only to reject it`);
+  }
+  return { ...full, photoIds };
 }
 
 function judge(task: Task, { verdict, comment }: Verdict, now: string): Task {
   return verdict === 'rejected'
-    ? reopen({ ...task, qaComment: comment }, now)
+    ? forRework(task, comment, now)
     : { ...task, verdict, qaComment: null };
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, pageQuery } from './fields';
+import { id, listOf, pageQuery } from './fields';
 import { jobSchema } from './job';
 import { reviewSchema } from './review';
 import { taskSchema } from './task';
@@ -16,6 +16,10 @@ export const blockedTaskSchema = z.object({
 });
 export type BlockedTask = z.infer<typeof blockedTaskSchema>;
 
-/** A decision, with the tasks as they were when it was made. */
-export const judgedReviewSchema = reviewSchema.extend({ evidence: z.array(taskSchema) });
-export type JudgedReview = z.infer<typeof judgedReviewSchema>;
+const evidence = z.array(taskSchema);
+
+/** Each decision and each send-back, with its tasks as they were at that moment. */
+export const evidenceLogSchema = listOf(reviewSchema.extend({ evidence })).extend({
+  sentBack: z.array(z.object({ round: z.int(), evidence })),
+});
+export type EvidenceLog = z.infer<typeof evidenceLogSchema>;

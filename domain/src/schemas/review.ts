@@ -32,11 +32,15 @@ const verdictInput = z.object({
   verdict,
   comment: text(LIMITS.comment).trim().nullish(),
   photoIds: z.array(id).max(LIMITS.photosPerTask).optional(),
+  /** The flags that an approval was given in sight of. Left out, it covers any. */
+  flagsSeen: z.array(text(64)).max(20).optional(),
 });
 export type VerdictInput = z.infer<typeof verdictInput>;
 
 export const reviewInput = z.object({
   reviewRound: round,
   verdicts: z.array(verdictInput).max(LIMITS.tasksPerJob),
+  /** Who does the rework, where the decision sends a task back. */
+  assigneeId: id.optional(),
 });
 export type ReviewInput = z.infer<typeof reviewInput>;
