@@ -20,7 +20,8 @@ export const qaRoutes = {
     reply: listOf(blockedTaskSchema),
   },
   'POST /jobs/:id/review': {
-    summary: 'Approve or reject each task of a submitted job. A task with no verdict is approved, unless it is flagged.',
+    summary:
+      'Approve or reject each task of a submitted job. A task with no verdict is approved, unless it is flagged.',
     access,
     body: reviewInput,
     reply: jobDetailSchema,

@@ -5,7 +5,9 @@ import type { ReviewInput } from '../schemas/review';
 export function wasSentBackWith(job: JobDetail, taskId: string, comment: string, writtenIn: number): boolean {
   const said = [
     ...job.reviews.flatMap(({ round, verdicts }) => verdicts.map((verdict) => ({ ...verdict, round }))),
-    ...job.history.flatMap((entry) => (entry.kind === 'sent_back' ? { ...entry, comment: entry.reason } : [])),
+    ...job.history.flatMap((entry) =>
+      entry.kind === 'sent_back' ? { ...entry, comment: entry.reason } : [],
+    ),
   ];
   return said.some(
     (each) => each.round > writtenIn && each.taskId === taskId && each.comment?.includes(comment.trim()),

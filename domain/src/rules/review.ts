@@ -98,7 +98,5 @@ function fullVerdict({ id, title, photos }: Task, given: VerdictInput | undefine
 }
 
 function judge(task: Task, { verdict, comment }: Verdict, now: string): Task {
-  return verdict === 'rejected'
-    ? forRework(task, comment, now)
-    : { ...task, verdict, qaComment: null };
+  return verdict === 'rejected' ? forRework(task, comment, now) : { ...task, verdict, qaComment: null };
 }

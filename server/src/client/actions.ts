@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { TaskEditInput } from '@smart-home/domain/edits/task';
+import { installTasks } from '@smart-home/domain/rules/jobs';
 import { ticks } from '@smart-home/domain/rules/tasks';
 import type { RegisterInput, Role } from '@smart-home/domain/schemas/account';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
@@ -100,6 +101,24 @@ export async function finishTask(
     case 'move_in':
       throw new Error('POST /move-ins finishes a move-in task');
   }
+}
+
+/** Decides on a submitted job: sends back the tasks in `comments`, by task id, and approves each of the others. */
+export async function reviewUnit(
+  manager: MemberClient,
+  id: string,
+  comments: Record<string, string> = {},
+): Promise<JobDetail> {
+  const job = await manager.call('GET /jobs/:id', { id });
+  const verdicts = installTasks(job).map(({ id: taskId }) => {
+    const comment = comments[taskId];
+    return {
+      taskId,
+      comment,
+      verdict: comment === undefined ? ('approved' as const) : ('rejected' as const),
+    };
+  });
+  return manager.call('POST /jobs/:id/review', { id, body: { reviewRound: job.reviewRound, verdicts } });
 }
 
 /** Adds one unit to a project, and gives its job's id. */

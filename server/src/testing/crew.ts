@@ -7,7 +7,14 @@ import type { Job, JobDetail } from '@smart-home/domain/schemas/job';
 import type { Project } from '@smart-home/domain/schemas/project';
 import type { TaskDefinition } from '@smart-home/domain/schemas/taskDefinition';
 import sharp from 'sharp';
-import { addUnit, type Evidence, finishTask, inviteMember, registerAdmin } from '../client/actions';
+import {
+  addUnit,
+  type Evidence,
+  finishTask,
+  inviteMember,
+  registerAdmin,
+  reviewUnit,
+} from '../client/actions';
 import type { MemberClient } from '../client/apiClient';
 import { STAND_IN_JOIN_MS, STAND_IN_KEY } from '../platform/standIn';
 import type { TestServer } from './server';
@@ -142,14 +149,6 @@ export async function createCrew(
       const { reviewRound } = await finishTasks(job, worker);
       return worker.call('POST /jobs/:id/submit', { id: job.id, body: { reviewRound } });
     },
-    async review({ id }, rejections = {}) {
-      const { reviewRound } = await manager.call('GET /jobs/:id', { id });
-      const verdicts = Object.entries(rejections).map(([taskId, comment]) => ({
-        taskId,
-        verdict: 'rejected' as const,
-        comment,
-      }));
-      return manager.call('POST /jobs/:id/review', { id, body: { reviewRound, verdicts } });
-    },
+    review: ({ id }, rejections) => reviewUnit(manager, id, rejections),
   };
 }

@@ -7,6 +7,7 @@ import { photos } from './005_photos';
 import { platform } from './006_platform';
 import { accounts } from './007_accounts';
 import { planning } from './008_planning';
+import { sentBack } from './009_sent_back';
 import type { Engine, Step } from './step';
 
 /** They run in the order of their names. Never edit or rename one that has been released. */
@@ -19,6 +20,7 @@ const STEPS: Record<string, Step> = {
   '006_platform': platform,
   '007_accounts': accounts,
   '008_planning': planning,
+  '009_sent_back': sentBack,
 };
 
 export function migrations(engine: Engine): Record<string, Migration> {

@@ -70,5 +70,7 @@ export interface JobTables {
     /** The tasks as they were judged, without members' names. */
     evidence: Json;
   };
+  /** A task as it was when a manager sent it back. */
+  sentBack: { jobId: string; round: number; evidence: Json };
   history: Omit<HistoryEntry, 'memberName'> & { jobId: string; position: number };
 }

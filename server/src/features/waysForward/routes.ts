@@ -8,6 +8,7 @@ import { transaction } from '../../http/transaction';
 import { lockJobFor, lockJobOfTask, readSelection } from '../jobs/access';
 import { loadJob } from '../jobs/load';
 import { saveJob } from '../jobs/save';
+import { keepSentBack } from '../qa/evidence';
 import { acceptEdit } from '../tasks/accept';
 import { listBlockedUnits } from './blockedUnits';
 import { waiveMoveIns } from './waiveMoveIns';
@@ -18,7 +19,11 @@ function ruling<Body>(
 ): (request: MemberRequest & { id: string; body: Body }) => Promise<JobDetail> {
   return transaction({
     load: ({ tx, caller, id }) => lockJobOfTask(tx, caller, id),
-    act: ({ tx, id, body, actor }, job) => saveJob(tx, job, rule(job, id, body, actor)),
+    async act({ tx, id, body, actor }, job) {
+      const ruled = rule(job, id, body, actor);
+      await keepSentBack(tx, job, ruled);
+      await saveJob(tx, job, ruled);
+    },
     reply: ({ db }, _, job) => loadJob(db, job.id),
   });
 }
