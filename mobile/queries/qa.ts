@@ -1,28 +1,22 @@
+import { holdsDecision } from '@smart-home/domain/rules/decided';
 import type { Job, JobDetail } from '@smart-home/domain/schemas/job';
-import type { BlockedTask, JudgedReview } from '@smart-home/domain/schemas/qa';
+import type { EvidenceLog } from '@smart-home/domain/schemas/qa';
+import type { ReviewInput } from '@smart-home/domain/schemas/review';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { refreshJob, storeJob } from '@/services/edits';
+import { currentJob, refreshJob, storeJob } from '@/services/edits';
 import { api } from '@/services/http';
+import { RequestError } from '@/services/sync/requestError';
 import { useQaProperty } from '@/stores/qa';
-import { type Body, invalidate, LIVE } from './client';
+import { invalidate, LIVE } from './client';
 import { type PagedList, usePagedList } from './paging';
 
 const QA = 'qa';
 
 export function useQaQueue(): PagedList<Job> {
-  const filter = useQaProperty();
+  const propertyId = useQaProperty();
   return usePagedList(
-    [QA, 'queue', filter],
-    (page) => api('GET /qa/queue', { query: { ...filter, ...page } }),
-    LIVE,
-  );
-}
-
-export function useBlockedTasks(): PagedList<BlockedTask> {
-  const filter = useQaProperty();
-  return usePagedList(
-    [QA, 'blocked', filter],
-    (page) => api('GET /qa/blocked', { query: { ...filter, ...page } }),
+    [QA, 'queue', propertyId],
+    (page) => api('GET /qa/queue', { query: { propertyId, ...page } }),
     LIVE,
   );
 }
@@ -32,33 +26,33 @@ export function useQaCount(enabled: boolean): number | undefined {
   return useQuery({ queryKey: [QA, 'count'], queryFn, enabled, meta: LIVE }).data;
 }
 
-/** The decision before this round, with the evidence that it judged. A past decision never changes. */
-export function useEarlierReview({ id, reviewRound }: Job): JudgedReview | undefined {
+/** What a job's decisions and send-backs were made on. It changes only with the job's round. */
+export function useEvidenceLog({ id, reviewRound }: Job, enabled = true): UseQueryResult<EvidenceLog> {
   return useQuery({
-    queryKey: ['reviews', id, reviewRound],
+    queryKey: ['evidence', id, reviewRound],
     queryFn: () => api('GET /jobs/:id/reviews', { id }),
-    enabled: reviewRound > 0,
-    staleTime: Infinity,
-  }).data?.items.find(({ round }) => round === reviewRound);
-}
-
-/** A job's decisions, each with the evidence that it judged. A past decision never changes. */
-export function useJudgedReviews({ id, reviews }: JobDetail): UseQueryResult<JudgedReview[]> {
-  return useQuery({
-    queryKey: ['reviews', id, 'after', reviews.length],
-    queryFn: async () => (await api('GET /jobs/:id/reviews', { id })).items,
+    enabled,
     staleTime: Infinity,
   });
 }
 
-export async function reviewJob(id: string, body: Body<'POST /jobs/:id/review'>): Promise<void> {
+/** Gives the decided job, for `keepDecision`. */
+export async function sendDecision(id: string, body: ReviewInput, memberId: string): Promise<JobDetail> {
   try {
-    storeJob(await api('POST /jobs/:id/review', { id, body }));
+    return await api('POST /jobs/:id/review', { id, body });
   } catch (error) {
     // Another manager may have decided first, or only the reply was lost. The job says which.
-    void refreshJob(id);
-    throw error;
-  } finally {
+    await refreshJob(id);
     void invalidate(QA);
+    const job = currentJob(id);
+    const refused = error instanceof RequestError && error.status >= 400 && error.status < 500;
+    if (job && !refused && holdsDecision(job, body, memberId)) return job;
+    throw error;
   }
+}
+
+/** A step of its own, so that the next unit can be drawn first. */
+export function keepDecision(decided: JobDetail): void {
+  storeJob(decided);
+  void invalidate(QA);
 }

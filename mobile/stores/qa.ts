@@ -1,44 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Verdict } from '@smart-home/domain/schemas/review';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { useSession } from './session';
+import { useMember } from './session';
 
-/** A verdict in progress. The comment is kept when the manager flips to Approve and back. */
-export interface Mark {
-  verdict: Verdict['verdict'];
-  comment: string;
-}
-
-export type Marks = Partial<Record<string, Mark>>;
-
-const MOST_DRAFTS = 50;
-
-/** Marks by task, for each review in progress, most recently touched last. */
-export const useDrafts = create(
-  persist<{ drafts: Record<string, Marks> }>(() => ({ drafts: {} }), {
-    name: 'verdicts',
+const useFilters = create(
+  persist<{ propertyIds: Partial<Record<string, string>> }>(() => ({ propertyIds: {} }), {
+    name: 'qaFilter',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
 
-/** Marks belong to one manager and one round of one job. */
-export function draftKey(memberId: string, job: { id: string; reviewRound: number }): string {
-  return `${memberId}/${job.id}/${job.reviewRound}`;
+/** The queue's property filter, which the next unit follows too. Each manager has their own. */
+export function useQaProperty(): string | undefined {
+  const { id } = useMember();
+  return useFilters(({ propertyIds }) => propertyIds[id]);
 }
 
-/** Changes one task's mark, or with none forgets the whole draft. */
-export function setDraft(key: string, change?: Marks): void {
-  useDrafts.setState(({ drafts: { [key]: marks, ...others } }) => {
-    const kept = Object.fromEntries(Object.entries(others).slice(-MOST_DRAFTS));
-    return { drafts: change ? { ...kept, [key]: { ...marks, ...change } } : kept };
-  });
+export function setQaProperty(memberId: string, propertyId: string | undefined): void {
+  useFilters.setState(({ propertyIds }) => ({ propertyIds: { ...propertyIds, [memberId]: propertyId } }));
 }
-
-/** The queue's property filter, which "Next job" follows too. */
-export const useQaProperty = create<{ propertyId: string | undefined }>(() => ({ propertyId: undefined }));
-
-useSession.subscribe(({ member }, before) => {
-  if (member?.id !== before.member?.id) useQaProperty.setState({ propertyId: undefined });
-});

@@ -4,8 +4,7 @@ import type { Task, TaskOf } from '@smart-home/domain/schemas/task';
 import type { TroubleshootLog } from '@smart-home/domain/schemas/troubleshoot';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import type { ReactElement } from 'react';
-import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import type { ReactElement, ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
@@ -14,22 +13,22 @@ import { tones } from '@/constants/theme';
 import { dateTime } from '@/services/format';
 import { useOrganization } from '@/stores/session';
 
-/** What the installer did on a task. */
-export function Evidence({ task }: { task: Task }): ReactElement {
+/** What the installer did on a task. `photos` are its tiles. */
+export function Evidence({ task, photos }: { task: Task; photos: ReactNode }): ReactElement {
   return (
     <Column gap="sm">
-      {evidenceOfType(task)}
+      {evidenceOfType(task, photos)}
       {task.result?.text ? <AppText selectable>{task.result.text}</AppText> : null}
     </Column>
   );
 }
 
-function evidenceOfType(task: Task): ReactElement | null {
+function evidenceOfType(task: Task, photos: ReactNode): ReactNode {
   switch (task.type) {
     case 'checklist':
       return <Ticks task={task} />;
     case 'photo':
-      return <PhotoGrid photos={task.photos} title={task.title} />;
+      return photos;
     case 'pairing':
       return <Pairings task={task} />;
     case 'note':

@@ -7,13 +7,14 @@ import { Frame, Pane } from '@/components/ui/Screen';
 import { color, size } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
 import { QueuePane } from './QueuePane';
-import { ReviewPane } from './ReviewPane';
+import { ReviewDeck } from './ReviewDeck';
 
 /** The queue and a review: one at a time on a phone, side by side on a wide screen. */
 export function QaScreen(): ReactElement {
   const { jobId } = useLocalSearchParams<{ jobId?: string }>();
   const wide = useWide();
-  const open = (id: string): void => (jobId ? router.setParams({ jobId: id }) : router.push(`/qa/${id}`));
+  // Beside the queue a review opens in place, so the list keeps its position.
+  const open = (id: string): void => (jobId || wide ? router.setParams({ jobId: id }) : router.push(`/qa/${id}`));
   const reviewOnly = jobId !== undefined && !wide;
   return (
     <Frame title={reviewOnly ? 'Review' : 'QA Queue'} back={reviewOnly ? '/qa' : undefined}>
@@ -24,7 +25,7 @@ export function QaScreen(): ReactElement {
           </View>
         )}
         {jobId ? (
-          <ReviewPane key={jobId} jobId={jobId} onOpen={open} />
+          <ReviewDeck jobId={jobId} onOpen={open} />
         ) : (
           wide && (
             <Pane>

@@ -1,5 +1,3 @@
-import type { Job } from '@smart-home/domain/schemas/job';
-import type { BlockedTask } from '@smart-home/domain/schemas/qa';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,12 +8,16 @@ import { Column } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Pane } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
+import { BlockedList } from '@/components/waysForward/BlockedList';
 import { space } from '@/constants/theme';
 import { usePreloadedJob } from '@/queries/jobs';
 import { useProperties } from '@/queries/projects';
-import { useBlockedTasks, useQaQueue } from '@/queries/qa';
-import { useQaProperty } from '@/stores/qa';
-import { BlockedCard, QueueCard } from './QueueCards';
+import { useQaQueue } from '@/queries/qa';
+import { useBlockedCount } from '@/queries/waysForward';
+import { setQaProperty, useQaProperty } from '@/stores/qa';
+import { useMember } from '@/stores/session';
+import { QueueCard } from './QueueCard';
+import { UnsentReminders } from './UnsentReminders';
 
 interface Props {
   openId: string | undefined;
@@ -26,11 +28,11 @@ const counted = (label: string, total: number | undefined): string => (total ? `
 
 export function QueuePane({ openId, onOpen }: Props): ReactElement {
   const [tab, setTab] = useState<'queue' | 'blocked'>('queue');
-  const { propertyId } = useQaProperty();
+  const { id: memberId } = useMember();
+  const propertyId = useQaProperty();
   const properties = useProperties().data;
   const queue = useQaQueue();
-  const blocked = useBlockedTasks();
-  const list = tab === 'queue' ? queue : blocked;
+  const blocked = useBlockedCount(true, propertyId);
 
   // The first job is nearly always the one that is opened.
   usePreloadedJob(queue.data?.[0]);
@@ -45,45 +47,39 @@ export function QueuePane({ openId, onOpen }: Props): ReactElement {
           onChange={setTab}
           options={[
             { value: 'queue', label: counted('To review', queue.total) },
-            { value: 'blocked', label: counted('Blocked', blocked.total), tone: 'pending' },
+            { value: 'blocked', label: counted('Blocked', blocked), tone: 'pending' },
           ]}
         />
         <PropertyChips
           properties={properties}
           value={propertyId}
-          onChange={(id) => useQaProperty.setState({ propertyId: id })}
+          onChange={(id) => setQaProperty(memberId, id)}
         />
+        <UnsentReminders exceptId={openId} onOpen={onOpen} />
       </Column>
-      <Loaded<(Job | BlockedTask)[]> from={list}>
-        {(items) => (
-          <CardList
-            key={tab}
-            data={items}
-            extraData={openId}
-            keyExtractor={(item) => ('taskId' in item ? item.taskId : item.id)}
-            renderItem={({ item }) =>
-              'taskId' in item ? (
-                <BlockedCard blocked={item} />
-              ) : (
-                <QueueCard job={item} open={item.id === openId} onOpen={onOpen} />
-              )
-            }
-            onEndReached={list.loadMore}
-            ListEmptyComponent={
-              tab === 'queue' ? (
+      {tab === 'blocked' ? (
+        <BlockedList propertyId={propertyId} />
+      ) : (
+        <Loaded from={queue}>
+          {(jobs) => (
+            <CardList
+              data={jobs}
+              extraData={openId}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => <QueueCard job={item} open={item.id === openId} onOpen={onOpen} />}
+              onEndReached={queue.loadMore}
+              ListEmptyComponent={
                 <EmptyState
                   icon={CircleCheck}
                   tone="done"
-                  title="Nothing to review"
+                  title={propertyId ? 'Nothing to review at this property' : 'Nothing to review'}
                   message="Units appear here as installers submit them."
                 />
-              ) : (
-                <EmptyState icon={CircleCheck} tone="done" title="No blocked tasks" />
-              )
-            }
-          />
-        )}
-      </Loaded>
+              }
+            />
+          )}
+        </Loaded>
+      )}
     </Pane>
   );
 }

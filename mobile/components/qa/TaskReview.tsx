@@ -1,109 +1,81 @@
-import { LIMITS } from '@smart-home/domain/rules/limits';
+import type { ReviewItem } from '@smart-home/domain/rules/reviewOrder';
 import type { Task } from '@smart-home/domain/schemas/task';
-import type { TaskType } from '@smart-home/domain/schemas/taskDefinition';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { FinishedBy } from '@/components/tasks/FinishedBy';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chips';
-import { Column, Hairline, Row } from '@/components/ui/Layout';
-import { Notice } from '@/components/ui/Notice';
-import { Segments } from '@/components/ui/Segments';
-import { Tag } from '@/components/ui/Tag';
-import { TextField } from '@/components/ui/TextField';
-import { type Mark, setDraft } from '@/stores/qa';
-import { Evidence, TroubleshootLogs } from './Evidence';
+import { Button } from '@/components/ui/Button';
+import type { Mark } from '@/stores/marks';
+import { CommentField } from './CommentField';
+import { type OnMark, shownVerdict, withVerdict, wrongIdsOf } from './marking';
+import { TaskCard } from './TaskCard';
+import { VerdictButtons } from './VerdictButtons';
 
-const STARTERS: Record<TaskType, string[]> = {
-  photo: ['Photo is unclear', 'Show the whole device', 'Work looks unfinished'],
-  checklist: ['An item was missed', 'Check this again'],
-  pairing: ['Wrong device', 'Device is offline', 'Pair it again'],
-  note: ['Add more detail', 'Note is unclear'],
-  move_in: [],
-};
-
-interface Props {
-  task: Task;
-  /** The task as the previous round judged it. */
-  before: Task | undefined;
+export interface Marking {
+  item: ReviewItem;
   mark: Mark | undefined;
-  draft: string;
+  /** The decision is on its way. */
+  locked: boolean;
+  onMark: OnMark;
+}
+
+interface Props extends Marking {
+  earlierWrongIds: string[] | undefined;
+  onDecline: (task: Task) => void;
 }
 
 /** One task's evidence, and its verdict. */
-export const TaskReview = memo(function TaskReview({ task, before, mark, draft }: Props): ReactElement {
-  const reworked = task.verdict === 'rejected';
-  const comment = mark?.comment ?? '';
-  const onMark = (next: Mark): void => setDraft(draft, { [task.id]: next });
-  const reject = (words: string): void => onMark({ verdict: 'rejected', comment: words });
+export const TaskReview = memo(function TaskReview(props: Props): ReactElement {
+  const { earlierWrongIds, onDecline, ...marking } = props;
+  const { item, mark, locked } = marking;
+  const { task } = item;
+  const rejected = mark?.verdict === 'rejected';
   return (
-    <View role="group" aria-label={task.title}>
-      <Card tone={mark?.verdict === 'rejected' ? 'failed' : undefined}>
-        <Column gap="xs">
-          <Row spread>
-            <AppText role="heading" aria-level={3} variant="title">
-              {task.title}
-            </AppText>
-            {reworked && <Tag label="Reworked" tone="pending" />}
-          </Row>
-          <FinishedBy task={task} />
-        </Column>
-        {reworked && <Notice tone="pending" title="Sent back for" message={task.qaComment} />}
-        {reworked && before ? (
+    <TaskCard
+      item={item}
+      verdict={<MarkButtons {...marking} />}
+      rejected={rejected}
+      wrongIds={wrongIdsOf(mark)}
+      earlierWrongIds={earlierWrongIds}
+    >
+      {rejected ? (
+        <MarkComment {...marking} />
+      ) : (
+        task.redoRequest && (
           <>
-            <Stage name="Before" task={before} />
-            <Hairline />
-            <Stage name="After" task={task} />
-          </>
-        ) : (
-          <Evidence task={task} />
-        )}
-        <TroubleshootLogs logs={task.troubleshootLogs} />
-        <Segments<Mark['verdict']>
-          label={`Verdict on ${task.title}`}
-          value={mark?.verdict ?? (task.verdict === 'approved' ? 'approved' : undefined)}
-          onChange={(verdict) => onMark({ verdict, comment })}
-          options={[
-            { value: 'approved', label: 'Approve', tone: 'done' },
-            { value: 'rejected', label: 'Reject', tone: 'failed' },
-          ]}
-        />
-        {mark?.verdict === 'rejected' && (
-          <Column gap="xs">
-            <Row wrap style={{ rowGap: 0 }}>
-              {STARTERS[task.type]
-                .filter((starter) => !comment.includes(starter))
-                .map((starter) => (
-                  <Chip
-                    key={starter}
-                    label={starter}
-                    onPress={() => reject(comment.trim() ? `${comment.trim()}\n${starter}` : starter)}
-                  />
-                ))}
-            </Row>
-            <TextField
-              label="Comment"
-              placeholder="What should the installer redo?"
-              multiline
-              maxLength={LIMITS.comment}
-              value={comment}
-              onChangeText={reject}
+            <AppText variant="caption" ink="muted">
+              Reject grants the request. Approve leaves it open under Blocked, until you decline it.
+            </AppText>
+            <Button
+              variant="secondary"
+              label="Decline the request"
+              disabled={locked}
+              onPress={() => onDecline(task)}
             />
-          </Column>
-        )}
-      </Card>
-    </View>
+          </>
+        )
+      )}
+    </TaskCard>
   );
 });
 
-function Stage({ name, task }: { name: string; task: Task }): ReactElement {
+export function MarkButtons({ item, mark, locked, onMark }: Marking): ReactElement {
   return (
-    <Column role="group" aria-label={name} gap="sm">
-      <AppText variant="label" ink="muted">
-        {name}
-      </AppText>
-      <Evidence task={task} />
-    </Column>
+    <VerdictButtons
+      title={item.task.title}
+      value={shownVerdict(item, mark)}
+      disabled={locked}
+      onChange={(verdict) => onMark(item.task.id, withVerdict(item, mark, verdict))}
+    />
+  );
+}
+
+export function MarkComment({ item: { task }, mark, locked, onMark }: Marking): ReactElement | null {
+  if (mark?.verdict !== 'rejected') return null;
+  return (
+    <CommentField
+      type={task.type}
+      comment={mark.comment}
+      disabled={locked}
+      onChange={(comment) => onMark(task.id, { ...mark, comment })}
+    />
   );
 }

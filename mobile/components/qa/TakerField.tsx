@@ -1,0 +1,33 @@
+import type { Job } from '@smart-home/domain/schemas/job';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { SelectField } from '@/components/ui/SelectField';
+import { useAssignees } from '@/queries/members';
+
+interface Props {
+  job: Pick<Job, 'needsReassigning'>;
+  value: string | undefined;
+  onChange: (memberId: string) => void;
+}
+
+/** Asks who does the rework on a unit that has no installer. */
+export function TakerField({ job, value, onChange }: Props): ReactElement {
+  const { data, error, refetch } = useAssignees();
+  if (!data && error) {
+    return (
+      <Notice role="alert" tone="failed" message="This unit needs a new installer, and the team did not load.">
+        <Button variant="secondary" label="Retry" onPress={refetch} />
+      </Notice>
+    );
+  }
+  return (
+    <SelectField
+      label="Who takes this unit?"
+      hint={job.needsReassigning ? 'Its installer has left the team.' : 'It has no installer.'}
+      options={data ?? []}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+/** A phone has no tabs. */
+export function onOtherTabWrite(_listener: (key: string, value: string | null) => void): void {}
