@@ -49,7 +49,9 @@ export function setMark(place: Place, mark?: Mark): void {
   const key = keyOf(place);
   const placed = mark && { ...place, mark };
   hold(key, placed);
-  (placed ? AsyncStorage.setItem(key, JSON.stringify(placed)) : AsyncStorage.removeItem(key)).catch(noteFailure);
+  (placed ? AsyncStorage.setItem(key, JSON.stringify(placed)) : AsyncStorage.removeItem(key)).catch(
+    noteFailure,
+  );
 }
 
 function parsed<Value>(text: string | null): Value | undefined {

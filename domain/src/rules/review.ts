@@ -5,9 +5,8 @@ import type { Task } from '../schemas/task';
 import { findTask, installTasks, withTasks } from './jobs';
 import { LIMITS } from './limits';
 import { Refusal } from './refusal';
-import { forRework } from './rework';
 import { assertRound } from './rounds';
-import type { Actor } from './tasks';
+import { type Actor, reopen } from './tasks';
 
 /**
  * One QA decision. Tasks with no verdict count as approved; one rejected task rejects the job.
@@ -98,5 +97,7 @@ function fullVerdict({ id, title, photos }: Task, given: VerdictInput | undefine
 }
 
 function judge(task: Task, { verdict, comment }: Verdict, now: string): Task {
-  return verdict === 'rejected' ? forRework(task, comment, now) : { ...task, verdict, qaComment: null };
+  return verdict === 'rejected'
+    ? reopen({ ...task, qaComment: comment }, now)
+    : { ...task, verdict, qaComment: null };
 }

@@ -4,9 +4,8 @@ import type { Task } from '../schemas/task';
 import { withHistory } from './history';
 import { findTask, residentRefusal, tasksLike, withTask, withTasks } from './jobs';
 import { Refusal } from './refusal';
-import { forRework } from './rework';
 import { assertRound } from './rounds';
-import type { Actor } from './tasks';
+import { type Actor, reopen } from './tasks';
 import { isMoveIn } from './taskTypes';
 
 type Comment = Input<'POST /tasks/:id/send-back'>['body'];
@@ -25,7 +24,7 @@ export function sendBack(job: JobDetail, taskId: string, input: Comment, actor: 
 
   const chosen = tasksLike(job, task).filter(({ status }) => status === 'done');
   const tasks = job.tasks.map((each) =>
-    chosen.includes(each) ? forRework(each, input.comment, actor.now) : each,
+    chosen.includes(each) ? reopen({ ...each, qaComment: input.comment }, actor.now) : each,
   );
   const reopened: JobDetail = {
     ...withTasks(job, tasks),

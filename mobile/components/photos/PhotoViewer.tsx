@@ -74,7 +74,9 @@ export function PhotoViewer({ photos, title, first, onClose, headingOf, children
           </Row>
           <View
             style={styles.fill}
-            onLayout={({ nativeEvent: { layout } }) => setRoom({ width: layout.width, height: layout.height })}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setRoom({ width: layout.width, height: layout.height })
+            }
           >
             {state === undefined && (
               <View style={styles.middle}>

@@ -14,7 +14,8 @@ export function QaScreen(): ReactElement {
   const { jobId } = useLocalSearchParams<{ jobId?: string }>();
   const wide = useWide();
   // Beside the queue a review opens in place, so the list keeps its position.
-  const open = (id: string): void => (jobId || wide ? router.setParams({ jobId: id }) : router.push(`/qa/${id}`));
+  const open = (id: string): void =>
+    jobId || wide ? router.setParams({ jobId: id }) : router.push(`/qa/${id}`);
   const reviewOnly = jobId !== undefined && !wide;
   return (
     <Frame title={reviewOnly ? 'Review' : 'QA Queue'} back={reviewOnly ? '/qa' : undefined}>

@@ -2,8 +2,8 @@ import type { JobDetail } from '@smart-home/domain/schemas/job';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DOUBLE_TAP_MS } from '@/components/ui/Button';
 import { keepDecision } from '@/queries/qa';
+import { shieldTap } from '@/stores/tapShield';
 import { Backstage } from './Backstage';
 import { LastUnit } from './LastUnit';
 import { ReviewPane } from './ReviewPane';
@@ -38,6 +38,8 @@ export function ReviewDeck({ jobId, onOpen }: Props): ReactElement {
     const to = isOpen() ? present.current?.nextId : undefined;
     setLast(decided);
     if (to) {
+      // The next unit's button appears where this one's was.
+      shieldTap();
       setAhead({ from: decided.id, to });
       await new Promise((resolve) => setTimeout(resolve, FOLLOW_MS));
       if (isOpen()) present.current?.onOpen(to);
@@ -62,20 +64,9 @@ export function ReviewDeck({ jobId, onOpen }: Props): ReactElement {
             />
           </Backstage>
         ))}
-        {last && <TapShield key={`${last.id} ${last.version}`} />}
       </View>
     </View>
   );
-}
-
-/** The next unit's button appears where the last one's was, so this takes the second half of a double tap. */
-function TapShield(): ReactElement | null {
-  const [up, setUp] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return up ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

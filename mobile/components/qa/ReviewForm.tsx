@@ -101,7 +101,9 @@ export const ReviewForm = memo(function ReviewForm(props: Props): ReactElement {
   const footer = (
     <>
       <LoadFailure gaps={[...toJudge, ...approvedShown].map(evidence.gapIn)} onRetry={evidence.retry} />
-      {storage === 'failed' && <Problem message="Your verdicts are not saved on this device. Send them before you leave." />}
+      {storage === 'failed' && (
+        <Problem message="Your verdicts are not saved on this device. Send them before you leave." />
+      )}
       <Problem message={problem} />
       {decision.needsTaker && !busy && <TakerField job={job} value={takerId} onChange={setTakerId} />}
       <Button
@@ -110,7 +112,9 @@ export const ReviewForm = memo(function ReviewForm(props: Props): ReactElement {
         variant={decision.sendsBack ? 'danger' : 'primary'}
         busy={busy}
         disabled={storage === 'loading'}
-        disabledBecause={online ? decision.obstacle : 'Connect to send your decision. Your verdicts are kept.'}
+        disabledBecause={
+          online ? decision.obstacle : 'Connect to send your decision. Your verdicts are kept.'
+        }
         onPress={() => onDecide(job, decision.input)}
       />
     </>
@@ -151,11 +155,16 @@ export const ReviewForm = memo(function ReviewForm(props: Props): ReactElement {
           firstId={viewing}
           onClose={() => setViewing(undefined)}
         >
-          {(shot) => <PhotoVerdict shot={shot} mark={marks[shot.item.task.id]} locked={busy} onMark={onMark} />}
+          {(shot) => (
+            <PhotoVerdict shot={shot} mark={marks[shot.item.task.id]} locked={busy} onMark={onMark} />
+          )}
         </UnitGallery>
       )}
       {declining && (
-        <RulingSheet ruling={{ kind: 'decline', job, tasks: [declining] }} onClose={() => setDeclining(undefined)} />
+        <RulingSheet
+          ruling={{ kind: 'decline', job, tasks: [declining] }}
+          onClose={() => setDeclining(undefined)}
+        />
       )}
     </Pane>
   );

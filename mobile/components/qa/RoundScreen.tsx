@@ -80,7 +80,12 @@ function Round({ job, log, round }: { job: JobDetail; log: EvidenceLog; round: n
       <Exceptions job={judged} />
       <TaskGrid items={items} card={card} />
       {viewing && (
-        <UnitGallery unitLabel={job.unitLabel} items={items} firstId={viewing} onClose={() => setViewing(undefined)}>
+        <UnitGallery
+          unitLabel={job.unitLabel}
+          items={items}
+          firstId={viewing}
+          onClose={() => setViewing(undefined)}
+        >
           {({ photo, item }) =>
             verdictOn(item)?.photoIds?.includes(photo.id) && (
               <Notice tone="failed" title="Marked wrong" message={verdictOn(item)?.comment} />

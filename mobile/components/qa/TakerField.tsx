@@ -16,7 +16,11 @@ export function TakerField({ job, value, onChange }: Props): ReactElement {
   const { data, error, refetch } = useAssignees();
   if (!data && error) {
     return (
-      <Notice role="alert" tone="failed" message="This unit needs a new installer, and the team did not load.">
+      <Notice
+        role="alert"
+        tone="failed"
+        message="This unit needs a new installer, and the team did not load."
+      >
         <Button variant="secondary" label="Retry" onPress={refetch} />
       </Notice>
     );

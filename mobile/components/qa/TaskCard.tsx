@@ -105,7 +105,11 @@ export function TaskCard(props: Props): ReactElement {
       )}
       {need === 'clean' && open && <FinishedBy task={task} />}
       {!folded && <TroubleshootLogs logs={task.troubleshootLogs} />}
-      {children ? <Column gap="xs" style={folded && styles.lastLine}>{children}</Column> : null}
+      {children ? (
+        <Column gap="xs" style={folded && styles.lastLine}>
+          {children}
+        </Column>
+      ) : null}
     </View>
   );
 }
@@ -123,7 +127,9 @@ export function TaskGrid({
   return (
     <View style={styles.grid}>
       {items.flatMap((item, index) =>
-        index > 0 && index === firstClean ? [<View key="break" style={styles.break} />, card(item)] : card(item),
+        index > 0 && index === firstClean
+          ? [<View key="break" style={styles.break} />, card(item)]
+          : card(item),
       )}
     </View>
   );

@@ -22,7 +22,8 @@ interface Props {
 function obstacleTo(job: JobDetail, taskId: string): string | undefined {
   const task = taskIn(job, taskId);
   if (!task) return 'This task was deleted.';
-  if (task.status !== 'done') return 'This task is being redone already. Your comment waits for its next review.';
+  if (task.status !== 'done')
+    return 'This task is being redone already. Your comment waits for its next review.';
   return sendBackRefusal(job, task)?.message;
 }
 
@@ -36,7 +37,10 @@ export function UnsentComments({ job, unsent, onReuse }: Props): ReactElement | 
   async function sendAll(): Promise<void> {
     let { reviewRound } = job;
     for (const { taskId, mark } of new Map(sendable.map((placed) => [placed.taskId, placed])).values()) {
-      ({ reviewRound } = await sendBack({ id: taskId, jobId: job.id }, { comment: mark.comment, reviewRound }));
+      ({ reviewRound } = await sendBack(
+        { id: taskId, jobId: job.id },
+        { comment: mark.comment, reviewRound },
+      ));
     }
     showToast('Sent back with your comments');
   }

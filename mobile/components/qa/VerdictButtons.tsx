@@ -32,7 +32,10 @@ export function VerdictButtons({ title, value, disabled, onChange }: Props): Rea
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChange(verdict)}
-            style={[styles.choice, chosen && { borderColor: tones[tone], backgroundColor: tint(tones[tone]) }]}
+            style={[
+              styles.choice,
+              chosen && { borderColor: tones[tone], backgroundColor: tint(tones[tone]) },
+            ]}
           >
             <Icon aria-hidden size={18} color={chosen ? tones[tone] : grounds.dark.muted} />
             <AppText variant="badge" tone={chosen ? tone : undefined}>

@@ -63,7 +63,9 @@ export function decisionOn(
   return {
     input: { reviewRound: job.reviewRound, verdicts, assigneeId: needsTaker ? takerId : undefined },
     label:
-      unanswered > 0 ? `${countOf(unanswered, 'flagged task')} left` : labelFor(items.length - rejected, rejected),
+      unanswered > 0
+        ? `${countOf(unanswered, 'flagged task')} left`
+        : labelFor(items.length - rejected, rejected),
     sendsBack: rejected > 0,
     needsTaker,
     obstacle: obstacles.find((obstacle): obstacle is string => typeof obstacle === 'string'),

@@ -9,7 +9,11 @@ export type OnMark = (id: string, mark: Mark | undefined) => void;
 export function givenVerdict({ task, flags }: ReviewItem, mark: Mark | undefined): VerdictInput | undefined {
   if (!mark) return undefined;
   const { verdict, comment, photoIds, flagsSeen = [] } = mark;
-  const given = { taskId: task.id, verdict, ...(verdict === 'rejected' ? { comment, photoIds } : { flagsSeen }) };
+  const given = {
+    taskId: task.id,
+    verdict,
+    ...(verdict === 'rejected' ? { comment, photoIds } : { flagsSeen }),
+  };
   return answersFlags(given, flags) ? given : undefined;
 }
 
@@ -22,7 +26,11 @@ export function standsApproved({ task, flags }: ReviewItem): boolean {
   return task.verdict === 'approved' && flags.length === 0;
 }
 
-export function withVerdict({ task, flags }: ReviewItem, mark: Mark | undefined, verdict: Mark['verdict']): Mark {
+export function withVerdict(
+  { task, flags }: ReviewItem,
+  mark: Mark | undefined,
+  verdict: Mark['verdict'],
+): Mark {
   // Rejecting grants a request to redo, so its reason is the comment to start from.
   const comment = mark?.comment || (task.redoRequest?.reason ?? '');
   return { ...mark, verdict, comment, flagsSeen: flags.map(({ id }) => id) };

@@ -39,7 +39,9 @@ export function useEvidence(job: JobDetail): ReviewEvidence {
     items: useMemo(() => reviewItems(job, log, organization), [job, log, organization]),
     loads,
     gapIn: (item) =>
-      isReworked(item.task) && !log ? { part: 'before', failed: isError && !isFetching } : photoGap(item, loads),
+      isReworked(item.task) && !log
+        ? { part: 'before', failed: isError && !isFetching }
+        : photoGap(item, loads),
     retry() {
       loads.retry();
       if (isError) void refetch();
