@@ -4,7 +4,7 @@ import { addPhoto, button, field, heading, jobCard, openSection, taskRow, text }
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { reload, settle } from './support/network';
-import { DESK, openReview, rejectTask, reviewed, reviewOrder, verdict } from './support/qa';
+import { DESK, holdRequests, openReview, rejectTask, reviewed, reviewOrder, verdict } from './support/qa';
 
 const [CHECKLIST, PHOTO, NOTE] = [TASKS.checklist.title, TASKS.photo.title, TASKS.note.title];
 const loadedPhotos = (scope) =>
@@ -160,8 +160,7 @@ test('a decision opens the next unit of the filtered queue, and the line back to
   await test.step('a double tap approves one unit, and the next needs nothing more from the server', async () => {
     await expect.poll(() => loadedPhotos(page)).toBe(2);
     await settle(page);
-    const { promise: released, resolve: release } = Promise.withResolvers();
-    await page.route(new RegExp(`${jobs[3].id}|/photos/`), (route) => released.then(() => route.continue()));
+    const release = await holdRequests(page, new RegExp(`${jobs[3].id}|/photos/`));
     await expect(button(page, 'Approve job')).toBeEnabled();
     const { x, y } = await button(page, 'Approve job').boundingBox();
     // The second tap lands the moment that the next unit appears, however long that takes.

@@ -5,7 +5,7 @@ import { expectAccessible } from './support/axe';
 import { expect, FAILED_REQUESTS, test } from './support/fixtures';
 import { reload } from './support/network';
 import { openApp } from './support/phone';
-import { openReview, rejectTask, reviewed, verdict } from './support/qa';
+import { holdRequests, openReview, rejectTask, reviewed, verdict } from './support/qa';
 
 const [CHECKLIST, PHOTO, NOTE] = [TASKS.checklist.title, TASKS.photo.title, TASKS.note.title];
 const GAS = 'Gas smell, do not move in';
@@ -16,12 +16,8 @@ const submitted = async (crew, options = {}) =>
   crew.submit(await crew.addJob({ tasks: [TASKS.checklist, TASKS.note], ...options }), options.assignee);
 const read = (crew, { id }) => crew.manager.call('GET /jobs/:id', { id });
 
-/** Holds the page's requests to an address until `release`. */
-async function hold(page, address) {
-  const { promise, resolve } = Promise.withResolvers();
-  await page.route(address, (route) => promise.then(() => route.continue()));
-  return resolve;
-}
+/** As our own server fails. Without its header, the app would take the reply for a lost connection. */
+const fail = (route) => route.fulfill({ status: 503, headers: { 'X-Server-Time': String(Date.now()) } });
 
 test('evidence that fails or is slow to load is said to, and holds the decision until Retry brings it', async ({
   crew,
@@ -33,7 +29,7 @@ test('evidence that fails or is slow to load is said to, and holds the decision 
   await crew.submit(job);
   const page = await phone(crew.manager);
   const evidence = /\/(thumbnail|file|reviews)$/;
-  await page.route(evidence, (route) => route.fulfill({ status: 503 }));
+  await page.route(evidence, fail);
   await openReview(page, '101');
   await expect(page.getByRole('alert')).toContainText('The evidence from before the rework did not load.');
   await expect(reviewed(page, PHOTO)).toContainText('Not loaded');
@@ -45,7 +41,7 @@ test('evidence that fails or is slow to load is said to, and holds the decision 
   const gallery = page.getByRole('dialog');
   await expect(text(gallery, 'This photo did not load.')).toBeVisible();
   await page.unroute(evidence);
-  await page.route('**/thumbnail', (route) => route.fulfill({ status: 503 }));
+  await page.route('**/thumbnail', fail);
   await button(gallery, 'Retry').click();
   await expect(gallery.getByRole('img', { name: 'Photo 1' })).toBeVisible();
   await button(gallery, 'Close').click();
@@ -53,7 +49,7 @@ test('evidence that fails or is slow to load is said to, and holds the decision 
   await button(page, 'Retry').click();
   await expect(reviewed(page, PHOTO)).toContainText('BeforeNot loadedAfterNot loaded');
   await expect(page.getByRole('alert')).toContainText('Some photos did not load.');
-  const release = await hold(page, '**/thumbnail');
+  const release = await holdRequests(page, '**/thumbnail');
   await button(page, 'Retry').click();
   await expect(text(page, 'Loading the evidence…')).toBeVisible();
   await expect(button(page, 'Approve job')).toBeDisabled();
@@ -89,12 +85,12 @@ test('drafts survive another tab, a reload and a failed request, and are locked 
     await tab.close();
   });
 
-  await page.route('**/review', (route) => route.fulfill({ status: 503 }), { times: 1 });
+  await page.route('**/review', fail, { times: 1 });
   await button(page, 'Approve 1, send back 1').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await expect(field(page, 'Comment')).toHaveValue('Too short');
 
-  const release = await hold(page, `**/${first.id}/review`);
+  const release = await holdRequests(page, `**/${first.id}/review`);
   await button(page, 'Approve 1, send back 1').click();
   await expect(field(page, 'Comment')).not.toBeEditable();
   await expect(verdict(page, CHECKLIST, 'Reject')).toBeDisabled();
@@ -102,7 +98,7 @@ test('drafts survive another tab, a reload and a failed request, and are locked 
   await expect(heading(page, 'Unit 102')).toBeVisible();
 
   await test.step('a decision whose reply was lost counts as sent', async () => {
-    await page.route('**/review', (route) => route.fetch().then(() => route.fulfill({ status: 502 })));
+    await page.route('**/review', (route) => route.fetch().then(() => fail(route)));
     await button(page, 'Approve 1, send back 1').click();
     await expect(text(page, 'Unit 102 sent back')).toBeVisible();
     expect((await read(crew, second)).reviews).toHaveLength(1);
@@ -122,7 +118,7 @@ test('Two managers: whoever comes second keeps their comments, and can send thos
   await test.step('both tap, and the approval arrives first', async () => {
     await rejectTask(ada, NOTE, GAS);
     await rejectTask(ada, CHECKLIST, 'No power');
-    const release = await hold(ada, '**/review');
+    const release = await holdRequests(ada, '**/review');
     await button(ada, 'Send back 2').click();
     await button(mia, 'Approve all 2').click();
     await expect(button(mia, 'Unit 101 approved')).toBeVisible();

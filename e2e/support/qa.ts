@@ -17,7 +17,7 @@ export const reviewOrder = (page: Page) =>
   page
     .getByRole('main')
     .getByRole('radiogroup', { name: /^Verdict on / })
-    .evaluateAll((groups) => groups.map((group) => group.ariaLabel.replace('Verdict on ', '')));
+    .evaluateAll((groups) => groups.map((group) => group.ariaLabel?.replace('Verdict on ', '')));
 
 export async function openReview(page: Page, unit: string) {
   await openSection(page, 'QA Queue');
@@ -38,4 +38,12 @@ export function nineTasks(photoCounts: number[]) {
     .slice(0, 7 - photos.length)
     .map((device) => ({ ...TASKS.pairing, title: `Pair the ${device}` }));
   return [...pairings, TASKS.checklist, TASKS.note, ...photos];
+}
+
+/** Holds the page's requests to an address, until the function that it gives is called. */
+export async function holdRequests(page: Page, address: string | RegExp) {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(address, (route) => released.then(() => route.continue()));
+  return release;
 }

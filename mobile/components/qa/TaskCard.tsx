@@ -43,7 +43,7 @@ export function TaskCard(props: Props): ReactElement {
     need === 'clean' ? (
       <CleanLine task={task} open={open} onToggle={() => setOpen(!open)} />
     ) : (
-      <Title task={task} detailed={detailed} />
+      <Title task={task} />
     );
 
   return (
@@ -53,8 +53,10 @@ export function TaskCard(props: Props): ReactElement {
       style={[
         styles.card,
         (detailed || task.photos.length > PHOTOS_IN_HALF) && styles.whole,
+        detailed && styles.roomy,
         flags.length > 0 && styles.flagged,
         rejected && styles.rejected,
+        need === 'clean' && styles.flush,
         folded && styles.line,
       ]}
     >
@@ -63,13 +65,13 @@ export function TaskCard(props: Props): ReactElement {
           {tiles}
           <View style={styles.beside}>
             {title}
-            <View style={styles.end}>{verdict}</View>
+            <View style={[styles.verdict, styles.end]}>{verdict}</View>
           </View>
         </Row>
       ) : (
         <Row>
           <View style={styles.title}>{title}</View>
-          {verdict}
+          <View style={styles.verdict}>{verdict}</View>
         </Row>
       )}
       {flags.map((flag) => (
@@ -103,7 +105,7 @@ export function TaskCard(props: Props): ReactElement {
       ) : (
         !folded && !lonePhoto && evidence
       )}
-      {need === 'clean' && open && <FinishedBy task={task} />}
+      {(detailed || open) && task.waiver === null && <FinishedBy task={task} />}
       {!folded && <TroubleshootLogs logs={task.troubleshootLogs} />}
       {children ? (
         <Column gap="xs" style={folded && styles.lastLine}>
@@ -144,19 +146,15 @@ export function FlagLine({ flag }: { flag: Pick<Flag, 'label' | 'detail'> }): Re
   );
 }
 
-function Title({ task, detailed }: { task: Task; detailed: boolean }): ReactElement {
+function Title({ task }: { task: Task }): ReactElement {
   return (
     <>
       <AppText role="heading" aria-level={3} variant="strong">
         {task.title}
       </AppText>
-      {detailed ? (
-        <FinishedBy task={task} />
-      ) : (
-        <AppText variant="caption" ink="muted" numberOfLines={1}>
-          {task.completedByName}
-        </AppText>
-      )}
+      <AppText variant="caption" ink="muted" numberOfLines={1}>
+        {task.completedByName}
+      </AppText>
     </>
   );
 }
@@ -181,6 +179,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: space.xs,
     paddingHorizontal: space.md,
+    paddingTop: space.xs,
     paddingBottom: space.sm,
     borderWidth: 1,
     borderColor: color.border,
@@ -188,13 +187,16 @@ const styles = StyleSheet.create({
     backgroundColor: color.card,
   },
   whole: { flexBasis: '100%' },
+  roomy: { gap: space.sm, paddingBottom: space.md },
+  flush: { paddingTop: 0 },
   flagged: { borderColor: tones.pending },
   rejected: { borderColor: tones.failed },
   line: { paddingBottom: 0 },
   lastLine: { paddingBottom: space.sm },
   title: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
-  lone: { alignItems: 'stretch', paddingTop: space.sm },
+  lone: { alignItems: 'stretch', paddingTop: space.xs },
   beside: { flex: 1, justifyContent: 'space-between' },
+  verdict: { marginRight: -space.xs },
   end: { alignSelf: 'flex-end' },
   top: { alignItems: 'flex-start' },
 });

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Touch } from '@/components/ui/Touch';
-import { grounds, radius, size, space, tint, tones } from '@/constants/theme';
+import { grounds, radius, size, tint, tones } from '@/constants/theme';
 import type { Mark } from '@/stores/marks';
 
 const CHOICES = [
@@ -49,7 +49,7 @@ export function VerdictButtons({ title, value, disabled, onChange }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', marginRight: -space.sm },
+  pair: { flexDirection: 'row' },
   choice: {
     minWidth: 60,
     minHeight: size.touch,
