@@ -91,7 +91,7 @@ test('three rounds of review reach both roles without a reload, and each opens o
     await expect(reviewed(manager, NOTE)).toContainText(
       /Say where the hub is.*BeforeAll in order.*AfterHub is in the hall closet/,
     );
-    expect(await reviewOrder(manager)).toEqual([TASKS.pairing.title, PHOTO, NOTE]);
+    expect(await reviewOrder(manager)).toEqual([PHOTO, NOTE, TASKS.pairing.title]);
     await expect.poll(() => loadedPhotos(reviewed(manager, PHOTO))).toBe(2);
     await expectAccessible(manager, 'qa-second-round');
     await button(manager, '1 task approved earlier').click();

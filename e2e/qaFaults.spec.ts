@@ -16,8 +16,7 @@ const submitted = async (crew, options = {}) =>
   crew.submit(await crew.addJob({ tasks: [TASKS.checklist, TASKS.note], ...options }), options.assignee);
 const read = (crew, { id }) => crew.manager.call('GET /jobs/:id', { id });
 
-/** As our own server fails. Without its header, the app would take the reply for a lost connection. */
-const fail = (route) => route.fulfill({ status: 503, headers: { 'X-Server-Time': String(Date.now()) } });
+const fail = (route) => route.fulfill({ status: 500, json: { code: 'internal', message: 'It went wrong' } });
 
 test('evidence that fails or is slow to load is said to, and holds the decision until Retry brings it', async ({
   crew,
@@ -144,6 +143,8 @@ test('Two managers: whoever comes second keeps their comments, and can send thos
     await button(mia, 'Approve all 2').click();
     await expect(text(mia, 'You already sent back Unit 102')).toBeVisible();
     await expect(text(mia, 'Your decision was not recorded.')).toBeVisible();
+    await crew.submit(jobs[1]);
+    await expect(text(mia, /submitted again since you opened it/)).toBeVisible();
   });
 
   await test.step('a draft left behind is pointed out, and does not become the next round’s', async () => {
@@ -161,7 +162,7 @@ test('Two managers: whoever comes second keeps their comments, and can send thos
     await expect(verdict(ada, NOTE, 'Reject')).not.toBeChecked();
     await button(ada, `Reject with this comment: ${NOTE}`).click();
     await button(ada, 'Approve 1, send back 1').click();
-    await expect(text(ada, 'Unit 103 sent back')).toBeVisible();
+    await expect(button(ada, 'Unit 103 sent back')).toBeVisible();
     expect((await read(crew, jobs[2])).tasks[1].qaComment).toBe(GAS);
   });
 });

@@ -91,7 +91,7 @@ describe('rework', () => {
   });
 });
 
-test('a review is in the order flagged, reworked, photos, notes, and then the rest', () => {
+test('a review is in the order flagged, photos, notes, other rework, and then the rest', () => {
   const tasks = [
     done('pairing'),
     done('note'),
@@ -103,9 +103,9 @@ test('a review is in the order flagged, reworked, photos, notes, and then the re
   ];
   expect(reviewItems(submitted(tasks), NO_LOG, zone).map(({ task }) => task.id)).toEqual([
     'waived',
-    'reworked',
     'photo',
     'note',
+    'reworked',
     'pairing',
     'checklist',
   ]);

@@ -7,7 +7,7 @@ import { installTasks } from './jobs';
 import { beforeRework, isReworked } from './rework';
 
 /** By how much a person is needed. A `clean` task has been checked already, by the platform or by its ticks. */
-const NEEDS = ['flagged', 'reworked', 'photos', 'note', 'clean'] as const;
+const NEEDS = ['flagged', 'photos', 'note', 'reworked', 'clean'] as const;
 
 export interface ReviewItem {
   task: Task;
@@ -42,7 +42,7 @@ export function asJudged(job: JobDetail, { round, evidence }: EvidenceLog['items
 
 function needOf(task: Task, flags: Flag[]): ReviewItem['need'] {
   if (flags.length > 0) return 'flagged';
-  if (isReworked(task)) return 'reworked';
   if (task.type === 'photo') return 'photos';
-  return task.type === 'note' ? 'note' : 'clean';
+  if (task.type === 'note') return 'note';
+  return isReworked(task) ? 'reworked' : 'clean';
 }

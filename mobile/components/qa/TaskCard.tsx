@@ -34,11 +34,11 @@ export function TaskCard(props: Props): ReactElement {
   const { item, verdict, rejected, wrongIds, earlierWrongIds, children } = props;
   const { task, before, flags, need } = item;
   const [open, setOpen] = useState(false);
-  const detailed = need === 'flagged' || need === 'reworked';
+  const detailed = need === 'flagged' || isReworked(task);
   const folded = need === 'clean' && !open;
   const tiles = <PhotoTiles item={item} stage="now" wrongIds={wrongIds} />;
   const evidence = <Evidence task={task} photos={tiles} />;
-  const lonePhoto = need === 'photos' && task.photos.length === 1;
+  const lonePhoto = need === 'photos' && !detailed && task.photos.length === 1;
   const title =
     need === 'clean' ? (
       <CleanLine task={task} open={open} onToggle={() => setOpen(!open)} />

@@ -33,14 +33,19 @@ export function photoGap(item: ReviewItem, loads: PhotoLoads): Gap | undefined {
 /** A submitted job's tasks in the order of review, and how much of their evidence has loaded. */
 export function useEvidence(job: JobDetail): ReviewEvidence {
   const organization = useOrganization();
-  const { data: log, isError, isFetching, refetch } = useEvidenceLog(job, installTasks(job).some(isReworked));
+  const {
+    data: log,
+    isError,
+    errorUpdateCount,
+    refetch,
+  } = useEvidenceLog(job, installTasks(job).some(isReworked));
   const loads = usePhotoLoads();
   return {
     items: useMemo(() => reviewItems(job, log, organization), [job, log, organization]),
     loads,
     gapIn: (item) =>
       isReworked(item.task) && !log
-        ? { part: 'before', failed: isError && !isFetching }
+        ? { part: 'before', failed: errorUpdateCount > 0 }
         : photoGap(item, loads),
     retry() {
       loads.retry();
