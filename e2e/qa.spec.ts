@@ -167,11 +167,12 @@ test('a decision opens the next unit of the filtered queue, and the line back to
     await page.evaluate(
       (spot) => {
         const observer = new MutationObserver(() => {
-          if (!document.body.textContent.includes('Unit 2 approved')) return;
+          const next = [...document.querySelectorAll('h2')].find((each) => each.textContent === 'Unit 4');
+          if (next.closest('[aria-hidden=true]')) return;
           observer.disconnect();
           document.elementFromPoint(...spot).click();
         });
-        observer.observe(document.body, { childList: true, subtree: true });
+        observer.observe(document.body, { attributes: true, subtree: true });
       },
       [x + 30, y + 20],
     );

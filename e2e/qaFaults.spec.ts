@@ -93,6 +93,8 @@ test('drafts survive another tab, a reload and a failed request, and are locked 
   await button(page, 'Approve 1, send back 1').click();
   await expect(field(page, 'Comment')).not.toBeEditable();
   await expect(verdict(page, CHECKLIST, 'Reject')).toBeDisabled();
+  await verdict(page, CHECKLIST, 'Reject').dispatchEvent('click');
+  await expect(verdict(page, CHECKLIST, 'Approve')).toBeChecked();
   release();
   await expect(heading(page, 'Unit 102')).toBeVisible();
 

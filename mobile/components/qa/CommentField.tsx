@@ -1,10 +1,11 @@
 import { LIMITS } from '@smart-home/domain/rules/limits';
 import type { TaskType } from '@smart-home/domain/schemas/taskDefinition';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chips';
 import { Row } from '@/components/ui/Layout';
 import { TextField } from '@/components/ui/TextField';
+import { Locked } from './Lock';
 
 const STARTERS: Record<TaskType, string[]> = {
   photo: ['Photo is unclear', 'Show the whole device', 'Work looks unfinished'],
@@ -23,12 +24,12 @@ export const joinComments = (...parts: string[]): string =>
 interface Props {
   type: TaskType;
   comment: string;
-  disabled: boolean;
   onChange: (comment: string) => void;
 }
 
 /** Why a task is rejected. The usual reasons are offered while there is room for them. */
-export function CommentField({ type, comment, disabled, onChange }: Props): ReactElement {
+export function CommentField({ type, comment, onChange }: Props): ReactElement {
+  const locked = useContext(Locked);
   const starters = STARTERS[type].filter(
     (starter) => !comment.includes(starter) && joinComments(comment, starter).length <= LIMITS.comment,
   );
@@ -43,7 +44,7 @@ export function CommentField({ type, comment, disabled, onChange }: Props): Reac
         label="Comment"
         placeholder="What should the installer redo?"
         multiline
-        editable={!disabled}
+        editable={!locked}
         maxLength={LIMITS.comment}
         value={comment}
         onChangeText={onChange}

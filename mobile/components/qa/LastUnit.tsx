@@ -1,8 +1,7 @@
 import { lacksInstaller } from '@smart-home/domain/rules/review';
 import { unitName } from '@smart-home/domain/rules/wording';
-import type { JobDetail } from '@smart-home/domain/schemas/job';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Layout';
@@ -13,15 +12,14 @@ import { outcomeOf } from './outcome';
 import { UndoApproval } from './UndoApproval';
 
 interface Props {
-  /** As the decision left it. */
-  decided: JobDetail;
+  jobId: string;
   onOpen: (jobId: string) => void;
 }
 
 /** The line that leads back to the unit that was decided last. */
-export function LastUnit({ decided, onOpen }: Props): ReactElement {
-  const held = useOpenJob(decided.id).job;
-  const job = held && held.version > decided.version ? held : decided;
+export const LastUnit = memo(function LastUnit({ jobId, onOpen }: Props): ReactElement | null {
+  const { job } = useOpenJob(jobId);
+  if (!job) return null;
   const outcome = outcomeOf(job);
   const untaken = job.status === 'rejected' && lacksInstaller(job) ? ', with no installer' : '';
   return (
@@ -35,7 +33,7 @@ export function LastUnit({ decided, onOpen }: Props): ReactElement {
       <UndoApproval job={job} label="Undo" />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { paddingRight: space.sm, backgroundColor: color.card },

@@ -10,7 +10,7 @@ import type { Shot } from './UnitGallery';
 /** A task's verdict from inside the gallery. Marking a photo wrong rejects its task. */
 export function PhotoVerdict({ shot, ...rest }: Omit<Marking, 'item'> & { shot: Shot }): ReactElement {
   const { photo, item, replaced } = shot;
-  const { mark, locked, onMark } = rest;
+  const { mark, onMark } = rest;
   const wrongIds = wrongIdsOf(mark);
   const isWrong = wrongIds.includes(photo.id);
 
@@ -26,7 +26,7 @@ export function PhotoVerdict({ shot, ...rest }: Omit<Marking, 'item'> & { shot: 
           {replaced ? (
             <AppText ink="muted">Removed in the rework</AppText>
           ) : (
-            <CheckRow label="Wrong photo" checked={isWrong} onToggle={locked ? undefined : toggle} />
+            <CheckRow label="Wrong photo" checked={isWrong} onToggle={toggle} />
           )}
         </Column>
         <MarkButtons item={item} {...rest} />

@@ -6,7 +6,7 @@ import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { ReviewInput } from '@smart-home/domain/schemas/review';
 import type { Task } from '@smart-home/domain/schemas/task';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -26,6 +26,7 @@ import { decisionOn, deletionMarkId } from './decision';
 import { useDraft } from './drafts';
 import { Exceptions } from './Exceptions';
 import { LoadFailure } from './LoadFailure';
+import { Lock } from './Lock';
 import { type OnMark, standsApproved } from './marking';
 import { Tiles } from './PhotoTiles';
 import { PhotoVerdict } from './PhotoVerdict';
@@ -69,13 +70,17 @@ export const ReviewForm = memo(function ReviewForm(props: Props): ReactElement {
   // A task marked Reject stays in view when the rest are folded.
   const approvedShown = approved.filter(({ task }) => unfolded || marks[task.id]?.verdict === 'rejected');
 
+  // The keyboard gets past the Lock.
+  const locked = useRef(false);
+  useLayoutEffect(() => void (locked.current = busy), [busy]);
   const onMark = useCallback<OnMark>(
     (taskId, mark) => {
-      if (!busy) setMark({ memberId, jobId: job.id, round: job.reviewRound, taskId }, mark);
+      if (!locked.current) setMark({ memberId, jobId: job.id, round: job.reviewRound, taskId }, mark);
     },
-    [busy, memberId, job.id, job.reviewRound],
+    [memberId, job.id, job.reviewRound],
   );
   function reuse(earlier: PlacedMark): void {
+    if (busy) return;
     const { taskId, mark } = earlier;
     const comment = joinComments(marks[taskId]?.comment ?? '', mark.comment);
     onMark(taskId, { ...marks[taskId], verdict: 'rejected', comment });
@@ -86,7 +91,6 @@ export const ReviewForm = memo(function ReviewForm(props: Props): ReactElement {
       key={item.task.id}
       item={item}
       mark={marks[item.task.id]}
-      locked={busy}
       earlierWrongIds={item.before && wrongPhotoIds(job, item.task)}
       onMark={onMark}
       onDecline={setDeclining}
@@ -95,7 +99,7 @@ export const ReviewForm = memo(function ReviewForm(props: Props): ReactElement {
   function seenTick(entry: HistoryEntry): ReactElement {
     const id = deletionMarkId(entry);
     const toggle = (): void => onMark(id, marks[id] ? undefined : { verdict: 'approved', comment: '' });
-    return <CheckRow label="I have seen this" checked={id in marks} onToggle={busy ? undefined : toggle} />;
+    return <CheckRow label="I have seen this" checked={id in marks} onToggle={toggle} />;
   }
 
   const footer = (
@@ -108,10 +112,9 @@ export const ReviewForm = memo(function ReviewForm(props: Props): ReactElement {
       {decision.needsTaker && !busy && <TakerField job={job} value={takerId} onChange={setTakerId} />}
       <Button
         guarded
-        label={decision.label}
+        label={busy ? 'Sending…' : decision.label}
         variant={decision.sendsBack ? 'danger' : 'primary'}
-        busy={busy}
-        disabled={storage === 'loading'}
+        disabled={busy || storage === 'loading'}
         disabledBecause={
           online ? decision.obstacle : 'Connect to send your decision. Your verdicts are kept.'
         }
@@ -131,21 +134,23 @@ export const ReviewForm = memo(function ReviewForm(props: Props): ReactElement {
         <Tag {...submissionLook(job)} />
       </Row>
       {overtaken && <Notice role="alert" tone="pending" message={OVERTAKEN} />}
-      <UnsentComments job={job} unsent={draft.unsent} onReuse={reuse} />
-      <Exceptions job={job} underDeletion={seenTick} />
-      <Tiles value={tiles}>
-        <TaskGrid items={toJudge} card={card} />
-        {approved.length > 0 && (
-          <FoldRow
-            icon={CircleCheck}
-            tone="done"
-            label={`${countOf(approved.length, 'task')} approved earlier`}
-            open={unfolded}
-            onToggle={() => setUnfolded(!unfolded)}
-          />
-        )}
-        <TaskGrid items={approvedShown} card={card} />
-      </Tiles>
+      <Lock locked={busy}>
+        <UnsentComments job={job} unsent={draft.unsent} onReuse={reuse} />
+        <Exceptions job={job} underDeletion={seenTick} />
+        <Tiles value={tiles}>
+          <TaskGrid items={toJudge} card={card} />
+          {approved.length > 0 && (
+            <FoldRow
+              icon={CircleCheck}
+              tone="done"
+              label={`${countOf(approved.length, 'task')} approved earlier`}
+              open={unfolded}
+              onToggle={() => setUnfolded(!unfolded)}
+            />
+          )}
+          <TaskGrid items={approvedShown} card={card} />
+        </Tiles>
+      </Lock>
       {job.notes !== '' && <Notice tone="progress" title="Manager’s notes" message={job.notes} />}
       <JobHistory job={job} />
       {viewing && (
@@ -155,9 +160,7 @@ export const ReviewForm = memo(function ReviewForm(props: Props): ReactElement {
           firstId={viewing}
           onClose={() => setViewing(undefined)}
         >
-          {(shot) => (
-            <PhotoVerdict shot={shot} mark={marks[shot.item.task.id]} locked={busy} onMark={onMark} />
-          )}
+          {(shot) => <PhotoVerdict shot={shot} mark={marks[shot.item.task.id]} onMark={onMark} />}
         </UnitGallery>
       )}
       {declining && (

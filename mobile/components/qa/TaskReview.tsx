@@ -12,8 +12,6 @@ import { VerdictButtons } from './VerdictButtons';
 export interface Marking {
   item: ReviewItem;
   mark: Mark | undefined;
-  /** The decision is on its way. */
-  locked: boolean;
   onMark: OnMark;
 }
 
@@ -25,7 +23,7 @@ interface Props extends Marking {
 /** One task's evidence, and its verdict. */
 export const TaskReview = memo(function TaskReview(props: Props): ReactElement {
   const { earlierWrongIds, onDecline, ...marking } = props;
-  const { item, mark, locked } = marking;
+  const { item, mark } = marking;
   const { task } = item;
   const rejected = mark?.verdict === 'rejected';
   return (
@@ -44,12 +42,7 @@ export const TaskReview = memo(function TaskReview(props: Props): ReactElement {
             <AppText variant="caption" ink="muted">
               Reject grants the request. Approve leaves it open under Blocked, until you decline it.
             </AppText>
-            <Button
-              variant="secondary"
-              label="Decline the request"
-              disabled={locked}
-              onPress={() => onDecline(task)}
-            />
+            <Button variant="secondary" label="Decline the request" onPress={() => onDecline(task)} />
           </>
         )
       )}
@@ -57,24 +50,22 @@ export const TaskReview = memo(function TaskReview(props: Props): ReactElement {
   );
 });
 
-export function MarkButtons({ item, mark, locked, onMark }: Marking): ReactElement {
+export function MarkButtons({ item, mark, onMark }: Marking): ReactElement {
   return (
     <VerdictButtons
       title={item.task.title}
       value={shownVerdict(item, mark)}
-      disabled={locked}
       onChange={(verdict) => onMark(item.task.id, withVerdict(item, mark, verdict))}
     />
   );
 }
 
-export function MarkComment({ item: { task }, mark, locked, onMark }: Marking): ReactElement | null {
+export function MarkComment({ item: { task }, mark, onMark }: Marking): ReactElement | null {
   if (mark?.verdict !== 'rejected') return null;
   return (
     <CommentField
       type={task.type}
       comment={mark.comment}
-      disabled={locked}
       onChange={(comment) => onMark(task.id, { ...mark, comment })}
     />
   );

@@ -15,12 +15,11 @@ const CHOICES = [
 interface Props {
   title: string;
   value: Mark['verdict'] | undefined;
-  disabled: boolean;
   onChange: (verdict: Mark['verdict']) => void;
 }
 
 /** Approve and Reject, narrow enough to share a line with the task's title. */
-export function VerdictButtons({ title, value, disabled, onChange }: Props): ReactElement {
+export function VerdictButtons({ title, value, onChange }: Props): ReactElement {
   return (
     <View role="radiogroup" aria-label={`Verdict on ${title}`} style={styles.pair}>
       {CHOICES.map(({ verdict, label, Icon, tone }) => {
@@ -30,7 +29,6 @@ export function VerdictButtons({ title, value, disabled, onChange }: Props): Rea
             key={verdict}
             role="radio"
             aria-checked={chosen}
-            disabled={disabled}
             onPress={() => onChange(verdict)}
             style={[
               styles.choice,
