@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useOnline } from '@/hooks/useSync';
-import { useSession } from '@/stores/session';
 import type * as Bundle from './webBundle';
 
 export const useLater = create<{ code?: typeof Bundle; failed?: boolean }>(() => ({}));
@@ -19,12 +18,11 @@ export function fetchLaterCode(): void {
   loadLaterCode().catch(() => useLater.setState({ failed: true }));
 }
 
-/** Fetches it once the first screen is painted, so that any other opens at once, and after the signal has gone. */
-export function FetchLaterCode(): null {
-  const session = useSession(({ state }) => state);
+/** Fetches it once a screen is painted, so that any other opens at once, and after the signal has gone. */
+export function useFetchLaterCode(): void {
   const online = useOnline();
   useEffect(() => {
-    if (session !== 'loading') requestAnimationFrame(() => setTimeout(fetchLaterCode));
-  }, [session, online]);
-  return null;
+    // The second frame begins only when the first has been painted.
+    requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(fetchLaterCode)));
+  }, [online]);
 }

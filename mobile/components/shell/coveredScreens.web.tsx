@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useFetchLaterCode } from '@/later/load.web';
 
 /**
  * In a browser the stack gives a covered screen `display: none`, unless the one above is transparent.
@@ -13,6 +14,7 @@ export const screenLayout = ({ children }: { children: ReactElement }): ReactEle
 );
 
 function VisibleOnTop({ children }: { children: ReactElement }): ReactElement {
+  useFetchLaterCode();
   return (
     <div style={{ display: 'contents', visibility: useIsFocused() ? undefined : 'hidden' }}>{children}</div>
   );
