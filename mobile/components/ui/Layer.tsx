@@ -1,27 +1,19 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useId } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
-import { create } from 'zustand';
+import { useAnyLayer, useCovered } from './layers';
 import type { OverlayProps } from './Overlay';
 
-/** The open layers, with the top one last. Screen readers are kept to that one. */
-const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
-
 export function Layer({ label, onClose, children }: OverlayProps): ReactElement {
-  const id = useId();
-  const covered = useLayers(({ ids }) => ids.includes(id) && ids.at(-1) !== id);
+  const covered = useCovered();
   const close = useEffectEvent(onClose);
   useEffect(() => {
-    useLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
     // Android asks the newest listener first, so Back closes the top layer alone.
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       close();
       return true;
     });
-    return () => {
-      back.remove();
-      useLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-    };
-  }, [id]);
+    return () => back.remove();
+  }, []);
   return (
     <View
       role="dialog"
@@ -38,7 +30,7 @@ export function Layer({ label, onClose, children }: OverlayProps): ReactElement 
 }
 
 export function UnderLayers({ children }: { children: ReactNode }): ReactElement {
-  const covered = useLayers(({ ids }) => ids.length > 0);
+  const covered = useAnyLayer();
   return (
     <View aria-hidden={covered} collapsable={false} style={styles.fill}>
       {children}
