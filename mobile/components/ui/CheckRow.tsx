@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Checkbox, RadioButton, ThemeProvider } from 'react-native-paper';
-import { stillTheme } from '@/constants/paperTheme';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { color, grounds, radius, space } from '@/constants/theme';
 import { AppText } from './AppText';
-import { Touch } from './Touch';
 
 interface Props {
   label: string;
@@ -14,38 +11,29 @@ interface Props {
   role?: 'checkbox' | 'radio';
 }
 
-/** A whole row as the target, for a gloved thumb. */
+/**
+ * A whole row as the target, for a gloved thumb. It is not Paper's checkbox and ripple, with which a tick
+ * takes half as long again to show.
+ */
 export function CheckRow({ label, checked, onToggle, role = 'checkbox' }: Props): ReactElement {
   return (
-    <Touch
+    <Pressable
       role={role}
       aria-checked={checked}
       disabled={!onToggle}
-      onPress={onToggle}
-      style={[styles.row, checked && styles.checkedRow]}
+      onPress={() => onToggle?.()}
+      style={({ pressed }) => [styles.row, checked && styles.checkedRow, pressed && styles.pressed]}
     >
       <CheckMark checked={checked} round={role === 'radio'} />
       <AppText>{label}</AppText>
-    </Touch>
+    </Pressable>
   );
 }
 
-/** Only the mark: the row around it has the role, the state and the tap. */
 export function CheckMark({ checked, round }: { checked: boolean; round?: boolean }): ReactElement {
-  const mark = {
-    role: 'none',
-    status: checked ? 'checked' : 'unchecked',
-    uncheckedColor: grounds.dark.muted,
-  } as const;
   return (
-    <View aria-hidden style={styles.mark}>
-      <ThemeProvider theme={stillTheme}>
-        {round ? (
-          <RadioButton.Android {...mark} value="" />
-        ) : (
-          <Checkbox.Android {...mark} color={color.button} />
-        )}
-      </ThemeProvider>
+    <View style={[styles.box, round && styles.round, checked && styles.checkedBox]}>
+      {checked && <View style={styles.tick} />}
     </View>
   );
 }
@@ -62,7 +50,27 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: color.card,
   },
+  pressed: { opacity: 0.7 },
   checkedRow: { backgroundColor: color.raised },
-  // Paper's mark is 20 px in a 36 px box; ours is 26 px.
-  mark: { margin: -5, transform: [{ scale: 1.3 }], pointerEvents: 'none' },
+  box: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: grounds.dark.muted,
+    borderRadius: 6,
+  },
+  // Two borders draw the tick sooner than an icon does.
+  tick: {
+    width: 7,
+    height: 13,
+    marginTop: -3,
+    borderRightWidth: 3,
+    borderBottomWidth: 3,
+    borderColor: color.white,
+    transform: [{ rotate: '45deg' }],
+  },
+  round: { borderRadius: radius.pill },
+  checkedBox: { borderColor: color.button, backgroundColor: color.button },
 });
