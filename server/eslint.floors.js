@@ -18,6 +18,7 @@ const FEATURES = [
   'sync',
   'auth',
   'members',
+  'health',
 ];
 
 /** What puts the features together or drives them from outside. All the rest of `src` is below the features. */

@@ -22,6 +22,7 @@ export const errorSchema = z.object({
     'too_many_attempts',
     'server_error',
     'disk_full',
+    'unavailable',
   ]),
   message: z.string(),
   /** For invalid input: the message for each field, keyed by its dotted path. */

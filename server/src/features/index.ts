@@ -3,6 +3,7 @@ import { sweepExpiredRows } from '../db/expiry';
 import type { AllHandlers } from '../http/handler';
 import { authHandlers } from './auth/routes';
 import { guideHandlers } from './guides/routes';
+import { healthHandlers } from './health/routes';
 import { integrationHandlers } from './integration/routes';
 import { jobHandlers } from './jobs/routes';
 import { watchDeletions } from './members/erasure';
@@ -24,6 +25,7 @@ import { wayForwardHandlers } from './waysForward/routes';
 
 /** Does not compile while a route in `ROUTES` has no handler. */
 export const HANDLERS: AllHandlers = {
+  ...healthHandlers,
   ...authHandlers,
   ...memberHandlers,
   ...propertyHandlers,

@@ -4,7 +4,7 @@ import { transact } from '../../http/transaction';
 import { acceptInvite, createInvite, previewInvite, sendInvite } from './invites';
 import { requestLink, spendLink } from './magicLinks';
 import { hashPassword } from './passwords';
-import { isSignupOpen, register } from './registration';
+import { register } from './registration';
 import {
   clearSessionCookie,
   closeSession,
@@ -16,12 +16,6 @@ import {
 import { signIn } from './signIn';
 
 export const authHandlers = {
-  'GET /health': async ({ context }) => ({
-    status: 'ok',
-    signupOpen: await isSignupOpen(context),
-    emailSetUp: context.settings.smtpUrl !== undefined,
-  }),
-
   'POST /auth/register': async ({ context, http, body }) =>
     sessionReply(context, http, await register(context, body)),
 
