@@ -26,6 +26,8 @@ export const pairingInput = z.object({
   serial: text(LIMITS.setupCode),
   deviceCategory,
   confirmed: z.boolean().optional(),
+  /** The installer's word that five or eight bare digits are a serial, and no PIN. */
+  isSerial: z.boolean().optional(),
   moved: z.boolean().optional(),
 });
 export type PairingInput = z.infer<typeof pairingInput>;

@@ -54,7 +54,14 @@ export const errors = {
     new ApiError(422, 'invalid_input', message, fields),
   invalidField: (field: string, message: string): ApiError =>
     new ApiError(422, 'invalid_input', message, { [field]: message }),
-  doubtfulLabel: (doubt: string): ApiError => new ApiError(422, 'needs_confirmation', doubt),
+  /** `fields.isSerial` is there when the installer may say that the label is a serial. */
+  doubtfulLabel: (doubt: string, maySerial?: boolean): ApiError =>
+    new ApiError(
+      422,
+      'needs_confirmation',
+      doubt,
+      maySerial ? { isSerial: 'Say if it is a serial' } : undefined,
+    ),
   /** `fields.moved` is there when confirming a move would succeed. */
   alreadyPaired: (message: string, movable: boolean): ApiError =>
     new ApiError(

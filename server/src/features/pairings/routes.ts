@@ -24,7 +24,7 @@ export const pairingHandlers = {
     // The task's own category counts, whatever the phone had cached.
     const { deviceCategory } = task.config;
     const platform = await linkedPlatform(context, caller.orgId);
-    const label = await readLabel(body.serial, deviceCategory);
+    const label = await readLabel(body.serial, deviceCategory, body.isSerial);
     if ('refusal' in label) throw errors.invalidField('serial', label.refusal);
 
     const earlier = await latestAttempt(db, body.taskId);

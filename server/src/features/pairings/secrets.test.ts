@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import * as make from '../../labels/testLabels';
+import { compact, wrappedSecret } from '../../labels/testSecrets';
 import { startTestServer } from '../../testing/server';
 import { createPairingCrew } from './testPairing';
 
@@ -10,7 +12,14 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-/** Every row and log line, less the ids and times in which five digits can occur by chance. */
+/** Five digits can occur by chance in an id. */
+const withoutIds = (value) =>
+  JSON.stringify(value).replace(
+    /[\da-f]{8}-[\da-f-]{27}|(unit|device|property)-[\da-f]{10}|\b[\da-f]{64}\b/g,
+    '',
+  );
+
+/** Every row and log line, less ids and times. */
 async function everythingKept() {
   const { db } = server.context;
   const rows = [];
@@ -22,10 +31,7 @@ async function everythingKept() {
     pid: 0,
     msg: JSON.parse(line).msg?.replace(server.url, ''),
   }));
-  return JSON.stringify([rows, logs]).replace(
-    /[\da-f]{8}-[\da-f-]{27}|(unit|device|property)-[\da-f]{10}/g,
-    '',
-  );
+  return withoutIds([rows, logs]);
 }
 
 const KEY = make.installCode('A1B2C3D4E5F60718293A4B5C6D7E8F90');
@@ -52,6 +58,44 @@ test.each([
     expect(await everythingKept()).not.toContain(secret);
   },
 );
+
+test('a secret in any text is in no table, reply or log, though the platform quotes the text', async () => {
+  let sent = 0;
+  await fc.assert(
+    fc.asyncProperty(wrappedSecret, fc.boolean(), async ([text, secret], isSerial) => {
+      const task = await crew.addTask();
+      const failure = { status: 200, body: { state: 'failed', message: `Could not use ${text}` } };
+      server.standIn.intercept(({ method }, answer) => (method === 'GET' ? failure : answer()));
+      // A PIN such as 00004 is also in the keys that sort units.
+      const count = async () => (await everythingKept()).split(secret).length;
+      const byChance = await count();
+      const replies = [
+        await crew.scan(task, text),
+        await crew.scan(task, text, { confirmed: true, isSerial }),
+      ];
+      const { pairings } = await crew.after(1000, task);
+      sent += pairings.length;
+      const shown = [...replies.map(({ body }) => body), ...pairings];
+      expect(compact(withoutIds(shown))).not.toContain(compact(secret));
+      expect(await count()).toBe(byChance);
+    }),
+    { seed: 7, numRuns: 120, endOnFailure: true },
+  );
+  expect(sent).toBeGreaterThan(40);
+});
+
+test('bare five or eight digits are stored masked, unless the installer says that they are a serial', async () => {
+  server.standIn.intercept(null);
+  for (const digits of ['52816', '46291873']) {
+    const task = await crew.addTask();
+    const asked = await crew.scan(task, digits);
+    expect(asked).toMatchObject({ status: 422, body: { fields: { isSerial: expect.any(String) } } });
+    const { body } = await crew.scan(task, digits, { confirmed: true });
+    expect([body.serial, server.standIn.pairings.get(body.id).code]).toEqual(['Code •••••', digits]);
+    expect(await everythingKept()).not.toContain(digits);
+    expect((await crew.scan(await crew.addTask(), digits, { isSerial: true })).body.serial).toBe(digits);
+  }
+});
 
 test('the stored fingerprint of a request does not depend on the secret', async () => {
   server.standIn.intercept(null);

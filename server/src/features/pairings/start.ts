@@ -37,7 +37,7 @@ export async function openAttempt(tx: Tx, caller: Member, newId: string, scan: S
   assertCanWork(found, task);
   if (latest?.state === 'pending')
     throw errors.wrongState('Another device is being paired for this task. Wait for it.');
-  if (label.doubt && !scan.confirmed) throw errors.doubtfulLabel(label.doubt);
+  if (label.doubt && !scan.confirmed) throw errors.doubtfulLabel(label.doubt, label.maySerial);
 
   const attempt: Attempt = {
     id: newId,

@@ -9,7 +9,14 @@ export const pairingSamples: Samples<typeof pairingRoutes> = async ({ server, in
   const taskId = taskOf(job, 'pairing', 1).id;
   return {
     'POST /pairings': {
-      body: { taskId, serial: 'SILENT-1', deviceCategory: 'lock', confirmed: true, moved: true },
+      body: {
+        taskId,
+        serial: 'SILENT-1',
+        deviceCategory: 'lock',
+        confirmed: true,
+        isSerial: true,
+        moved: true,
+      },
     },
     'GET /pairings/:id': { id },
   };
