@@ -7,18 +7,17 @@ import { useController, useForm } from 'react-hook-form';
 import { FormSheet } from '@/components/editing/FormSheet';
 import { SaveButton } from '@/components/editing/SaveButton';
 import { useRequestKey } from '@/components/editing/useRequestKey';
+import { NO_MOVE_IN } from '@/components/tasks/reasons';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chips';
 import { FormText } from '@/components/ui/FormText';
 import { Row } from '@/components/ui/Layout';
-import { RULINGS } from '@/components/waysForward/kinds';
 import { useSubmit } from '@/hooks/useSubmit';
 import { waiveMoveIns } from '@/queries/waysForward';
 import type { BulkSheetProps } from './OutcomeLine';
 import { named } from './UnitsPreview';
 
 const reasonInput = waiveMoveInsInput.pick({ reason: true });
-const { usual = [] } = RULINGS.waiveMoveIn;
 
 /** Completes approved units that are vacant or already occupied, by waiving their move-ins. */
 export function CloseUnitsSheet({
@@ -31,7 +30,7 @@ export function CloseUnitsSheet({
   const jobs = all.filter(({ status }) => status === 'approved');
   const form = useForm({ resolver: zodResolver(reasonInput), defaultValues: { reason: '' } });
   const { field } = useController({ control: form.control, name: 'reason' });
-  const isTyped = field.value.trim() !== '' && !usual.includes(field.value);
+  const isTyped = field.value.trim() !== '' && !NO_MOVE_IN.includes(field.value);
   const key = useRequestKey();
 
   const saving = useSubmit(form, async ({ reason }) => {
@@ -53,7 +52,7 @@ export function CloseUnitsSheet({
       <AppText variant="strong">{named(jobs.map(({ unitLabel }) => unitLabel))}</AppText>
       {!isTyped && (
         <Row wrap>
-          {usual.map((reason) => (
+          {NO_MOVE_IN.map((reason) => (
             <Chip key={reason} label={reason} onPress={() => field.onChange(reason)} />
           ))}
         </Row>

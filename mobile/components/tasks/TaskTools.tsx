@@ -31,10 +31,10 @@ export function toolFor({ job, task }: TaskProps, role: Role): Tool | undefined 
 export function TaskTools({ job, task }: TaskProps): ReactElement | null {
   const tool = toolFor({ job, task }, useMember().role);
   if (!canWork(job, task) && sendBackRefusal(job, task)) return null;
-  return <Tools id={task.id} jobId={job.id} title={task.title} tool={tool} />;
+  return <Tools id={task.id} jobId={job.id} title={task.title} type={task.type} tool={tool} />;
 }
 
-type Props = Pick<Task, 'id' | 'jobId' | 'title'> & { tool: Tool | undefined };
+type Props = Pick<Task, 'id' | 'jobId' | 'title' | 'type'> & { tool: Tool | undefined };
 
 const Tools = memo(function Tools({ tool, ...task }: Props): ReactElement {
   const advance = useAdvance();

@@ -1,3 +1,4 @@
+import { isMoveIn } from '@smart-home/domain/rules/taskTypes';
 import type { Task } from '@smart-home/domain/schemas/task';
 import { askRedo, editTask, holdJob } from '@/services/edits';
 import type { DraftPlace } from '@/stores/drafts';
@@ -20,10 +21,14 @@ export function draftPlace(form: DraftPlace['form'], name: string, { id, jobId, 
   return { form, jobId, taskId: id, heading: `${name}: ${title}` };
 }
 
-export const blockForm = (task: Named): ReasonForm => ({
+export const NO_MOVE_IN = ['Vacant', 'Already occupied'];
+
+export const blockForm = (task: Named & Pick<Task, 'type'>): ReasonForm => ({
   title: 'Mark blocked',
   place: draftPlace('block', 'Mark blocked', task),
-  usual: ['Does not apply here', 'Part missing', 'Device faulty', 'No power or network', 'Cannot get to it'],
+  usual: isMoveIn(task)
+    ? NO_MOVE_IN
+    : ['Does not apply here', 'Part missing', 'Device faulty', 'No power or network', 'Cannot get to it'],
   field: 'Reason',
   hint: 'Managers see this in the QA Queue. Your work on the task is kept.',
   missing: 'Say why the task is blocked',

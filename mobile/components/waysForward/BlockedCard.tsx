@@ -3,6 +3,7 @@ import type { BlockedUnit } from '@smart-home/domain/schemas/blockedUnit';
 import type { Job } from '@smart-home/domain/schemas/job';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { taskCount } from '@/components/jobs/JobCard';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -41,7 +42,12 @@ export function BlockedCard({ unit, onRule, onReschedule }: Props): ReactElement
     <Card>
       <Touch onPress={() => openJob(job.id)}>
         <Column gap="xs">
-          <AppText variant="title">{unitName(job.unitLabel)}</AppText>
+          <Row spread wrap>
+            <AppText variant="title">{unitName(job.unitLabel)}</AppText>
+            <AppText variant="caption" ink="muted">
+              {taskCount(job)}
+            </AppText>
+          </Row>
           <AppText ink="muted">{`${unit.projectName} · ${job.propertyName}`}</AppText>
           <AppText variant="caption" ink="muted">
             {`${job.assigneeName ?? 'No installer'} · since ${dateTime(unit.since, organization)}`}

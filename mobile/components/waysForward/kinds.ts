@@ -1,6 +1,7 @@
 import { unitName } from '@smart-home/domain/rules/wording';
 import type { Job, JobDetail } from '@smart-home/domain/schemas/job';
 import type { Task } from '@smart-home/domain/schemas/task';
+import { NO_MOVE_IN } from '@/components/tasks/reasons';
 import { declineRedo, sendBack, waive } from '@/queries/waysForward';
 
 export type RuledTask = Pick<Task, 'id' | 'title' | 'blockReason' | 'redoRequest'>;
@@ -65,7 +66,7 @@ export const RULINGS: Record<Ruling['kind'], Kind> = {
     ...WAIVE,
     effect: ({ status, unitLabel }) =>
       `${unitName(unitLabel)} is completed with no move-in${status === 'approved' ? '' : ' once QA approves it'}. Send the task back if a resident comes later.`,
-    usual: ['Vacant', 'Already occupied'],
+    usual: NO_MOVE_IN,
   },
   sendBack: SEND_BACK,
   reopenMoveIn: {
