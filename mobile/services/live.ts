@@ -30,7 +30,8 @@ function watchConnection(): void {
   NetInfo.configure({
     reachabilityUrl: `${API_URL}/api/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async ({ status }) => status === 200,
+    // A server whose disk is full can still be read from, and says why it stores nothing.
+    reachabilityTest: async ({ status }) => status === 200 || status === 507,
     useNativeReachability: false,
   });
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {

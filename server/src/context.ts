@@ -16,6 +16,8 @@ export interface Context {
   realtime: Realtime;
   background: Background;
   log: FastifyBaseLogger;
+  /** Fails as a write would, while the disk or the database cannot take one. */
+  checkStorage: () => Promise<void>;
   /** PUBLIC_URL, or else the address that the server listens on. */
   publicUrl: () => string;
 }

@@ -1,4 +1,3 @@
-import { mkdir } from 'node:fs/promises';
 import type { Context } from './context';
 import { openDatabase } from './db/open';
 import { HANDLERS, schedulePeriodicWork } from './features';
@@ -6,8 +5,10 @@ import { createApp, serveApi } from './http/app';
 import { authenticate } from './http/caller';
 import { serveWeb } from './http/web';
 import { createBackground } from './runtime/background';
+import { prepareDataFolder } from './runtime/dataFolder';
 import { startRealtime } from './runtime/realtime';
 import { keptSecret, secretFrom } from './runtime/secret';
+import { createStorageCheck } from './runtime/storageCheck';
 import { type Settings, using } from './settings';
 
 export interface ServerOptions {
@@ -30,25 +31,26 @@ const SHUTDOWN_GRACE_MS = 10_000;
 export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
   const { now = Date.now, webDir, logStream } = options;
   const secret = await using('DATA_DIR', async () => {
-    await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+    prepareDataFolder(settings.dataDir);
     return secretFrom(settings.appSecret ?? (await keptSecret(settings.dataDir)));
   });
   const app = createApp(logStream);
   const { log } = app;
-  const database = await using(settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', () =>
+  const db = await using(settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', () =>
     openDatabase(settings, log),
   );
   const context: Context = {
     settings,
-    db: database.db,
+    db,
     now,
     secret,
     log,
     background: createBackground(log),
+    checkStorage: createStorageCheck(db, settings.dataDir),
     publicUrl: () => settings.publicUrl ?? app.listeningOrigin,
     realtime: await startRealtime({
       httpServer: app.server,
-      pool: database.eventPool,
+      databaseUrl: settings.databaseUrl,
       authenticate: (token) => authenticate(context, token),
       log,
     }),
@@ -67,7 +69,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     clearTimeout(deadline);
     await context.background.stop();
     await context.realtime.close();
-    await database.db.destroy();
+    await db.destroy();
   }
 
   try {

@@ -22,6 +22,7 @@ export const errorSchema = z.object({
     'too_many_attempts',
     'server_error',
     'disk_full',
+    'disk_unwritable',
     'unavailable',
   ]),
   message: z.string(),

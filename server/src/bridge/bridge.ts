@@ -1,9 +1,8 @@
 import { timingSafeEqual } from 'node:crypto';
-import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { createApp } from '../http/app';
 import { callsOf } from '../platform/calls';
 import { PLATFORM_FEATURES, PlatformError } from '../platform/platform';
+import { prepareDataFolder } from '../runtime/dataFolder';
 import { hashToken, keptSecret, secretFrom } from '../runtime/secret';
 import { using } from '../settings';
 import { adapterOf } from './adapter';
@@ -15,7 +14,6 @@ import type { BridgeSettings } from './settings';
 import { findAll, openStore } from './store';
 import { startWorker } from './worker';
 
-export const BRIDGE_DATABASE_FILE = 'bridge.sqlite';
 /** A whole building can move in on one date. */
 const MOST_UNITS_AT_ONCE = 20;
 
@@ -39,10 +37,10 @@ export async function startBridge(
   const { log } = app;
   const hubs = await openHubList(settings.hubsFile, log);
   const { secret, db } = await using('DATA_DIR', async () => {
-    await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+    prepareDataFolder(settings.dataDir);
     return {
       secret: secretFrom(await keptSecret(settings.dataDir)),
-      db: await openStore(join(settings.dataDir, BRIDGE_DATABASE_FILE)),
+      db: await openStore(settings.dataDir),
     };
   });
   const bridge: Bridge = {

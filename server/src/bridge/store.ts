@@ -1,5 +1,6 @@
-import { type Generated, type Kysely, Migrator, type Selectable, sql } from 'kysely';
-import { openSqlite } from '../db/sqlite';
+import { type Generated, type Kysely, type Selectable, sql } from 'kysely';
+import { migrated } from '../db/migrate';
+import { openEmbedded } from '../db/sqlite';
 import type { PlatformUnit } from '../platform/platform';
 
 interface Tables {
@@ -90,15 +91,11 @@ const TABLES = `
     "deviceId" text not null, slot integer not null, seed text not null, confirmed integer not null,
     primary key ("deviceId", slot))`;
 
-export async function openStore(path: string): Promise<Store> {
-  const db = openSqlite<Tables>(path);
+export async function openStore(dataDir: string): Promise<Store> {
   async function up(tx: Store): Promise<void> {
     for (const statement of TABLES.split(';')) await sql.raw(statement).execute(tx);
   }
-  const provider = { getMigrations: async () => ({ '001_tables': { up } }) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw error;
-  return db;
+  return migrated(openEmbedded<Tables>(dataDir, 'bridge'), { '001_tables': { up } });
 }
 
 // Nearly every query here picks rows by equal columns. Kysely cannot type that over any table, so these do.

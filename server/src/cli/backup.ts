@@ -1,54 +1,73 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { DATABASE_FILE, flush, PHOTOS_FOLDER, SECRET_FILE } from '../runtime/dataFolder';
+import { assertNoTables, loadIntoPostgres } from '../db/loadIntoPostgres';
+import { openPostgres } from '../db/postgres';
 import { photoFolder, photoPath, RENDITIONS } from '../features/photos/files';
-import { type Settings, SetupError } from '../settings';
+import { DATABASE_FILES, flush, makePrivate, PHOTOS_FOLDER, SECRET_FILE } from '../runtime/dataFolder';
+import { type Settings, SetupError, using } from '../settings';
+
+const DATABASE_FILE = DATABASE_FILES.server;
 
 export interface Copied {
   photos: number;
 }
 
 /** A backup is itself a data folder, so backing up and restoring are one copy in two directions. */
-export async function backup(settings: Settings, folder: string): Promise<Copied> {
-  assertEmbedded(settings);
-  if (!existsSync(join(settings.dataDir, DATABASE_FILE))) {
-    throw new SetupError(`Check DATA_DIR: there is no database in ${settings.dataDir}`);
-  }
-  return copyData(settings.dataDir, folder, settings.appSecret);
-}
-
-export async function restore(settings: Settings, folder: string): Promise<Copied> {
-  assertEmbedded(settings);
-  if (!existsSync(join(folder, DATABASE_FILE))) throw new SetupError(`${folder} is not a finished backup`);
-  return copyData(folder, settings.dataDir);
-}
-
-function assertEmbedded({ databaseUrl }: Settings): void {
+export async function backup({ databaseUrl, dataDir, appSecret }: Settings, folder: string): Promise<Copied> {
   if (databaseUrl) {
-    throw new SetupError(
-      'DATABASE_URL is set. Use pg_dump and pg_restore, and copy DATA_DIR after the dump.',
-    );
+    throw new SetupError('DATABASE_URL is set. Use pg_dump, and copy DATA_DIR after the dump.');
+  }
+  if (!existsSync(join(dataDir, DATABASE_FILE))) {
+    throw new SetupError(`Check DATA_DIR: there is no database in ${dataDir}`);
+  }
+  return copyData(dataDir, folder, { appSecret });
+}
+
+export async function restore({ databaseUrl, dataDir }: Settings, folder: string): Promise<Copied> {
+  if (!existsSync(join(folder, DATABASE_FILE))) throw new SetupError(`${folder} is not a finished backup`);
+  if (!databaseUrl) return copyData(folder, dataDir);
+  const postgres = openPostgres(databaseUrl);
+  try {
+    await using('DATABASE_URL', () => assertNoTables(postgres));
+    return await copyData(folder, dataDir, {
+      finish: (snapshot) => loadIntoPostgres(snapshot, postgres).then(() => rm(snapshot)),
+    });
+  } finally {
+    await postgres.destroy();
   }
 }
 
-async function copyData(from: string, to: string, appSecret?: string): Promise<Copied> {
-  try {
-    await mkdir(to, { recursive: true, mode: 0o700 });
-    if ((await readdir(to)).length > 0) throw new Error('it is not empty, and nothing is ever overwritten');
-    const secret = appSecret ?? (await readFile(join(from, SECRET_FILE), 'utf8'));
-    await writeFile(join(to, SECRET_FILE), secret, { mode: 0o600 });
+interface CopyOptions {
+  appSecret?: string;
+  /** Puts the copied database into use. That comes last, so a copy cut short cannot pass for a whole one. */
+  finish?: (snapshot: string) => Promise<void>;
+}
 
-    // The database gets its name last, so a copy that was cut short cannot pass for a whole one.
-    const draft = join(to, `${DATABASE_FILE}.partial`);
-    withDatabase(join(from, DATABASE_FILE), (db) => db.prepare('vacuum into ?').run(draft));
-    const photos = await copyPhotos(draft, from, to);
-    await Promise.all([flush(draft, 'file'), flush(join(to, SECRET_FILE), 'file')]);
-    await rename(draft, join(to, DATABASE_FILE));
+async function copyData(from: string, to: string, options: CopyOptions = {}): Promise<Copied> {
+  const { appSecret, finish = (snapshot) => rename(snapshot, join(to, DATABASE_FILE)) } = options;
+  let isOurs = false;
+  try {
+    await mkdir(to, { recursive: true });
+    if ((await readdir(to)).length > 0) throw new Error('it is not empty, and nothing is ever overwritten');
+    makePrivate(to);
+    const secret = appSecret ?? (await readFile(join(from, SECRET_FILE), 'utf8'));
+    // Of two commands that found the folder empty, only one gets past this.
+    await writeFile(join(to, SECRET_FILE), '', { mode: 0o600, flag: 'wx' });
+    isOurs = true;
+    await writeFile(join(to, SECRET_FILE), secret, { flush: true });
+
+    const snapshot = join(to, `${DATABASE_FILE}.partial`);
+    withDatabase(join(from, DATABASE_FILE), (db) => db.prepare('vacuum into ?').run(snapshot));
+    const photos = await copyPhotos(snapshot, from, to);
+    await Promise.all([flush(snapshot, 'file'), flush(to, 'folder')]);
+    await finish(snapshot);
     await flush(to, 'folder');
     return { photos };
   } catch (cause) {
+    // With the folder empty again, the same command can be given once the cause is mended.
+    if (isOurs) for (const name of await readdir(to)) await rm(join(to, name), { recursive: true });
     throw new SetupError(`Could not copy to ${to}: ${(cause as Error).message}`, { cause });
   }
 }
@@ -69,6 +88,7 @@ async function copyPhotos(snapshot: string, from: string, to: string): Promise<n
     for (const rendition of RENDITIONS) {
       const copy = photoPath(photoFolder(to, orgId), file, rendition);
       await copyFile(photoPath(photoFolder(from, orgId), file, rendition), copy);
+      makePrivate(copy);
       await flush(copy, 'file');
     }
   }

@@ -1,32 +1,13 @@
-import { execFile } from 'node:child_process';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { addPhoto, editTask } from '../client/actions';
 import { ApiClient, MemberClient } from '../client/apiClient';
 import { readSettings } from '../settings';
+import { runCommand, scratchFolder, serve } from '../testing/command';
 import { createCrew, TASKS, testJpeg } from '../testing/crew';
 import { listen } from '../testing/events';
-import { SOURCE_COMMAND, spawnServer } from '../testing/process';
 import { startTestServer } from '../testing/server';
-
-let scratch;
-beforeAll(async () => void (scratch = await mkdtemp(join(tmpdir(), 'command-'))));
-afterAll(() => rm(scratch, { recursive: true }));
-
-const command = (args, env) =>
-  new Promise((resolve) =>
-    execFile(process.execPath, [...SOURCE_COMMAND, ...args], { env }, (error, stdout, stderr) =>
-      resolve({ code: error?.code ?? 0, output: stdout + stderr }),
-    ),
-  );
-
-async function serve(name, env) {
-  const server = await spawnServer([...SOURCE_COMMAND, name], env);
-  onTestFinished(() => server.stop('SIGKILL'));
-  return server;
-}
 
 test.each([
   ['PORT', 'eighty'],
@@ -46,7 +27,10 @@ test('a port that is taken stops start-up with a message that names the setting'
   const other = await startTestServer();
   onTestFinished(() => other.stop());
   expect(
-    await command(['start'], { PORT: new URL(other.url).port, DATA_DIR: join(scratch, 'taken') }),
+    await runCommand(['start'], {
+      PORT: new URL(other.url).port,
+      DATA_DIR: join(await scratchFolder(), 'taken'),
+    }),
   ).toEqual({ code: 1, output: expect.stringMatching(/^Check HOST and PORT: .*in use.*\n$/m) });
 });
 
@@ -57,15 +41,17 @@ test('a backup of a busy server restores with its photos and sessions', { timeou
   const job = await crew.addJob({ tasks: [TASKS.photo, TASKS.note] });
   const jpeg = await testJpeg();
   const photoId = await addPhoto(crew.installer, job.tasks[0], jpeg);
-  const [copy, DATA_DIR] = [join(scratch, 'backup'), join(scratch, 'restored')];
+  const [copy, DATA_DIR] = [join(await scratchFolder(), 'backup'), join(await scratchFolder(), 'restored')];
 
   let backedUp;
-  void command(['backup', copy], { DATA_DIR: live.settings.dataDir }).then((result) => (backedUp = result));
+  void runCommand(['backup', copy], { DATA_DIR: live.settings.dataDir }).then(
+    (result) => (backedUp = result),
+  );
   for (let edit = 0; !backedUp; edit += 1)
     await editTask(crew.installer, job.tasks[1], { result: { text: `${edit}` } });
   expect(backedUp).toEqual({ code: 0, output: expect.stringContaining('1 photo') });
-  expect((await command(['restore', copy], { DATA_DIR })).code).toBe(0);
-  expect(await command(['restore', copy], { DATA_DIR })).toEqual({
+  expect((await runCommand(['restore', copy], { DATA_DIR })).code).toBe(0);
+  expect(await runCommand(['restore', copy], { DATA_DIR })).toEqual({
     code: 1,
     output: expect.stringContaining('not empty'),
   });
@@ -86,7 +72,7 @@ test('a backup of a busy server restores with its photos and sessions', { timeou
 });
 
 test('the demo has a job at every stage, in a folder of its own', { timeout: 90_000 }, async () => {
-  const DATA_DIR = join(scratch, 'demo');
+  const DATA_DIR = join(await scratchFolder(), 'demo');
   const { url } = await serve('demo', { DATA_DIR, DATABASE_URL: 'postgres://not-for-the-demo' });
   const password = 'demo-password';
   const session = await new ApiClient(url).call('POST /auth/login', {

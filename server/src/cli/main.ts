@@ -9,7 +9,7 @@ Commands:
   start             Run the server and the web app
   demo              Run with a sample organization and a stand-in platform
   backup <folder>   Copy the database, photos and secret to a new folder; the server may be running
-  restore <folder>  Copy a backup into an empty DATA_DIR
+  restore <folder>  Copy a backup into an empty DATA_DIR, and into an empty DATABASE_URL if that is set
   bridge            Serve the platform protocol in front of Z-Wave JS hubs
   check-platform <plan.json>
                     Check the platform at PLATFORM_URL against the protocol, with the key in PLATFORM_KEY
@@ -81,7 +81,8 @@ async function run(args: string[]): Promise<void> {
     const { backup, restore } = await import('./backup');
     const { photos } = await (command === 'backup' ? backup : restore)(settings, folder);
     const target = command === 'backup' ? folder : settings.dataDir;
-    return console.log(`Copied the database, the secret and ${countOf(photos, 'photo')} to ${target}`);
+    const files = `the secret and ${countOf(photos, 'photo')} to ${target}`;
+    return console.log(`Copied the database${settings.databaseUrl ? ' to PostgreSQL, and' : ','} ${files}`);
   }
 
   throw new SetupError(`Unknown command: ${command}\n\n${HELP}`);
@@ -93,6 +94,9 @@ function stopOnSignal(running: { stop(): Promise<void> }): void {
   const stop = (): void => void (stopping ??= running.stop().then(() => process.exit(0)));
   process.on('SIGINT', stop).on('SIGTERM', stop);
 }
+
+// Every file that a command makes is for its user alone.
+process.umask(0o077);
 
 try {
   await run(process.argv.slice(2));

@@ -15,6 +15,7 @@ import { pairingHandlers } from './pairings/routes';
 import { cleanOlderPhotos } from './photos/older';
 import { photoHandlers } from './photos/routes';
 import { sweepRemovedPhotos } from './photos/sweep';
+import { sweepDeletedPhotos } from './photos/sweepDeleted';
 import { projectHandlers } from './projects/routes';
 import { propertyHandlers } from './properties/routes';
 import { qaHandlers } from './qa/routes';
@@ -46,6 +47,7 @@ export const HANDLERS: AllHandlers = {
 export function schedulePeriodicWork(context: Context): void {
   sweepExpiredRows(context);
   sweepRemovedPhotos(context);
+  sweepDeletedPhotos(context);
   cleanOlderPhotos(context);
   watchDeletions(context);
   watchPairings(context);

@@ -23,7 +23,10 @@ function refuseUnknownAddress(): never {
   throw errors.notFound('address');
 }
 
-export function createApp(stream?: { write(line: string): void }): FastifyInstance {
+// The console drops what it cannot write, as to a file on a full disk. The logger's own output would end the process.
+const CONSOLE = { write: (line: string): void => console.log(line.trimEnd()) };
+
+export function createApp(stream = CONSOLE): FastifyInstance {
   const app = Fastify({
     logger: { level: 'warn', stream, serializers: { err: loggedError, req: ({ method }) => ({ method }) } },
     bodyLimit: SERVER_LIMITS.bodyBytes,

@@ -1,11 +1,12 @@
 import { Refusal, type RefusalCode } from '@smart-home/domain/rules/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError, errors } from './errors';
+import { machineFault } from './faults';
 import { megabytes, SERVER_LIMITS } from './limits';
 
 const REFUSAL_STATUS: Partial<Record<RefusalCode, number>> = { invalid_input: 422, not_found: 404 };
 
-// Fastify's codes, then SQLite's, PostgreSQL's and the file system's.
+// Fastify's codes, then SQLite's and PostgreSQL's.
 const BY_CODE: Record<string, () => ApiError> = {
   FST_ERR_CTP_BODY_TOO_LARGE: () =>
     errors.tooLarge(`A request can be at most ${megabytes(SERVER_LIMITS.bodyBytes)}`),
@@ -14,10 +15,7 @@ const BY_CODE: Record<string, () => ApiError> = {
   FST_ERR_CTP_INVALID_JSON_BODY: () => errors.invalid('The body is not valid JSON'),
   SQLITE_CONSTRAINT_UNIQUE: errors.duplicate,
   SQLITE_CONSTRAINT_PRIMARYKEY: errors.duplicate,
-  SQLITE_FULL: errors.diskFull,
   '23505': errors.duplicate,
-  '53100': errors.diskFull,
-  ENOSPC: errors.diskFull,
 };
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
@@ -38,8 +36,8 @@ function toApiError(error: FastifyError): ApiError {
   if (error.validation) {
     return error.validationContext === 'params' ? errors.notFound('record') : invalidInput(error.validation);
   }
-  const known = BY_CODE[error.code];
-  if (known) return known();
+  const known = BY_CODE[error.code]?.() ?? machineFault(error);
+  if (known) return known;
   const callersFault = error.statusCode !== undefined && error.statusCode < 500;
   return callersFault ? errors.invalid('The request could not be read') : errors.serverError();
 }

@@ -80,7 +80,7 @@ export const errors = {
     new ApiError(500, 'server_error', 'Something went wrong on the server. Try again.'),
   diskFull: (): ApiError => new ApiError(507, 'disk_full', 'The server’s disk is full. Tell an admin.'),
   diskUnwritable: (): ApiError =>
-    new ApiError(503, 'unavailable', 'The server cannot write to its disk. Tell an admin.'),
+    new ApiError(507, 'disk_unwritable', 'The server cannot write to its disk. Tell an admin.'),
   databaseDown: (): ApiError =>
     new ApiError(503, 'unavailable', 'The server cannot reach its database. Try again.'),
 };

@@ -1,13 +1,11 @@
-import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 import { hasRole } from '@smart-home/domain/rules/roles';
 import type { Member } from '@smart-home/domain/schemas/account';
 import type { ServerEvents } from '@smart-home/domain/schemas/sync';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Pool } from 'pg';
 import { Server } from 'socket.io';
 import { ApiError } from '../http/errors';
+import { shareEvents } from './sharedEvents';
 
 export interface Audience {
   emit<Name extends keyof ServerEvents>(name: Name, ...event: Parameters<ServerEvents[Name]>): unknown;
@@ -21,14 +19,14 @@ export interface Realtime {
   disconnect(memberId: string): void;
   /** Drops this process's sockets, which then reconnect by themselves. */
   dropSockets(): void;
-  /** Sends on the events in hand, and closes the pool. */
+  /** Sends on the events in hand, and lets go of the database. */
   close(): Promise<void>;
 }
 
 interface Options {
   httpServer: HttpServer;
   /** Carries events between the processes that share a PostgreSQL database. */
-  pool?: Pool;
+  databaseUrl?: string;
   authenticate: (token: string) => Promise<Member>;
   log: FastifyBaseLogger;
 }
@@ -37,15 +35,15 @@ const managersRoom = (orgId: string): string => `managers:${orgId}`;
 const organizationRoom = (orgId: string): string => `organization:${orgId}`;
 const memberRoom = (memberId: string): string => `member:${memberId}`;
 
-export async function startRealtime({ httpServer, pool, authenticate, log }: Options): Promise<Realtime> {
+export async function startRealtime({
+  httpServer,
+  databaseUrl,
+  authenticate,
+  log,
+}: Options): Promise<Realtime> {
   const io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: 10_000 });
   const logFailure = (err: unknown): void => log.error({ err }, 'Realtime failed');
-  if (pool) {
-    io.adapter(createAdapter(pool, { errorHandler: logFailure }));
-    // Until its LISTEN is through, the adapter hears nothing and cannot be closed.
-    const [listener] = await once(pool, 'acquire');
-    await once(listener, 'drain');
-  }
+  const stopSharing = databaseUrl ? await shareEvents(io, databaseUrl, log) : undefined;
 
   io.use(async (socket, next) => {
     try {
@@ -64,15 +62,8 @@ export async function startRealtime({ httpServer, pool, authenticate, log }: Opt
     to: (orgId, ...assigneeIds) =>
       io.to([managersRoom(orgId), ...assigneeIds.filter((id) => id !== null).map(memberRoom)]),
     toEveryone: (orgId) => io.to(organizationRoom(orgId)),
-    disconnect(memberId) {
-      io.local.in(memberRoom(memberId)).disconnectSockets(true);
-      if (pool) io.in(memberRoom(memberId)).disconnectSockets(true);
-    },
+    disconnect: (memberId) => io.in(memberRoom(memberId)).disconnectSockets(true),
     dropSockets: () => void io.engine.close(),
-    async close() {
-      await pool?.query('select 1').catch(logFailure);
-      await io.sockets.adapter.close();
-      await pool?.end();
-    },
+    close: async () => stopSharing?.(),
   };
 }

@@ -15,12 +15,14 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Runs Node with only the given settings, and waits until it prints its address. */
+/** Runs Node with only the given settings, and waits until it prints its address. `through` is a command to start it with. */
 export async function spawnServer(
   args: string[],
   env: Record<string, string | undefined>,
+  through: string[] = [],
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, args, {
+  const [program = '', ...rest] = [...through, process.execPath, ...args];
+  const child = spawn(program, rest, {
     env: { PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -11,7 +11,7 @@ import { fixturePath, readRecording, type Recording } from './recording';
 export type Source = 'sqlite' | 'backup' | 'postgres';
 
 /** Those that suit the database on which the tests are running. */
-export const SOURCES: Source[] = process.env.TEST_DATABASE_URL ? ['postgres'] : ['sqlite', 'backup'];
+export const SOURCES: Source[] = [process.env.TEST_DATABASE_URL ? 'postgres' : 'sqlite', 'backup'];
 
 /**
  * Restarts a test server on a copy of what the release stored, at the time when the release stopped.
@@ -35,6 +35,7 @@ const LOADERS: Record<Source, (settings: Settings) => Promise<void>> = {
     const folder = await mkdtemp(join(tmpdir(), 'smart-home-backup-'));
     try {
       await unpack('backup', folder);
+      if (settings.databaseUrl) await replaceTables(settings.databaseUrl, '');
       await restore(settings, folder);
     } finally {
       await rm(folder, { recursive: true });
@@ -43,14 +44,15 @@ const LOADERS: Record<Source, (settings: Settings) => Promise<void>> = {
 
   async postgres({ dataDir, databaseUrl }) {
     await cp(fixturePath('postgres'), dataDir, { recursive: true });
-    const dump = await readFile(fixturePath('postgres.sql'), 'utf8');
-    const client = new pg.Client(databaseUrl);
-    await client.connect();
-    await client
-      .query(`drop schema public cascade; create schema public; ${dump}`)
-      .finally(() => client.end());
+    await replaceTables(databaseUrl, await readFile(fixturePath('postgres.sql'), 'utf8'));
   },
 };
+
+async function replaceTables(databaseUrl: string | undefined, dump: string): Promise<void> {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query(`drop schema public cascade; create schema public; ${dump}`).finally(() => client.end());
+}
 
 async function unpack(name: string, folder: string): Promise<void> {
   await cp(fixturePath(name), folder, { recursive: true });

@@ -2,7 +2,7 @@ import type { Migration } from 'kysely';
 import { tables } from './001_tables';
 import { waysForward } from './002_ways_forward';
 import { maskedSerials } from './003_masked_serials';
-import { sync } from './004_sync';
+import { socketEvents } from './004_socket_events';
 import { photos } from './005_photos';
 import { platform } from './006_platform';
 import { accounts } from './007_accounts';
@@ -15,7 +15,7 @@ const STEPS: Record<string, Step> = {
   '001_tables': tables,
   '002_ways_forward': waysForward,
   '003_masked_serials': maskedSerials,
-  '004_sync': sync,
+  '004_socket_events': socketEvents,
   '005_photos': photos,
   '006_platform': platform,
   '007_accounts': accounts,
@@ -23,11 +23,13 @@ const STEPS: Record<string, Step> = {
   '009_sent_back': sentBack,
 };
 
-export function migrations(engine: Engine): Record<string, Migration> {
+/** `atLast` runs as part of the last migration, and so in the same transaction as them all. */
+export function migrations(engine: Engine, atLast?: Migration['up']): Record<string, Migration> {
+  const last = Object.keys(STEPS).sort().at(-1);
   return Object.fromEntries(
     Object.entries(STEPS).map(([name, step]): [string, Migration] => [
       name,
-      { up: (db) => step(db, engine) },
+      { up: (db) => step(db, engine).then(() => (name === last ? atLast?.(db) : undefined)) },
     ]),
   );
 }

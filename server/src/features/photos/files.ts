@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import { LIMITS } from '@smart-home/domain/rules/limits';
 import sharp from 'sharp';
 import { flush, PHOTOS_FOLDER } from '../../runtime/dataFolder';
@@ -46,7 +44,7 @@ export async function storeUpload(folder: string, upload: Readable): Promise<Sto
     await Promise.all([flush(dirname(folder), 'folder'), flush(dirname(dirname(folder)), 'folder')]);
   }
   try {
-    await pipeline(withinLimit(upload), createWriteStream(full));
+    await writeFile(full, withinLimit(upload));
     const { thumbnail, photo, digest } = await prepareJpeg(full);
     await writeFile(full, photo);
     await writeFile(small, thumbnail);
@@ -68,8 +66,12 @@ export async function cleanStoredFile(folder: string, file: string): Promise<str
   if (!clean.equals(stored)) {
     // A download, a backup or a crash meets one whole file or the other.
     const draft = photoPath(folder, randomUUID(), 'file');
-    await writeFile(draft, clean, { flush: true });
-    await rename(draft, path);
+    try {
+      await writeFile(draft, clean, { flush: true });
+      await rename(draft, path);
+    } finally {
+      await rm(draft, { force: true });
+    }
     await flush(folder, 'folder');
   }
   return digestOf(stored);

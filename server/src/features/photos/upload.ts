@@ -8,6 +8,7 @@ import type { Photo } from '@smart-home/domain/schemas/photo';
 import type { Context } from '../../context';
 import { type Tx, write } from '../../db/write';
 import { ApiError, errors } from '../../http/errors';
+import { isDiskFull } from '../../http/faults';
 import { assertMaySee, lockJob, lockJobFor } from '../jobs/access';
 import { loadJob } from '../jobs/load';
 import { saveJob } from '../jobs/save';
@@ -41,8 +42,9 @@ export async function receivePhoto(
       job,
     };
   } catch (error) {
-    // Only a refusal is sure to have rolled back. After any other failure the database may name this file.
-    if (error instanceof ApiError || error instanceof Refusal) await discardFiles(folder, stored.file);
+    // Only these are sure to have rolled back. After any other failure the database may name this file.
+    if (error instanceof ApiError || error instanceof Refusal || isDiskFull(error))
+      await discardFiles(folder, stored.file);
     throw error;
   }
 }
