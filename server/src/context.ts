@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Background } from './runtime/background';
 import type { Db } from './db/schema';
+import type { Throttle } from './http/throttle';
 import type { Realtime } from './runtime/realtime';
 import type { Secret } from './runtime/secret';
 import type { Settings } from './settings';
@@ -13,6 +14,7 @@ export interface Context {
   /** The only clock, in epoch milliseconds. */
   now: () => number;
   secret: Secret;
+  throttle: Throttle;
   realtime: Realtime;
   background: Background;
   log: FastifyBaseLogger;

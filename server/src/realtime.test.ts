@@ -56,9 +56,22 @@ test('events go only to those who may see the job, and to the installer who lost
   expect([...about(other, job), ...about(stranger, job)]).toEqual([]);
 });
 
-test('a member can be disconnected', async () => {
-  const { socket } = await hear(crew.installer);
-  server.context.realtime.disconnect(crew.installer.id);
+test('signing out closes that session’s socket, and the member’s other phone hears on', async () => {
+  const body = { email: crew.installer.email, password: crew.installer.password };
+  const session = await server.api.call('POST /auth/login', { body });
+  const [leaving, staying] = [await hear({ session }), await hear(crew.installer)];
+  await server.api.call('POST /auth/logout', { body: { refreshToken: session.refreshToken } });
+  const job = await crew.addJob();
+  await expect.poll(() => [leaving.socket.connected, about(staying, job).length]).toEqual([false, 1]);
+  expect(about(leaving, job)).toEqual([]);
+});
+
+test('a socket does not outlive a session that expires', async () => {
+  const member = await crew.addMember('installer');
+  const { socket } = await hear(member);
+  const { db, background } = server.context;
+  await db.updateTable('sessions').set({ expiresAt: '2000' }).where('memberId', '=', member.id).execute();
+  await background.runAll();
   await expect.poll(() => socket.connected).toBe(false);
 });
 

@@ -3,6 +3,7 @@ import { openDatabase } from './db/open';
 import { HANDLERS, schedulePeriodicWork } from './features';
 import { createApp, serveApi } from './http/app';
 import { authenticate } from './http/caller';
+import { createThrottle } from './http/throttle';
 import { serveWeb } from './http/web';
 import { createBackground } from './runtime/background';
 import { prepareDataFolder } from './runtime/dataFolder';
@@ -34,7 +35,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     prepareDataFolder(settings.dataDir);
     return secretFrom(settings.appSecret ?? (await keptSecret(settings.dataDir)));
   });
-  const app = createApp(logStream);
+  const app = createApp(logStream, settings.trustProxy);
   const { log } = app;
   const db = await using(settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', () =>
     openDatabase(settings, log),
@@ -44,6 +45,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     db,
     now,
     secret,
+    throttle: createThrottle(),
     log,
     background: createBackground(log),
     checkStorage: createStorageCheck(db, settings.dataDir),
@@ -51,6 +53,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     realtime: await startRealtime({
       httpServer: app.server,
       databaseUrl: settings.databaseUrl,
+      db,
       authenticate: (token) => authenticate(context, token),
       log,
     }),

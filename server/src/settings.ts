@@ -8,6 +8,8 @@ export interface Settings {
   databaseUrl?: string;
   /** With no trailing slash. */
   publicUrl?: string;
+  /** The proxies whose X-Forwarded-For is believed. */
+  trustProxy?: string[];
   platformUrl?: string;
   smtpUrl?: string;
   mailFrom?: string;
@@ -21,6 +23,7 @@ export class SetupError extends Error {}
 const PORT = 'must be a whole number from 0 to 65535';
 const url = (protocol: RegExp, example: string) =>
   z.url({ protocol, abort: true, error: `must be an address like ${example}` });
+const proxy = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 const variables = z.object({
   PORT: z.string().regex(/^\d+$/, PORT).transform(Number).pipe(z.number().max(65_535, PORT)).default(3000),
@@ -33,6 +36,14 @@ const variables = z.object({
   PUBLIC_URL: url(/^https?$/, 'https://crew.example.com')
     .refine((value) => new URL(value).href === `${new URL(value).origin}/`, 'must have no path')
     .transform((value) => new URL(value).origin)
+    .optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/\s*,\s*/))
+    .refine(
+      (list) => list.every((entry) => proxy.safeParse(entry).success && !entry.endsWith('/0')),
+      'must list your proxies, like loopback or 10.0.0.5,10.1.0.0/16',
+    )
     .optional(),
   PLATFORM_URL: url(/^https?$/, 'https://platform.example.com').optional(),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
@@ -62,6 +73,7 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL,
+    trustProxy: data.TRUST_PROXY,
     platformUrl: data.PLATFORM_URL,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,

@@ -5,6 +5,7 @@ export const errorSchema = z.object({
   code: z.enum([
     ...REFUSAL_CODES,
     'not_signed_in',
+    'member_removed',
     'wrong_credentials',
     'link_spent',
     'not_allowed',

@@ -10,6 +10,11 @@ import { nothing, type Routes } from './route';
 const access = 'installer';
 
 export const meRoutes = {
+  'GET /me/password': {
+    summary: 'Say whether setting a password needs the current one',
+    access,
+    reply: z.object({ needsCurrent: z.boolean() }),
+  },
   'PUT /me/password': {
     summary: 'Set a new password, and end the other sessions',
     access,

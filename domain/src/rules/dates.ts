@@ -14,6 +14,11 @@ export function isTimeZone(timeZone: string): boolean {
   return !(timeZone in {}) && !Number.isNaN(toZonedTime(0, timeZone).getTime());
 }
 
+/** A zone that can be chosen. "BST" means several places, and a bare offset misses summer time. */
+export function isNamedZone(timeZone: string): boolean {
+  return (timeZone === 'UTC' || timeZone.includes('/')) && isTimeZone(timeZone);
+}
+
 export function utcOffsetMinutes(zone: Zone, now: number): number {
   const wall = toZonedTime(now, zone.timeZone);
   const wallMinute = Date.UTC(

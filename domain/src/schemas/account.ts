@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { isTimeZone } from '../rules/dates';
+import { isNamedZone } from '../rules/dates';
 import { LIMITS } from '../rules/limits';
 import { ROLES } from '../rules/roles';
 import { email, line } from './fields';
@@ -42,6 +42,8 @@ export type Session = z.infer<typeof sessionSchema>;
 export const healthSchema = z.object({
   status: z.literal('ok'),
   signupOpen: z.boolean(),
+  /** There is no organization yet, and only the link that the server printed can create it. */
+  needsSetupLink: z.boolean(),
   emailSetUp: z.boolean(),
 });
 export type Health = z.infer<typeof healthSchema>;
@@ -64,14 +66,24 @@ export const token = z.string('The link is incomplete').trim().min(1, 'The link 
 export const loginInput = z.object({ email, password: password.min(1, 'Enter your password') });
 export type LoginInput = z.infer<typeof loginInput>;
 
+const timeZone = line('Choose a time zone', 64).refine(
+  isNamedZone,
+  'Choose a time zone such as America/Chicago',
+);
+export const organizationInput = z.object({ timeZone });
+
 export const registerInput = z.object({
   organizationName: line('Enter the organization’s name'),
-  timeZone: line('Choose a time zone', 64).refine(isTimeZone, 'Choose a time zone such as America/Chicago'),
+  timeZone,
   displayName,
   email,
   password: newPassword,
+  /** From the setup link, where the server needs one. */
+  token: token.optional(),
 });
 export type RegisterInput = z.infer<typeof registerInput>;
+
+export const roleInput = z.object({ role: roleSchema });
 
 export const inviteInput = z.object({ email, role: roleSchema });
 export type InviteInput = z.infer<typeof inviteInput>;
@@ -80,12 +92,21 @@ export const acceptInviteInput = z.object({ token, displayName, password: newPas
 export type AcceptInviteInput = z.infer<typeof acceptInviteInput>;
 
 export const inviteSchema = z.object({
+  id: z.string(),
   token: z.string(),
   link: z.string(),
   /** False when no mail server took the message, so the admin must pass the link on. */
   emailed: z.boolean(),
 });
 export type Invite = z.infer<typeof inviteSchema>;
+
+export const pendingInviteSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  role: roleSchema,
+  expiresAt: z.string(),
+});
+export type PendingInvite = z.infer<typeof pendingInviteSchema>;
 
 /** What an invite is for, shown before it is spent. */
 export const invitePreviewSchema = z.object({
@@ -97,7 +118,9 @@ export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
 export const magicLinkInput = z.object({ email });
 export const tokenInput = z.object({ token });
-export const passwordInput = z.object({ password: newPassword });
+
+export const passwordInput = z.object({ currentPassword: password.optional(), password: newPassword });
+export type PasswordInput = z.infer<typeof passwordInput>;
 
 export const deletionOutcomeSchema = z.enum(['account', 'organization', 'needs_another_admin']);
 export type DeletionOutcome = z.infer<typeof deletionOutcomeSchema>;

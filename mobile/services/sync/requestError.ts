@@ -2,14 +2,7 @@ import type { ErrorBody, ErrorCode } from '@smart-home/domain/api/errors';
 
 /** The API's codes, and the phone's own. */
 export type FailureCode =
-  | ErrorCode
-  | 'no_reply'
-  | 'signed_out'
-  | 'photo_lost'
-  | 'job_reassigned'
-  | 'job_deleted'
-  | 'server_restored'
-  | 'member_removed';
+  ErrorCode | 'no_reply' | 'signed_out' | 'photo_lost' | 'job_reassigned' | 'job_deleted' | 'server_restored';
 
 /** A call that did not succeed. The message is fit to show; status 0 means that no reply came. */
 export class RequestError extends Error {

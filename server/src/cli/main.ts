@@ -22,6 +22,7 @@ Settings, as environment variables:
   DATA_DIR          Folder for the database, photos and secret (./data)
   DATABASE_URL      A PostgreSQL database to use instead of the embedded one
   PUBLIC_URL        The address that people open, for links in email
+  TRUST_PROXY       The addresses of your proxies, such as loopback, for the sign-in limits
   PLATFORM_URL      The smart home platform's address
   SMTP_URL          The mail server; without it, mail is written to DATA_DIR/outbox
   MAIL_FROM         The address that mail comes from
@@ -52,8 +53,12 @@ async function run(args: string[]): Promise<void> {
     const { startServer } = await import('../server');
     const server = await startServer(settings, { webDir });
     stopOnSignal(server);
+    const setupLink = await (await import('../features/auth/setup')).makeSetupLink(server.context);
+    const setup = setupLink
+      ? `\nTo create the first organization, open this one-time link:\n${setupLink}`
+      : '';
     return console.log(
-      `Smart Home Installation is running at ${server.url}\nIts data is in ${settings.dataDir}`,
+      `Smart Home Installation is running at ${server.url}\nIts data is in ${settings.dataDir}${setup}`,
     );
   }
 

@@ -10,6 +10,7 @@ import { watchDeletions } from './members/erasure';
 import { memberHandlers } from './members/routes';
 import { moveInHandlers } from './moveIns/routes';
 import { watchMoveIns } from './moveIns/send';
+import { organizationHandlers } from './organizations/routes';
 import { watchPairings } from './pairings/follow';
 import { pairingHandlers } from './pairings/routes';
 import { cleanOlderPhotos } from './photos/older';
@@ -29,6 +30,7 @@ export const HANDLERS: AllHandlers = {
   ...healthHandlers,
   ...authHandlers,
   ...memberHandlers,
+  ...organizationHandlers,
   ...propertyHandlers,
   ...projectHandlers,
   ...templateHandlers,

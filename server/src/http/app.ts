@@ -3,6 +3,7 @@ import cookie from '@fastify/cookie';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
+import { warnOfUnnamedProxy } from './address';
 import { replyWithError } from './errorHandler';
 import { errors } from './errors';
 import type { AllHandlers } from './handler';
@@ -10,6 +11,7 @@ import { readJsonBodies } from './jsonBody';
 import { SERVER_LIMITS } from './limits';
 import { describeRoutes } from './openApi';
 import { registerRoutes } from './register';
+import { holdFloodReplies } from './throttle';
 
 // An error's other fields, such as PostgreSQL's `detail`, can quote personal data.
 const loggedError = ({ name, message, stack = '', code }: FastifyError) => ({
@@ -26,7 +28,7 @@ function refuseUnknownAddress(): never {
 // The console drops what it cannot write, as to a file on a full disk. The logger's own output would end the process.
 const CONSOLE = { write: (line: string): void => console.log(line.trimEnd()) };
 
-export function createApp(stream = CONSOLE): FastifyInstance {
+export function createApp(stream = CONSOLE, trustProxy?: string[]): FastifyInstance {
   const app = Fastify({
     logger: { level: 'warn', stream, serializers: { err: loggedError, req: ({ method }) => ({ method }) } },
     bodyLimit: SERVER_LIMITS.bodyBytes,
@@ -34,6 +36,7 @@ export function createApp(stream = CONSOLE): FastifyInstance {
     requestTimeout: 3_600_000,
     connectionTimeout: 180_000,
     frameworkErrors: replyWithError,
+    trustProxy,
   });
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(refuseUnknownAddress);
@@ -46,6 +49,8 @@ export async function serveApi(app: FastifyInstance, context: Context, handlers:
       api.setValidatorCompiler(validatorCompiler);
       api.setSerializerCompiler(serializerCompiler);
       readJsonBodies(api);
+      holdFloodReplies(api);
+      if (!context.settings.trustProxy) warnOfUnnamedProxy(api);
       api.addHook('onSend', (_request, reply, payload, done) => {
         reply.header('x-server-time', context.now()).header('x-content-type-options', 'nosniff');
         if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');

@@ -22,7 +22,7 @@ export function issueAccessToken(context: Context, { id, role, sessionId }: Call
     .sign(tokenKey(context));
 }
 
-/** The session is read on every request, so a removal or a new password takes effect at once. */
+/** The session is read on every request, so a removal, a new role or a new password takes effect at once. */
 export async function authenticate(context: Context, token: string): Promise<Caller> {
   const options = { algorithms: ['HS256'], currentDate: new Date(context.now()) };
   const verified = await jwtVerify<{ sid: string }>(token, tokenKey(context), options).catch(() => undefined);

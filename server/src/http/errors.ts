@@ -16,6 +16,14 @@ export class ApiError extends Error {
 /** Every refusal that the server adds to those of the domain's rules. Messages are fit to show. */
 export const errors = {
   notSignedIn: (): ApiError => new ApiError(401, 'not_signed_in', 'Sign in to continue'),
+  memberRemoved: (organizationName: string): ApiError =>
+    new ApiError(
+      401,
+      'member_removed',
+      `An admin removed you from ${organizationName}. To come back, ask them for a new invite.`,
+    ),
+  accountDeleted: (): ApiError =>
+    new ApiError(401, 'member_removed', 'Your account was deleted at your request.'),
   wrongCredentials: (): ApiError => new ApiError(401, 'wrong_credentials', 'The email or password is wrong'),
   inviteSpent: (): ApiError =>
     new ApiError(401, 'link_spent', 'This invite was already used or has expired. Ask for a new one.'),
@@ -23,16 +31,24 @@ export const errors = {
 
   notAllowed: (): ApiError => new ApiError(403, 'not_allowed', 'Not allowed'),
   signupClosed: (): ApiError => new ApiError(403, 'signup_closed', 'Not allowed'),
+  needsSetupLink: (): ApiError =>
+    new ApiError(403, 'signup_closed', 'Use the setup link that the server printed when it started'),
 
   notFound: (what: string): ApiError =>
     new ApiError(404, 'not_found', `This ${what} does not exist or was removed`),
+  inviteGone: (): ApiError =>
+    new ApiError(
+      404,
+      'not_found',
+      'This invite was already used, replaced or cancelled. Check who is on the team.',
+    ),
 
   wrongState: (message: string): ApiError => new ApiError(409, 'wrong_state', message),
   duplicate: (): ApiError => new ApiError(409, 'duplicate', 'This already exists. Refresh and try again.'),
   emailTaken: (message = 'This email already has an account. Sign in instead.'): ApiError =>
     new ApiError(409, 'email_taken', message, { email: message }),
   lastAdmin: (): ApiError =>
-    new ApiError(409, 'last_admin', 'An organization needs an admin. Invite another admin first.'),
+    new ApiError(409, 'last_admin', 'An organization needs an admin. Make another member an admin first.'),
   teamChanged: (): ApiError =>
     new ApiError(
       409,
@@ -75,6 +91,18 @@ export const errors = {
 
   tooManyAttempts: (minutes: number): ApiError =>
     new ApiError(429, 'too_many_attempts', `Too many attempts. Try again in ${countOf(minutes, 'minute')}.`),
+  tooManyGuesses: (minutes: number): ApiError =>
+    new ApiError(
+      429,
+      'too_many_attempts',
+      `Too many wrong passwords. Sign in with a link, or try again in ${countOf(minutes, 'minute')}.`,
+    ),
+  tooManyLinks: (minutes: number): ApiError =>
+    new ApiError(
+      429,
+      'too_many_attempts',
+      `Too many links were asked for. Use the newest one, or try again in ${countOf(minutes, 'minute')}.`,
+    ),
 
   serverError: (): ApiError =>
     new ApiError(500, 'server_error', 'Something went wrong on the server. Try again.'),

@@ -3,8 +3,15 @@ export const SERVER_LIMITS = {
   bodyBytes: 2 * 1024 * 1024,
   bodyValues: 50_000,
   photoPixels: 4096 * 4096,
-  signInAttempts: 10,
+  /** Wrong passwords for one email, and likewise requests for its link: from one address, and from all. */
+  attemptsFromOne: 10,
+  attemptsInAll: 30,
   attemptWindowMinutes: 15,
+  /** Both kinds together from one address, whatever the email. */
+  addressAttemptsPerMinute: 60,
+  waitingAddresses: 100,
+  /** To one address, for requests with no session. */
+  promptRepliesPerSecond: 100,
   idempotencyKey: 200,
   reportedFields: 20,
 } as const;

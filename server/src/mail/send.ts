@@ -6,14 +6,14 @@ import { type MailContext, saveToOutbox } from './outbox';
 const PATIENCE_MS = 8_000;
 
 /** True when a mail server took the message. A failure is logged, never thrown. */
-export async function sendMail(context: MailContext, { to, subject, text }: Message): Promise<boolean> {
+export async function sendMail(context: MailContext, message: Message): Promise<boolean> {
+  const { to, subject, text } = message;
   const { smtpUrl, mailFrom = `no-reply@${new URL(context.publicUrl()).hostname}` } = context.settings;
   // As objects, addresses are never parsed into several.
   const mail = { from: { name: APP_NAME, address: mailFrom }, to: { name: '', address: to }, subject, text };
   try {
     if (!smtpUrl) {
-      const { message } = await createTransport({ streamTransport: true, buffer: true }).sendMail(mail);
-      await saveToOutbox(context, to, message);
+      await saveToOutbox(context, mailFrom, message);
       return false;
     }
     await createTransport({

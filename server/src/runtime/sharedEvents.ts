@@ -17,6 +17,7 @@ export async function shareEvents(
   io: Server,
   connectionString: string,
   log: FastifyBaseLogger,
+  afterGap: () => void,
 ): Promise<() => Promise<void>> {
   // One connection listens and one sends, apart from those that requests wait for.
   const pool = openPool(
@@ -78,6 +79,7 @@ export async function shareEvents(
     while (!listener && !closing.signal.aborted) await listen().catch(() => sleep(RETRY_MS));
     // What the others sent meanwhile is gone. This event makes every phone catch up.
     io.local.emit('organization:updated', {});
+    afterGap();
   }
 
   async function close(): Promise<void> {

@@ -11,6 +11,8 @@ export const BUILT_COMMAND = [path('../../../dist/cli.js')];
 export interface ServerProcess {
   url: string;
   child: ChildProcess;
+  /** What it printed along with its address. */
+  greeting: string;
   /** Sends a signal, and gives the exit code. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -27,16 +29,17 @@ export async function spawnServer(
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
-  const url = await new Promise<string>((resolve, reject) => {
+  const [url, greeting] = await new Promise<[string, string]>((resolve, reject) => {
     child.stdout.on('data', (text: Buffer) => {
       const address = /running at (\S+)/.exec(text.toString())?.[1];
-      if (address) resolve(address);
+      if (address) resolve([address, text.toString()]);
     });
     child.on('exit', (code) => reject(new Error(`The server ended with code ${code}`)));
   });
   return {
     url,
     child,
+    greeting,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       return (await exit)[0];

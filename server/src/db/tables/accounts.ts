@@ -29,6 +29,10 @@ export interface AccountTables {
     tokenHash: string;
     nextTokenHash: string | null;
     memberId: string;
+    /** After a sign-in by link: until when it may set a password without the current one. */
+    recoveryUntil: string | null;
+    /** It set the password that is now in use. */
+    setPassword: Generated<Flag>;
     expiresAt: string;
   };
   invites: {
@@ -42,7 +46,10 @@ export interface AccountTables {
     expiresAt: string;
   };
   signInLinks: { tokenHash: string; memberId: string; expiresAt: string };
-  attempts: { key: string; count: number; expiresAt: string };
+  setupLinks: { tokenHash: string };
+  /** Emails and network addresses are in these two only as keyed hashes. */
+  attempts: { emailKey: string; counter: string; count: number; expiresAt: string };
+  knownAddresses: { addressKey: string; memberId: string; expiresAt: string };
   deletionRequests: { id: string; userId: string; requestedAt: string; state: 'open' | 'done' };
   idempotencyKeys: { memberId: string; key: string; fingerprint: string; outcome: Json; expiresAt: string };
 }

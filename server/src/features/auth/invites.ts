@@ -1,22 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { INVITE_DAYS } from '@smart-home/domain/rules/links';
 import type {
-  AcceptInviteInput,
   Invite,
   InviteInput,
   InvitePreview,
   Member,
+  PendingInvite,
 } from '@smart-home/domain/schemas/account';
+import type { List, PageQuery } from '@smart-home/domain/schemas/fields';
 import type { Context } from '../../context';
+import { paged } from '../../db/rows';
 import { later, type Tx, write } from '../../db/write';
 import { errors } from '../../http/errors';
 import { inviteMessage } from '../../mail/messages';
 import { sendMail } from '../../mail/send';
-import { lockTeam } from '../organizations/queries';
 import { hashToken } from '../../runtime/secret';
-import { hashPassword } from './passwords';
-import { createAccount } from './registration';
-import type { Grant } from './sessions';
+import { teamChanged } from '../organizations/changed';
+import { lockTeamAsAdmin } from '../organizations/queries';
+
+interface StoredInvite extends InvitePreview {
+  id: string;
+  orgId: string;
+  emailed: number;
+}
 
 const LIFETIME_MS = INVITE_DAYS * 86_400_000;
 
@@ -26,20 +32,14 @@ const tokenOf = (context: Context, inviteId: string): string => context.secret.d
 export async function sendInvite(context: Context, inviteId: string): Promise<Invite> {
   const token = tokenOf(context, inviteId);
   const link = `${context.publicUrl()}/join?token=${token}`;
-  return { token, link, emailed: await mailOnce(context, token, link) };
+  return { id: inviteId, token, link, emailed: await mailOnce(context, token, link) };
 }
 
-export async function previewInvite(context: Context, token: string): Promise<InvitePreview> {
-  const invited = await findInvite(context, token);
-  if (!invited) throw errors.inviteSpent();
-  return invited;
-}
-
-function findInvite({ db, now }: Context, token: string) {
+export function findInvite({ db, now }: Context, token: string): Promise<StoredInvite | undefined> {
   return db
     .selectFrom('invites')
     .innerJoin('organizations', 'organizations.id', 'invites.orgId')
-    .select(['invites.id', 'name as organizationName', 'email', 'role', 'emailed'])
+    .select(['invites.id', 'orgId', 'name as organizationName', 'email', 'role', 'emailed'])
     .where('tokenHash', '=', hashToken(token))
     .where('expiresAt', '>', new Date(now()).toISOString())
     .executeTakeFirst();
@@ -62,11 +62,11 @@ async function mailOnce(context: Context, token: string, link: string): Promise<
 export async function createInvite(
   context: Context,
   tx: Tx,
-  { id: invitedBy, orgId }: Member,
+  admin: Member,
   { email, role }: InviteInput,
 ): Promise<string> {
-  const team = await lockTeam(tx, orgId);
-  if (!team.some(({ id }) => id === invitedBy)) throw errors.notSignedIn();
+  const { id: invitedBy, orgId } = admin;
+  await lockTeamAsAdmin(tx, admin);
   const member = await tx.db
     .selectFrom('members')
     .select('id')
@@ -83,23 +83,37 @@ export async function createInvite(
     .insertInto('invites')
     .values({ id, orgId, email, role, tokenHash, invitedBy, expiresAt: later(tx, LIFETIME_MS) })
     .execute();
+  teamChanged(tx, orgId);
   return id;
 }
 
-export async function acceptInvite(
-  context: Context,
-  { token, displayName, password }: AcceptInviteInput,
-): Promise<Grant> {
-  const passwordHash = await hashPassword(password);
-  return write(context, async (tx) => {
-    const invited = await tx.db
-      .deleteFrom('invites')
-      .where('tokenHash', '=', hashToken(token))
-      .where('expiresAt', '>', tx.now)
-      .returning(['orgId', 'email', 'role'])
-      .executeTakeFirst();
-    if (!invited) throw errors.inviteSpent();
-    await lockTeam(tx, invited.orgId);
-    return createAccount(tx, { ...invited, displayName }, passwordHash);
-  });
+export function listInvites(
+  { db, now }: Context,
+  orgId: string,
+  query: PageQuery,
+): Promise<List<PendingInvite>> {
+  const pending = db
+    .selectFrom('invites')
+    .select(['id', 'email', 'role', 'expiresAt'])
+    .where('orgId', '=', orgId)
+    .where('expiresAt', '>', new Date(now()).toISOString())
+    .orderBy('expiresAt', 'desc')
+    .orderBy('id');
+  return paged(pending, query);
+}
+
+/** Refused for one that is gone, so that an admin never believes they stopped someone who has joined. */
+export async function cancelInvite(tx: Tx, admin: Member, id: string): Promise<void> {
+  await lockTeamAsAdmin(tx, admin);
+  await tx.db
+    .deleteFrom('invites')
+    .where((eb) => eb.and({ id, orgId: admin.orgId }))
+    .returning('id')
+    .executeTakeFirstOrThrow(errors.inviteGone);
+  teamChanged(tx, admin.orgId);
+}
+
+/** For someone who stops being an admin, and could otherwise return as one by an invite that they kept. */
+export async function endInvitesFrom(tx: Tx, memberId: string): Promise<void> {
+  await tx.db.deleteFrom('invites').where('invitedBy', '=', memberId).execute();
 }

@@ -1,24 +1,22 @@
-import type { ServerResponse } from 'node:http';
 import { finished } from 'node:stream/promises';
-import { SIGN_IN_LINK_MINUTES } from '@smart-home/domain/rules/links';
+import { RECOVERY_MINUTES, SIGN_IN_LINK_MINUTES } from '@smart-home/domain/rules/links';
 import type { Context } from '../../context';
-import { later, type Tx, write } from '../../db/write';
+import { later, write } from '../../db/write';
 import { errors } from '../../http/errors';
+import type { PublicRequest } from '../../http/handler';
 import { signInMessage } from '../../mail/messages';
 import { sendMail } from '../../mail/send';
 import { hashToken, randomToken } from '../../runtime/secret';
-import { assertAttemptsLeft, countAttempt } from './attempts';
+import { countAttempt } from './attempts';
+import { limited } from './limited';
 import { type Grant, openSession } from './sessions';
 
-export async function requestLink(context: Context, email: string, response: ServerResponse): Promise<void> {
-  const attemptsKey = context.secret.derive('link attempts', email);
-  await write(context, async (tx) => {
-    await assertAttemptsLeft(tx, attemptsKey);
-    await countAttempt(tx, attemptsKey);
-  });
+export async function requestLink(request: PublicRequest, email: string): Promise<void> {
+  const { context, http } = request;
+  await limited(request, 'link', email, (attempt) => write(context, (tx) => countAttempt(tx, attempt)));
   // The account is looked up after the reply has left, so the reply's timing does not reveal whether it exists.
   context.background.spawn('Sending a sign-in link', async () => {
-    await finished(response).catch(() => undefined);
+    await finished(http.raw).catch(() => undefined);
     await mailLink(context, email);
   });
 }
@@ -46,13 +44,19 @@ async function mailLink(context: Context, email: string): Promise<void> {
   await sendMail(context, signInMessage(email, `${context.publicUrl()}/magic-link?token=${token}`));
 }
 
-export async function spendLink(tx: Tx, token: string): Promise<Grant> {
-  const link = await tx.db
-    .deleteFrom('signInLinks')
-    .where('tokenHash', '=', hashToken(token))
-    .where('expiresAt', '>', tx.now)
-    .returning('memberId')
-    .executeTakeFirst();
-  if (!link) throw errors.linkSpent();
-  return openSession(tx, link.memberId);
+export function spendLink(request: PublicRequest, token: string): Promise<Grant> {
+  return write(request.context, async (tx) => {
+    const { memberId } = await tx.db
+      .deleteFrom('signInLinks')
+      .where('tokenHash', '=', hashToken(token))
+      .where('expiresAt', '>', tx.now)
+      .returning('memberId')
+      .executeTakeFirstOrThrow(errors.linkSpent);
+    const member = await tx.db
+      .selectFrom('members')
+      .select(['id', 'email'])
+      .where((eb) => eb.and({ id: memberId, active: 1 }))
+      .executeTakeFirstOrThrow(errors.linkSpent);
+    return openSession(request, tx, member, later(tx, RECOVERY_MINUTES * 60_000));
+  });
 }

@@ -1,21 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import type { Member, RegisterInput } from '@smart-home/domain/schemas/account';
-import type { Context } from '../../context';
 import { type Tx, write } from '../../db/write';
+import { clientAddress } from '../../http/address';
+import { errors } from '../../http/errors';
+import type { PublicRequest } from '../../http/handler';
 import { addGuide } from '../guides/queries';
 import { STARTER_GUIDES } from '../guides/starterGuides';
-import { errors } from '../../http/errors';
 import { hashPassword } from './passwords';
 import { type Grant, openSession } from './sessions';
+import { assertMayRegister } from './setup';
 
-export async function isSignupOpen({ db, settings }: Context): Promise<boolean> {
-  return (
-    settings.allowSignup || !(await db.selectFrom('organizations').select('id').limit(1).executeTakeFirst())
+export async function register(request: PublicRequest, input: RegisterInput): Promise<Grant> {
+  const { throttle } = request.context;
+  const address = clientAddress(request.http.request);
+  await assertMayRegister(request.context, input.token);
+  return throttle.inTurn(address, () =>
+    createOrganization(request, input).catch(async (error: unknown) => {
+      await throttle.charge(address);
+      throw error;
+    }),
   );
 }
 
-export async function register(context: Context, input: RegisterInput): Promise<Grant> {
-  if (!(await isSignupOpen(context))) throw errors.signupClosed();
+async function createOrganization(request: PublicRequest, input: RegisterInput): Promise<Grant> {
+  const { context } = request;
   const { organizationName: name, timeZone, displayName, email } = input;
   const passwordHash = await hashPassword(input.password);
   const founding = context.settings.allowSignup ? null : 1;
@@ -27,14 +35,16 @@ export async function register(context: Context, input: RegisterInput): Promise<
       .returning('id')
       .executeTakeFirst();
     if (!organization) throw errors.signupClosed();
+    await tx.db.deleteFrom('setupLinks').execute();
     const orgId = organization.id;
     for (const guide of STARTER_GUIDES) await addGuide(tx, orgId, guide);
-    return createAccount(tx, { orgId, displayName, email, role: 'admin' }, passwordHash);
+    return createAccount(request, tx, { orgId, displayName, email, role: 'admin' }, passwordHash);
   });
 }
 
 /** Makes a user and their member, signed in. It never touches an account that exists. */
 export async function createAccount(
+  request: PublicRequest,
   tx: Tx,
   member: Pick<Member, 'orgId' | 'displayName' | 'email' | 'role'>,
   passwordHash: string,
@@ -51,5 +61,5 @@ export async function createAccount(
     .insertInto('members')
     .values({ ...member, id, userId: user.id, active: 1 })
     .execute();
-  return openSession(tx, id);
+  return openSession(request, tx, { id, email: member.email });
 }

@@ -1,45 +1,37 @@
 import { write } from '../../db/write';
 import type { Handlers } from '../../http/handler';
 import { transact } from '../../http/transaction';
-import { acceptInvite, createInvite, previewInvite, sendInvite } from './invites';
+import { tidyOutbox } from '../../mail/outbox';
+import { cancelInvite, createInvite, listInvites, sendInvite } from './invites';
+import { acceptInvite, previewInvite } from './joining';
 import { requestLink, spendLink } from './magicLinks';
-import { hashPassword } from './passwords';
+import { changePassword, needsCurrentPassword } from './newPassword';
 import { register } from './registration';
-import {
-  clearSessionCookie,
-  closeSession,
-  endSessions,
-  presentedToken,
-  rotateSession,
-  sessionReply,
-} from './sessions';
+import { closeSession, renewSession, sessionReply } from './sessions';
 import { signIn } from './signIn';
 
 export const authHandlers = {
-  'POST /auth/register': async ({ context, http, body }) =>
-    sessionReply(context, http, await register(context, body)),
+  'POST /auth/register': async (request) => sessionReply(request, await register(request, request.body)),
 
-  'POST /auth/login': async ({ context, http, body }) =>
-    sessionReply(context, http, await signIn(context, body)),
+  'POST /auth/login': async (request) => sessionReply(request, await signIn(request, request.body)),
 
-  'POST /auth/refresh': async ({ context, http, body }) => {
-    const token = presentedToken(http.request, body?.refreshToken);
-    return sessionReply(context, http, await write(context, (tx) => rotateSession(context, tx, token)));
-  },
+  'POST /auth/refresh': async (request) =>
+    sessionReply(request, await renewSession(request, request.body?.refreshToken)),
 
-  'POST /auth/logout': async ({ context, http, body }) => {
-    await write(context, (tx) => closeSession(tx, presentedToken(http.request, body?.refreshToken)));
-    clearSessionCookie(http);
+  'POST /auth/logout': async (request) => {
+    await closeSession(request, request.body?.refreshToken);
     return {};
   },
 
-  'POST /auth/magic-link': async ({ context, http, body }) => {
-    await requestLink(context, body.email, http.raw);
+  'POST /auth/magic-link': async (request) => {
+    await requestLink(request, request.body.email);
     return {};
   },
 
-  'POST /auth/magic-link/verify': async ({ context, http, body }) =>
-    sessionReply(context, http, await write(context, (tx) => spendLink(tx, body.token))),
+  'POST /auth/magic-link/verify': async (request) =>
+    sessionReply(request, await spendLink(request, request.body.token)),
+
+  'GET /invites': ({ context, caller, query }) => listInvites(context, caller.orgId, query),
 
   'POST /invites': async (request) => {
     const inviteId = await transact(request, {
@@ -49,18 +41,21 @@ export const authHandlers = {
     return sendInvite(request.context, inviteId);
   },
 
+  'DELETE /invites/:id': async (request) => {
+    await transact(request, { act: ({ tx, caller, id }) => cancelInvite(tx, caller, id), reply: () => null });
+    await tidyOutbox(request.context);
+    return {};
+  },
+
   'POST /auth/invite/preview': ({ context, body }) => previewInvite(context, body.token),
 
-  'POST /auth/invite/accept': async ({ context, http, body }) =>
-    sessionReply(context, http, await acceptInvite(context, body)),
+  'POST /auth/invite/accept': async (request) =>
+    sessionReply(request, await acceptInvite(request, request.body)),
 
-  // It does not ask for the old password: this is how someone who signed in by link replaces a forgotten one.
-  'PUT /me/password': async ({ context, caller, body }) => {
-    const passwordHash = await hashPassword(body.password);
-    await write(context, async (tx) => {
-      await tx.db.updateTable('users').set({ passwordHash }).where('id', '=', caller.userId).execute();
-      await endSessions(tx, caller.id, { except: caller.sessionId });
-    });
+  'GET /me/password': async (request) => ({ needsCurrent: await needsCurrentPassword(request) }),
+
+  'PUT /me/password': async (request) => {
+    await changePassword(request, request.body);
     return {};
   },
 } satisfies Handlers;

@@ -1,29 +1,43 @@
 import { randomUUID } from 'node:crypto';
-import type { Session } from '@smart-home/domain/schemas/account';
-import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Context } from '../../context';
-import { later, type Tx } from '../../db/write';
-import { issueAccessToken, readCaller } from '../../http/caller';
+import type { Member, Session } from '@smart-home/domain/schemas/account';
+import { endSessions } from '../../db/endSessions';
+import { later, type Tx, write } from '../../db/write';
+import { type Caller, issueAccessToken, readCaller } from '../../http/caller';
 import { errors } from '../../http/errors';
-import { readOrganization } from '../organizations/queries';
+import type { PublicRequest } from '../../http/handler';
 import { hashToken, randomToken } from '../../runtime/secret';
+import { readOrganization } from '../organizations/queries';
+import { readCookie, setCookie } from './cookies';
+import { rememberAddress, rememberDevice } from './recognition';
 
 const IDLE_LIFETIME_MS = 90 * 86_400_000;
 const COOKIE = 'refreshToken';
-const COOKIE_PATH = '/api/auth';
 
 export interface Grant {
   sessionId: string;
   refreshToken: string;
 }
 
-export async function openSession(tx: Tx, memberId: string): Promise<Grant> {
+// Another site cannot set this header, so it cannot make a browser spend its cookie.
+const usesCookie = ({ http }: PublicRequest): boolean => http.request.headers['x-session-cookie'] === '1';
+
+const presentedToken = (request: PublicRequest, inBody = ''): string =>
+  usesCookie(request) ? readCookie(request.http.request, COOKIE) : inBody;
+
+export async function openSession(
+  request: PublicRequest,
+  tx: Tx,
+  member: Pick<Member, 'id' | 'email'>,
+  recoveryUntil: string | null = null,
+): Promise<Grant> {
   const id = randomUUID();
   const refreshToken = randomToken();
+  const expiresAt = later(tx, IDLE_LIFETIME_MS);
   await tx.db
     .insertInto('sessions')
-    .values({ id, tokenHash: hashToken(refreshToken), memberId, expiresAt: later(tx, IDLE_LIFETIME_MS) })
+    .values({ id, tokenHash: hashToken(refreshToken), memberId: member.id, recoveryUntil, expiresAt })
     .execute();
+  await rememberAddress(request, tx, member);
   return { sessionId: id, refreshToken };
 }
 
@@ -31,65 +45,62 @@ export async function openSession(tx: Tx, memberId: string): Promise<Grant> {
  * A token works until its replacement is used. The replacement is derived from it, so a lost reply or
  * several refreshes at once all lead to the same one.
  */
-export async function rotateSession(context: Context, tx: Tx, token: string): Promise<Grant> {
+export function renewSession(request: PublicRequest, inBody: string | undefined): Promise<Grant> {
+  const token = presentedToken(request, inBody);
   const tokenHash = hashToken(token);
-  const refreshToken = context.secret.derive('refresh token', token);
-  const session = await tx.db
-    .updateTable('sessions')
-    .set({ tokenHash, nextTokenHash: hashToken(refreshToken), expiresAt: later(tx, IDLE_LIFETIME_MS) })
-    .where((eb) => eb.or({ tokenHash, nextTokenHash: tokenHash }))
-    .where('expiresAt', '>', tx.now)
-    .returning('id')
-    .executeTakeFirst();
-  if (!session) throw errors.notSignedIn();
-  return { sessionId: session.id, refreshToken };
+  const refreshToken = request.context.secret.derive('refresh token', token);
+  return write(request.context, async (tx) => {
+    const session = await tx.db
+      .updateTable('sessions')
+      .set({ tokenHash, nextTokenHash: hashToken(refreshToken), expiresAt: later(tx, IDLE_LIFETIME_MS) })
+      .where((eb) => eb.or({ tokenHash, nextTokenHash: tokenHash }))
+      .where('expiresAt', '>', tx.now)
+      .returning(['id', 'memberId'])
+      .executeTakeFirstOrThrow(errors.notSignedIn);
+    await assertStillMember(tx, session.memberId);
+    return { sessionId: session.id, refreshToken };
+  });
 }
 
-export async function closeSession(tx: Tx, token: string): Promise<void> {
-  const tokenHash = hashToken(token);
-  await tx.db
-    .deleteFrom('sessions')
-    .where((eb) => eb.or({ tokenHash, nextTokenHash: tokenHash }))
-    .execute();
+/** A former member's sessions open nothing. They stay until they expire, so that each phone can be told why. */
+async function assertStillMember(tx: Tx, memberId: string): Promise<void> {
+  const { active, name, requestedAt } = await tx.db
+    .selectFrom('members')
+    .innerJoin('organizations', 'organizations.id', 'members.orgId')
+    .leftJoin('deletionRequests', 'deletionRequests.userId', 'members.userId')
+    .select(['active', 'name', 'requestedAt'])
+    .where('members.id', '=', memberId)
+    .executeTakeFirstOrThrow(errors.notSignedIn);
+  if (!active) throw requestedAt ? errors.accountDeleted() : errors.memberRemoved(name);
 }
 
-/** Ends a member's sessions and unused sign-in links. All their sockets close; a kept session's reconnects. */
-export async function endSessions(tx: Tx, memberId: string, { except = '' } = {}): Promise<void> {
-  await tx.db.deleteFrom('sessions').where('memberId', '=', memberId).where('id', '!=', except).execute();
-  await tx.db.deleteFrom('signInLinks').where('memberId', '=', memberId).execute();
-  tx.afterCommit(({ realtime }) => realtime.disconnect(memberId));
+export async function closeSession(request: PublicRequest, inBody: string | undefined): Promise<void> {
+  const tokenHash = hashToken(presentedToken(request, inBody));
+  await write(request.context, (tx) =>
+    endSessions(tx, (eb) => eb.or({ tokenHash, nextTokenHash: tokenHash })),
+  );
+  if (usesCookie(request)) setCookie(request, COOKIE, '', 0);
 }
 
-// Another site cannot set this header, so it cannot make a browser spend its cookie.
-const usesCookie = (request: FastifyRequest): boolean => request.headers['x-session-cookie'] === '1';
-
-export function presentedToken(request: FastifyRequest, inBody: string | undefined): string {
-  if (!usesCookie(request)) return inBody ?? '';
-  return request.server.parseCookie(request.headers.cookie ?? '')[COOKIE] ?? '';
-}
-
-export function clearSessionCookie(reply: FastifyReply): void {
-  if (!usesCookie(reply.request)) return;
-  reply.header('set-cookie', reply.server.serializeCookie(COOKIE, '', { path: COOKIE_PATH, maxAge: 0 }));
+/** Unused sign-in links end too. */
+export async function endOtherSessions(tx: Tx, { id, sessionId }: Caller): Promise<void> {
+  // Links first: one that is being spent at this moment has then made its session.
+  await tx.db.deleteFrom('signInLinks').where('memberId', '=', id).execute();
+  await endSessions(tx, (eb) => eb('memberId', '=', id).and('id', '!=', sessionId));
 }
 
 /** The reply to any call that signs someone in. Call it after the grant is committed. */
-export async function sessionReply(context: Context, reply: FastifyReply, grant: Grant): Promise<Session> {
-  const member = await readCaller(context.db, grant.sessionId);
-  const session = {
+export async function sessionReply(request: PublicRequest, grant: Grant): Promise<Session> {
+  const { context, db, http } = request;
+  const member = await readCaller(db, grant.sessionId);
+  // With a caller, the reply is not held back along with a flood from the same address.
+  http.request.setDecorator('caller', member);
+  if (usesCookie(request)) setCookie(request, COOKIE, grant.refreshToken, IDLE_LIFETIME_MS);
+  rememberDevice(request, member.email);
+  return {
     accessToken: await issueAccessToken(context, member),
-    refreshToken: grant.refreshToken,
+    refreshToken: usesCookie(request) ? '' : grant.refreshToken,
     member,
     organization: await readOrganization(context, member.orgId),
   };
-  if (!usesCookie(reply.request)) return session;
-  const cookie = reply.server.serializeCookie(COOKIE, grant.refreshToken, {
-    path: COOKIE_PATH,
-    httpOnly: true,
-    sameSite: 'strict',
-    secure: context.publicUrl().startsWith('https:'),
-    maxAge: IDLE_LIFETIME_MS / 1000,
-  });
-  reply.header('set-cookie', cookie);
-  return { ...session, refreshToken: '' };
 }

@@ -1,30 +1,31 @@
 import type { LoginInput } from '@smart-home/domain/schemas/account';
-import type { Context } from '../../context';
 import { write } from '../../db/write';
 import { errors } from '../../http/errors';
-import { assertAttemptsLeft, countAttempt, forgetAttempts } from './attempts';
-import { passwordMatches } from './passwords';
+import type { PublicRequest } from '../../http/handler';
+import { countAttempt, forgetAttempts } from './attempts';
+import { limited } from './limited';
+import { lockPassword, passwordMatches } from './passwords';
 import { type Grant, openSession } from './sessions';
 
-export async function signIn(context: Context, { email, password }: LoginInput): Promise<Grant> {
-  const { db } = context;
-  const attemptsKey = context.secret.derive('sign-in attempts', email);
-  await assertAttemptsLeft({ db, now: new Date(context.now()).toISOString() }, attemptsKey);
-  const account = await db
-    .selectFrom('users')
-    .innerJoin('members', 'members.userId', 'users.id')
-    .select(['members.id as memberId', 'passwordHash'])
-    .where('users.email', '=', email)
-    .where('active', '=', 1)
-    .executeTakeFirst();
-  const matches = await passwordMatches(password, account?.passwordHash);
+export async function signIn(request: PublicRequest, { email, password }: LoginInput): Promise<Grant> {
+  const grant = await limited(request, 'password', email, async (attempt) => {
+    const account = await request.db
+      .selectFrom('users')
+      .innerJoin('members', 'members.userId', 'users.id')
+      .select(['members.id', 'userId', 'passwordHash'])
+      .where('users.email', '=', email)
+      .where('active', '=', 1)
+      .executeTakeFirst();
+    const matches = await passwordMatches(password, account?.passwordHash);
 
-  const grant = await write(context, async (tx) => {
-    // Checked again, or guesses sent at the same moment would all get past the limit.
-    await assertAttemptsLeft(tx, attemptsKey);
-    if (!account || !matches) return countAttempt(tx, attemptsKey);
-    await forgetAttempts(tx, attemptsKey);
-    return openSession(tx, account.memberId);
+    return write(request.context, async (tx) => {
+      // The password may have been replaced while it was checked.
+      const isRight = account && matches && (await lockPassword(tx, account.userId)) === account.passwordHash;
+      await countAttempt(tx, attempt);
+      if (!isRight) return;
+      await forgetAttempts(tx, attempt);
+      return openSession(request, tx, { id: account.id, email });
+    });
   });
   if (!grant) throw errors.wrongCredentials();
   return grant;

@@ -1,12 +1,12 @@
 import type { Handlers } from '../../http/handler';
-import { isSignupOpen } from '../auth/registration';
+import { readSignup } from '../auth/setup';
 
 export const healthHandlers = {
   'GET /health': async ({ context }) => {
     await context.checkStorage();
     return {
       status: 'ok',
-      signupOpen: await isSignupOpen(context),
+      ...(await readSignup(context)),
       emailSetUp: context.settings.smtpUrl !== undefined,
     };
   },

@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 import type { Context } from '../../context';
 import { write } from '../../db/write';
-import { emptyOutboxOf } from '../../mail/outbox';
+import { tidyOutbox } from '../../mail/outbox';
 import { photoFolder } from '../photos/files';
 import { eraseAccount } from './leaving';
 import { readTeam } from '../organizations/queries';
@@ -17,7 +17,7 @@ export function watchDeletions(context: Context): void {
   context.background.every(WORK, 3_600_000, () => carryOutDeletions(context));
 }
 
-/** Every step can be repeated, and files go before the rows that lead to them, so a crash leaves nothing behind. */
+/** Every step can be repeated, and photos go before the rows that lead to them, so a crash leaves nothing behind. */
 async function carryOutDeletions(context: Context): Promise<void> {
   const requests = await context.db
     .selectFrom('deletionRequests')
@@ -32,7 +32,6 @@ async function carryOutDeletions(context: Context): Promise<void> {
     // No one can join an organization with no members, as invites end with the admin who made them.
     const abandoned = orgId !== null && (await readTeam(context.db, orgId)).length === 0;
     if (abandoned) await rm(photoFolder(context.settings.dataDir, orgId), { recursive: true, force: true });
-    if (email) await emptyOutboxOf(context, email);
     await write(context, async (tx) => {
       if (abandoned) await tx.db.deleteFrom('organizations').where('id', '=', orgId).execute();
       if (email) await tx.db.deleteFrom('invites').where('email', '=', email).execute();
@@ -40,4 +39,5 @@ async function carryOutDeletions(context: Context): Promise<void> {
       await tx.db.updateTable('deletionRequests').set({ state: 'done' }).where('id', '=', id).execute();
     });
   }
+  await tidyOutbox(context);
 }

@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readdir, readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readdir } from 'node:fs/promises';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { inviteMember } from '../../client/actions';
 import { write } from '../../db/write';
@@ -8,6 +7,7 @@ import { photoFolder } from '../photos/files';
 import { createCrew, PASSWORD, TASKS } from '../../testing/crew';
 import { dumpDatabase } from '../../testing/dump';
 import { listen } from '../../testing/events';
+import { readOutbox } from '../../testing/outbox';
 import { startTestServer } from '../../testing/server';
 import { endMembership } from './leaving';
 
@@ -19,6 +19,8 @@ beforeEach(async () => {
 afterEach(() => server.stop());
 
 const outcomeFor = async (member) => (await member.call('GET /me/deletion-outcome')).outcome;
+const refusalFor = async ({ session: { refreshToken } }) =>
+  (await server.api.send('POST /auth/refresh', { body: { refreshToken } })).body;
 const rowsWith = async (...words) =>
   (await dumpDatabase(server)).filter((row) => words.some((word) => row.includes(word)));
 
@@ -57,6 +59,10 @@ test('a removed member’s token, refresh token, password and socket stop at onc
   await admin.call('DELETE /members/:id', { id: installer.id });
   const back = await inviteMember(admin, { email: installer.email, role: 'installer', displayName: 'Ian' });
   expect(back.id).not.toBe(installer.id);
+  expect(await refusalFor(installer)).toEqual({
+    code: 'member_removed',
+    message: expect.stringContaining('An admin removed you from Test Installs'),
+  });
 });
 
 test('removal unassigns future jobs, flags other unfinished ones and keeps the history', async () => {
@@ -128,12 +134,10 @@ test('after a deletion the name and email are in no table and no saved mail, and
   expect((await leaver.send('GET /jobs')).status).toBe(401);
   await server.context.background.runAll();
 
+  expect((await refusalFor(leaver)).message).toBe('Your account was deleted at your request.');
   expect(await rowsWith('Zelda', 'Quarrington', leaver.email)).toEqual([]);
   expect(await rowsWith(request.id)).toEqual([expect.stringContaining('"state":"done"')]);
-  const outbox = join(server.settings.dataDir, 'outbox');
-  const mails = await Promise.all(
-    (await readdir(outbox)).map((name) => readFile(join(outbox, name), 'utf8')),
-  );
+  const mails = await readOutbox(server);
   expect(mails.join()).toContain(crew.installer.email);
   expect(mails.join()).not.toContain(leaver.email);
   const [review] = (await crew.manager.call('GET /jobs/:id/reviews', { id: job.id })).items;

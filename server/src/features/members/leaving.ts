@@ -1,17 +1,18 @@
 import { assigned } from '@smart-home/domain/rules/assigning';
 import { isFutureJob, isLastAdmin } from '@smart-home/domain/rules/leaving';
 import { FORMER_MEMBER } from '@smart-home/domain/rules/wording';
-import { endSessions } from '../auth/sessions';
 import type { Tx } from '../../db/write';
 import { errors } from '../../http/errors';
+import { endInvitesFrom } from '../auth/invites';
 import { lockUnfinishedJobs } from '../jobs/access';
 import { recordChanges } from '../jobs/changes';
 import { touchJobsNaming } from '../jobs/mentions';
-import { lockTeam, type Teammate } from '../organizations/queries';
+import { teamChanged } from '../organizations/changed';
+import { lockTeamAsAdmin, type Teammate } from '../organizations/queries';
 
 /** A removed member cannot sign in to ask for deletion, so their name and email go now. */
-export async function removeMember(tx: Tx, orgId: string, memberId: string, today: string): Promise<void> {
-  const team = await lockTeam(tx, orgId);
+export async function removeMember(tx: Tx, admin: Teammate, memberId: string, today: string): Promise<void> {
+  const team = await lockTeamAsAdmin(tx, admin);
   const member = team.find(({ id }) => id === memberId);
   if (member && isLastAdmin(member, team)) throw errors.lastAdmin();
   if (member) {
@@ -21,7 +22,7 @@ export async function removeMember(tx: Tx, orgId: string, memberId: string, toda
   const removedEarlier = await tx.db
     .selectFrom('members')
     .select('id')
-    .where((eb) => eb.and({ id: memberId, orgId }))
+    .where((eb) => eb.and({ id: memberId, orgId: admin.orgId }))
     .executeTakeFirst();
   if (!removedEarlier) throw errors.notFound('member');
 }
@@ -29,9 +30,11 @@ export async function removeMember(tx: Tx, orgId: string, memberId: string, toda
 /** Ends every way in, and hands the member's unfinished jobs back. The team must be locked. */
 export async function endMembership(tx: Tx, member: Teammate, today: string): Promise<void> {
   await tx.db.updateTable('members').set({ active: 0 }).where('id', '=', member.id).execute();
-  // An admin could otherwise return by an invite that they kept.
-  await tx.db.deleteFrom('invites').where('invitedBy', '=', member.id).execute();
-  await endSessions(tx, member.id);
+  await endInvitesFrom(tx, member.id);
+  for (const table of ['signInLinks', 'knownAddresses'] as const)
+    await tx.db.deleteFrom(table).where('memberId', '=', member.id).execute();
+  tx.afterCommit(({ realtime }) => realtime.disconnect(member.id));
+  teamChanged(tx, member.orgId);
   await releaseJobs(tx, member, today);
   await touchJobsNaming(tx, member.orgId, member.id, today);
 }

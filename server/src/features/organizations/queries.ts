@@ -72,3 +72,11 @@ export async function lockTeam(tx: Tx, orgId: string): Promise<Teammate[]> {
     .execute();
   return readTeam(tx.db, orgId);
 }
+
+/** `lockTeam` for an admin's action. Another admin may have removed or demoted them since the request began. */
+export async function lockTeamAsAdmin(tx: Tx, admin: Teammate): Promise<Teammate[]> {
+  const team = await lockTeam(tx, admin.orgId);
+  const role = team.find(({ id }) => id === admin.id)?.role;
+  if (role !== 'admin') throw role ? errors.notAllowed() : errors.notSignedIn();
+  return team;
+}

@@ -3,7 +3,8 @@ import { PASSWORD } from '../crew';
 import type { Samples } from './scene';
 
 export const meSamples: Samples<typeof meRoutes> = () => ({
-  'PUT /me/password': { body: { password: PASSWORD } },
+  'GET /me/password': {},
+  'PUT /me/password': { body: { currentPassword: PASSWORD, password: PASSWORD } },
   'GET /me/deletion-outcome': {},
   'POST /me/deletion-requests': { body: { outcome: 'account' } },
 });
