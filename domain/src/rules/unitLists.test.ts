@@ -64,6 +64,11 @@ test.each([
   ['Unit,Plan\nBuilding 1\n101,A\n102,B\nBuilding 2\n201,A', ['101', '102', '201']],
   ['Unit\tNotes\nApt 1\t\nApt 2\tDog\nOffice\t', ['Apt 1', 'Apt 2', 'Office']],
   ['```\n| Unit | Plan |\n|---|---|\n| 101 | A1 |\n```', ['101']],
+  ['Unit,Rent\n101.0,900.0\n1203.0,950.0', ['101', '1203']],
+  ['Unit\tRent\n101\t900\n1,203\t1,450', ['101', '1203']],
+  ['Unit;Rent\n101,00;900\n1 203,00;1 450', ['101', '1203']],
+  ['1.203\n1.204\n2.101', ['1.203', '1.204', '2.101']],
+  ['1.00\n1.01\n100', ['1.00', '1.01', '100']],
   [' ,;\r\n', []],
 ])('the list %j holds %j', (text, labels) => {
   expect(readUnitList(text).labels).toEqual(labels);
@@ -86,7 +91,7 @@ test.each([
   ['101, 102\n201, 202', 'cells', ['101', '102', '201', '202']],
   ['101, 102, Office', 'cells', ['101', '102', 'Office']],
   ['A\t1\nB\t1', 'lines', ['A, 1', 'B, 1']],
-  ['998\n999\n1,000', 'lines', ['998', '999', '1,000']],
+  ['998\n999\n1,000', 'lines', ['998', '999', '1000']],
 ])('%j gives no units until it is told where they are', (text, source, labels) => {
   const { labels: unasked, choices } = readUnitList(text);
   expect(unasked).toEqual([]);
@@ -99,8 +104,9 @@ test('a quote that is never closed is refused, with its row', () => {
 });
 
 test('a preview names labels that a spreadsheet has written as amounts', () => {
-  const amounts = ['101.0', '1.02E+02', '1,203', '1 204'];
+  const amounts = ['101.0', '1,203', '1 204'];
   expect(previewUnits([...amounts, '1.05', '2-314'], []).formatted).toEqual(amounts);
+  expect(previewUnits(['1.20E+03'], []).problem).toMatch(/^1.20E\+03 may have lost digits/);
 });
 
 test('a single unit is never split', () => {

@@ -91,7 +91,7 @@ export function readUnitRange(from: string, to: string): UnitReading {
   return { labels: Array.from({ length: count }, (_, step) => labelAt(step)) };
 }
 
-const AMOUNT = /^\d+(?:\.0+|(?:[, ]\d{3})+(?:\.\d+)?|\.\d+e\+?\d+)$/i;
+const AMOUNT = /^\d+(?:\.0+|(?:[, ]\d{3})+(?:\.\d+)?)$/;
 
 export interface UnitPreview {
   /** What would be added, in the order given. */
@@ -126,6 +126,8 @@ export function previewUnits(labels: string[], inProject: string[]): UnitPreview
 
 function additionProblem(labels: string[]): string | undefined {
   if (labels.length > LIMITS.bulkJobs) return `${TOO_MANY}: this list has ${labels.length}`;
+  const rounded = labels.find((label) => /^\d[.,]\d+e\+\d+$/i.test(label));
+  if (rounded) return `${rounded} may have lost digits. Format the column as text and paste again.`;
   const long = labels.find((label) => label.length > LIMITS.unitLabel);
   return long && `“${long.slice(0, 20)}…” reads as one unit, and is over ${LIMITS.unitLabel} characters`;
 }

@@ -73,7 +73,19 @@ export function unitsIn(rows: Row[], source: UnitSource): string[] {
     if (source === 'lines') return isWide(row) ? row.line : row.filled;
     return row.cells[source] || [];
   });
-  return cells.flatMap((cell) => seriesIn(cell, /\n/));
+  return withoutNumberFormat(cells.flatMap((cell) => seriesIn(cell, /\n/)));
+}
+
+const WHOLE_NUMBER = /^(\d+|\d{1,3}(?:[,. ]\d{3})+)(?:[.,]00?)?$/;
+
+/**
+ * A spreadsheet writes a column of numbers its own way: 101.0, or 1,203 after 999. With no plain hundreds beside
+ * it, 1.203 may be a floor and a room, so it stays.
+ */
+function withoutNumberFormat(labels: string[]): string[] {
+  const numbers = labels.flatMap((label) => WHOLE_NUMBER.exec(label)?.[1] ?? []);
+  const isFormatted = numbers.length === labels.length && numbers.some((each) => /^\d{3,}$/.test(each));
+  return isFormatted ? numbers.map((each) => each.replace(/\D/g, '')) : labels;
 }
 
 /** 1,450 is more likely one number than two units. */
