@@ -1,4 +1,5 @@
-import { pairingInput, pairingSchema } from '../schemas/pairing';
+import { jobDetailSchema } from '../schemas/job';
+import { pairingInput, pairingSchema, removalInput } from '../schemas/pairing';
 import type { Routes } from './route';
 
 const access = 'installer';
@@ -10,5 +11,12 @@ export const pairingRoutes = {
     summary: 'Read a pairing, after asking the platform about one that is pending or timed out',
     access,
     reply,
+  },
+  'DELETE /pairings/:id': { summary: 'Cancel a pairing', access, reply: jobDetailSchema },
+  'POST /pairings/:id/removal': {
+    summary: 'Take a pairing’s device out of its unit, unless it satisfies a done task',
+    access,
+    body: removalInput,
+    reply: jobDetailSchema,
   },
 } satisfies Routes;

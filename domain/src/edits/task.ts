@@ -1,6 +1,14 @@
 import isEqual from 'fast-deep-equal';
 import { withHistory } from '../rules/history';
-import { assertCanWork, findTask, isWorkable, startJob, taskIn, withTask } from '../rules/jobs';
+import {
+  assertCanWork,
+  findTask,
+  isWorkable,
+  residentRefusal,
+  startJob,
+  taskIn,
+  withTask,
+} from '../rules/jobs';
 import { LIMITS } from '../rules/limits';
 import { omit } from '../rules/omit';
 import { Refusal } from '../rules/refusal';
@@ -114,6 +122,9 @@ function apply(job: JobDetail, edit: TaskEdit, actor: Actor): JobDetail {
     updatedAt: moved ? stamp : before.updatedAt,
   };
   if (blockReason && !sameReason) {
+    // A blocked task would say that nobody moves in, while the platform is still being asked to.
+    const sending = residentRefusal(job);
+    if (sending) throw sending;
     const blocked = withTask(startJob(job), changed);
     return withHistory(blocked, { kind: 'blocked', task: before, reason: blockReason, at: stamp }, actor);
   }

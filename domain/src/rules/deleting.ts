@@ -1,20 +1,14 @@
 import type { JobDetail } from '../schemas/job';
-import { hasStarted, residentRefusal } from './jobs';
+import { hasStarted } from './jobs';
+import { tieToPlatform } from './pairing';
 import { Refusal } from './refusal';
 import { hasWork } from './tasks';
 import { countOf, unitName } from './wording';
 
 /** A job is the only record of what the platform holds for its unit, so it stays while there is any. */
 export function deleteRefusal(job: JobDetail): Refusal | null {
-  const refused = (why: string): Refusal => new Refusal('wrong_state', `${unitName(job.unitLabel)} ${why}`);
-  const has = (wanted: string): boolean =>
-    job.tasks.some(({ pairings }) => pairings.some(({ state }) => state === wanted));
-  const resident = residentRefusal(job);
-  if (resident) return resident;
-  if (has('pending')) return refused('is pairing a device. Cancel that first.');
-  if (has('paired'))
-    return refused('has a paired device. Delete its task, then remove the device from the job.');
-  return job.strayDevices.length > 0 ? refused('has a paired device. Open the job to remove it.') : null;
+  const tie = tieToPlatform(job);
+  return tie ? new Refusal('wrong_state', `${unitName(job.unitLabel)} ${tie}`) : null;
 }
 
 /** Nothing of an installer's goes with the job or its tasks, so a selection's Delete or Clear tasks may take it. */

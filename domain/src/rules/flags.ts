@@ -8,7 +8,7 @@ import { todayIn, type Zone } from './dates';
 import { installTasks } from './jobs';
 import { Refusal } from './refusal';
 import { beforeRework } from './rework';
-import { pairedDevice } from './tasks';
+import { devicesOf, pairedDevice } from './tasks';
 import { unitName } from './wording';
 import { wrongPhotoIds } from './wrongPhotos';
 
@@ -46,8 +46,10 @@ const otherDevice: Check = ({ task }) => {
   if (task.type !== 'pairing' || task.waiver !== null) return null;
   const device = pairedDevice(task);
   if (!device) return { id: 'no_device', label: 'No device', detail: 'Its device is no longer paired here.' };
-  const serials = task.pairings
-    .filter(({ platformDeviceId }) => platformDeviceId && platformDeviceId !== device.platformDeviceId)
+  const serials = devicesOf(task)
+    .filter(({ platformDeviceId: id, serial }) =>
+      id ? id !== device.platformDeviceId : serial !== device.serial,
+    )
     .map(({ serial }) => serial);
   if (serials.length === 0) return null;
   const detail = `${device.serial} took the place of ${[...new Set(serials)].join(', ')}.`;

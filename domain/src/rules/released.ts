@@ -4,7 +4,7 @@ import { withTasks } from './jobs';
 
 // Phones' caches and reviews' evidence hold whole records, which 0.1.0 wrote without these fields.
 const TASK_DEFAULTS = { instructions: '', waiver: null, redoRequest: null };
-const JOB_DEFAULTS = { hold: null, history: [], strayDevices: [] };
+const JOB_DEFAULTS = { hold: null, history: [], deviceAlerts: [] };
 
 export function upgradedTask(stored: Task): Task {
   return { ...TASK_DEFAULTS, ...stored };

@@ -21,8 +21,17 @@ export function carriedTicks(checked: boolean[], from: string[], to: string[]): 
   });
 }
 
+/** The task's successful pairings, those whose device has since left included. */
+export function devicesOf(task: Pick<Task, 'pairings'>): Pairing[] {
+  return task.pairings.filter(
+    ({ state, cause }) => state === 'paired' || cause === 'moved_away' || cause === 'removed',
+  );
+}
+
+/** The device that the task has now. When that leaves, one that it replaced does not count again. */
 export function pairedDevice(task: Pick<Task, 'pairings'>): Pairing | undefined {
-  return task.pairings.filter((pairing) => pairing.state === 'paired').at(-1);
+  const latest = devicesOf(task).at(-1);
+  return latest?.state === 'paired' ? latest : undefined;
 }
 
 /** The status that a task returns to when it is resumed or reopened. */

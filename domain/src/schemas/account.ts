@@ -13,6 +13,8 @@ export const organizationSchema = z.object({
   timeZone: z.string(),
   utcOffsetMinutes: z.number(),
   platformLinked: z.boolean(),
+  /** The stored key did not work when it was last used. */
+  platformKeyRefused: z.boolean(),
   /** True when the link is to the stand-in, so results are labelled "Demo platform". */
   platformDemo: z.boolean(),
   createdAt: z.string(),

@@ -5,7 +5,7 @@ import { JOB_VIEWS } from '../rules/views';
 import { calendarDate, id, line, pageQuery, text } from './fields';
 import { historyEntrySchema, noticeSchema } from './history';
 import { moveInStatusSchema } from './moveIn';
-import { strayDeviceSchema } from './pairing';
+import { deviceAlertSchema } from './pairing';
 import { reviewSchema } from './review';
 import { taskSchema } from './task';
 import { taskListInput } from './taskDefinition';
@@ -49,7 +49,7 @@ export const jobDetailSchema = jobSchema.extend({
   reviews: z.array(reviewSchema),
   /** Oldest first. */
   history: z.array(historyEntrySchema),
-  strayDevices: z.array(strayDeviceSchema),
+  deviceAlerts: z.array(deviceAlertSchema),
   moveIn: moveInStatusSchema.nullable(),
 });
 export type JobDetail = z.infer<typeof jobDetailSchema>;

@@ -7,15 +7,29 @@ export const moveInStatusSchema = z.object({
   state: z.enum(['pending', 'done', 'failed']),
   moveInDate: z.string(),
   message: z.string().nullable(),
+  /** A manager's change that the platform has yet to make. */
+  change: z.enum(['correction', 'withdrawal']).nullish(),
+  /** It is `failed` because someone stopped it, and not by the platform's refusal. */
+  withdrawn: z.boolean().optional(),
 });
 export type MoveInStatus = z.infer<typeof moveInStatusSchema>;
 
-export const moveInSchema = moveInStatusSchema.extend({
-  jobId: z.string(),
+const residentSchema = z.object({
   firstName: z.string(),
   lastName: z.string(),
   email: z.string().nullable(),
   phone: z.string().nullable(),
+  moveInDate: z.string(),
+});
+
+/** Erased details are empty. */
+export const moveInSchema = moveInStatusSchema.extend({
+  ...residentSchema.shape,
+  jobId: z.string(),
+  /** It certainly never reached the platform, so the installer may still correct or stop it. */
+  unsent: z.boolean(),
+  /** The details that a waiting correction would set. */
+  correction: residentSchema.nullable(),
   /** Installers cannot read projects, but are told when they have finished one. */
   projectCompleted: z.boolean(),
 });
@@ -61,4 +75,14 @@ export const residentInput = z
 export type ResidentForm = z.input<typeof residentInput>;
 export type Resident = z.output<typeof residentInput>;
 
-export const moveInInput = residentInput.safeExtend({ jobId: id });
+/** Allows a date that is far from today. */
+const confirmed = z.boolean().optional();
+
+export const moveInInput = residentInput.safeExtend({ jobId: id, confirmed });
+export const correctionInput = residentInput.safeExtend({ confirmed });
+
+/** What a manager found on the platform: whether the waiting change is made there. */
+export const checkedInput = z.object({
+  change: moveInStatusSchema.shape.change.unwrap().unwrap(),
+  made: z.boolean(),
+});

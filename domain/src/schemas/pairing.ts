@@ -14,11 +14,27 @@ export const pairingSchema = z.object({
   deviceName: z.string().nullable(),
   message: z.string().nullable(),
   requestedAt: z.string(),
+  /** Why it is `failed`, where the platform is not the cause. */
+  cause: z.enum(['cancelled', 'moved_away', 'removed']).nullish(),
 });
 export type Pairing = z.infer<typeof pairingSchema>;
 
-/** A device that is in the unit on the platform, and satisfies no task. */
-export const strayDeviceSchema = pairingSchema.pick({ id: true, serial: true, deviceName: true });
+/** A difference between a job's tasks and its unit on the platform. Its id is that of the device's pairing. */
+export const deviceAlertSchema = z.object({
+  id: z.string(),
+  taskId: z.string(),
+  platformDeviceId: z.string(),
+  deviceName: z.string(),
+  /** A `stray` is in the unit and satisfies no task. A `taken` one went to another unit with nobody's leave. */
+  state: z.enum(['stray', 'removing', 'taken']),
+  reason: z.string(),
+  /** What the platform says of its removal. */
+  message: z.string().nullable(),
+});
+export type DeviceAlert = z.infer<typeof deviceAlertSchema>;
+
+/** `byHand` is a manager's word that the device is no longer in the unit on the platform. */
+export const removalInput = z.object({ byHand: z.boolean().optional() });
 
 export const pairingInput = z.object({
   taskId: id,

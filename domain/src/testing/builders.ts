@@ -76,7 +76,7 @@ export function aJob(tasks: Task[], changes: Partial<JobDetail> = {}): JobDetail
     tasks: [],
     reviews: [],
     history: [],
-    strayDevices: [],
+    deviceAlerts: [],
     moveIn: null,
     ...changes,
   };

@@ -71,7 +71,7 @@ export const errors = {
   invalidField: (field: string, message: string): ApiError =>
     new ApiError(422, 'invalid_input', message, { [field]: message }),
   /** `fields.isSerial` is there when the installer may say that the label is a serial. */
-  doubtfulLabel: (doubt: string, maySerial?: boolean): ApiError =>
+  doubtful: (doubt: string, maySerial?: boolean): ApiError =>
     new ApiError(
       422,
       'needs_confirmation',

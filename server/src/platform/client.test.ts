@@ -76,8 +76,9 @@ test('a call that certainly did nothing is told apart from one whose outcome is 
   expect(await outcomeOf()).toBe(true);
   await standIn.setReachable(true);
   for (const [status, hadNoEffect] of [
-    [401, true],
-    [429, true],
+    [422, true],
+    [401, false],
+    [429, false],
     [400, false],
     [404, false],
     [503, false],

@@ -9,10 +9,17 @@ export interface PlatformLink {
   url: string;
   apiKey: string;
   timeoutMs?: number;
+  /** Hears of each reply that shows whether the key works. */
+  onKeyChecked?: (works: boolean) => Promise<void>;
 }
 
 /** The HTTP client for the protocol in docs/platform.md. */
-export function connectPlatform({ url, apiKey, timeoutMs = PLATFORM_TIMEOUT_MS }: PlatformLink): Platform {
+export function connectPlatform({
+  url,
+  apiKey,
+  timeoutMs = PLATFORM_TIMEOUT_MS,
+  onKeyChecked,
+}: PlatformLink): Platform {
   async function call<Reply>(
     method: 'GET' | 'POST' | 'PUT' | 'DELETE',
     path: string,
@@ -34,7 +41,9 @@ export function connectPlatform({ url, apiKey, timeoutMs = PLATFORM_TIMEOUT_MS }
       signal: AbortSignal.timeout(timeoutMs),
     });
     if (status === 422) throw new PlatformError('refused', parse(text, refusalReply)?.message);
-    if (status < 200 || status > 299) throw new PlatformError(faultOf(status));
+    const fault = status < 200 || status > 299 ? faultOf(status) : undefined;
+    if (!fault || fault === 'unauthorized') await onKeyChecked?.(!fault);
+    if (fault) throw new PlatformError(fault);
     const answer = parse(text, reply);
     if (answer === undefined) throw new PlatformError('malformed');
     return answer;

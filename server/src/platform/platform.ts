@@ -120,7 +120,6 @@ const MESSAGES = {
 export type PlatformFault = keyof typeof MESSAGES;
 
 const ADMIN_FAULTS: PlatformFault[] = ['unauthorized', 'not_found'];
-const HARMLESS_FAULTS: PlatformFault[] = ['unreachable', 'unauthorized', 'busy', 'refused'];
 
 /** A call that brought no answer. The message is written for an installer. */
 export class PlatformError extends Error {
@@ -134,7 +133,7 @@ export class PlatformError extends Error {
 
   /** This call certainly did nothing. An earlier one under the same key still may have. */
   get hadNoEffect(): boolean {
-    return HARMLESS_FAULTS.includes(this.fault);
+    return this.fault === 'unreachable' || this.fault === 'refused';
   }
 
   /** For while the server is still trying, when "try again" would be the wrong advice. */

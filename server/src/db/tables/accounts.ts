@@ -9,6 +9,7 @@ export interface AccountTables {
     timeZone: string;
     /** Encrypted. Null until the organization is linked. */
     platformKey: string | null;
+    platformKeyRefused: Generated<Flag>;
     platformDemo: Generated<Flag>;
     /** Unique, so that of two simultaneous first registrations only one succeeds. */
     founding: 1 | null;

@@ -5,6 +5,7 @@ import { errors } from '../../http/errors';
 import type { Handlers } from '../../http/handler';
 import { connectPlatform } from '../../platform/client';
 import { orFault, PlatformError } from '../../platform/platform';
+import { organizationChanged } from '../organizations/changed';
 import { readOrganization } from '../organizations/queries';
 import { linkedPlatform, sealApiKey } from './link';
 
@@ -12,13 +13,14 @@ export const integrationHandlers = {
   'PUT /integration': async ({ context, caller: { orgId }, body: { apiKey } }) => {
     const { platformDemo } = await testKey(context, orgId, apiKey);
     const platformKey = await sealApiKey(context, orgId, apiKey);
-    await write(context, ({ db }) =>
-      db
+    await write(context, async (tx) => {
+      await tx.db
         .updateTable('organizations')
-        .set({ platformKey, platformDemo: platformDemo ? 1 : 0 })
+        .set({ platformKey, platformKeyRefused: 0, platformDemo: platformDemo ? 1 : 0 })
         .where('id', '=', orgId)
-        .execute(),
-    );
+        .execute();
+      organizationChanged(tx, orgId);
+    });
     return readOrganization(context, orgId);
   },
 

@@ -1,5 +1,6 @@
 import { deleteRefusal, deleteWarning } from '@smart-home/domain/rules/deleting';
 import { Refusal } from '@smart-home/domain/rules/refusal';
+import { unitName } from '@smart-home/domain/rules/wording';
 import type { Job, JobDetail } from '@smart-home/domain/schemas/job';
 import { batches } from '../../db/rows';
 import type { Tx } from '../../db/write';
@@ -10,9 +11,21 @@ import { recordChanges } from './changes';
 export async function deleteJob(tx: Tx, orgId: string, job: JobDetail, confirmed = false): Promise<void> {
   const refusal = deleteRefusal(job);
   if (refusal) throw refusal;
+  await assertNoDeviceCanJoin(tx, job);
   const warning = deleteWarning(job);
   if (warning && !confirmed) throw new Refusal('needs_confirmation', warning);
   await deleteRows(tx, orgId, [job]);
+}
+
+/** A device that joined a deleted job would be listed nowhere. */
+async function assertNoDeviceCanJoin(tx: Tx, job: Job): Promise<void> {
+  const awaited = tx.db.selectFrom('pairings').where((eb) => eb.and({ jobId: job.id, awaited: 1 }));
+  const attempt = await awaited.select(['serial', 'cause']).executeTakeFirst();
+  if (!attempt) return;
+  const way = attempt.cause
+    ? 'The platform has not stopped its pairing, so wait until four hours after the scan.'
+    : 'Cancel its pairing first.';
+  throw new Refusal('wrong_state', `${attempt.serial} may still join ${unitName(job.unitLabel)}. ${way}`);
 }
 
 export async function deleteRows(tx: Tx, orgId: string, jobs: Job[]): Promise<void> {

@@ -5,6 +5,7 @@ import { missingFrom } from '../../db/rows';
 import type { Tx } from '../../db/write';
 import { recordChanges } from './changes';
 import { changedColumns, taskColumns } from './rows';
+import { savePairings } from './taskPairings';
 import { removePhotos, savePhotos } from './taskPhotos';
 
 /**
@@ -22,6 +23,7 @@ export async function saveJob(tx: Tx, before: JobDetail, after = before): Promis
     await removePhotos(tx, task.photos);
     await tx.db.deleteFrom('tasks').where('id', '=', task.id).execute();
   }
+  await savePairings(tx, before, after);
   for (const [position, entry] of after.history.entries()) {
     if (position < before.history.length) continue;
     await tx.db

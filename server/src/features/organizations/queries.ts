@@ -8,7 +8,7 @@ import type { Tx } from '../../db/write';
 import { errors } from '../../http/errors';
 
 export async function readOrganization(context: Context, orgId: string): Promise<Organization> {
-  const { id, name, timeZone, platformKey, platformDemo, createdAt } = await context.db
+  const { id, name, timeZone, platformKey, platformKeyRefused, platformDemo, createdAt } = await context.db
     .selectFrom('organizations')
     .selectAll()
     .where('id', '=', orgId)
@@ -19,6 +19,7 @@ export async function readOrganization(context: Context, orgId: string): Promise
     timeZone,
     utcOffsetMinutes: utcOffsetMinutes({ timeZone }, context.now()),
     platformLinked: platformKey !== null,
+    platformKeyRefused: platformKeyRefused === 1,
     platformDemo: platformDemo === 1,
     createdAt,
   };

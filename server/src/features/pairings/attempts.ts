@@ -1,8 +1,12 @@
 import type { JobDetail } from '@smart-home/domain/schemas/job';
+import type { Context } from '../../context';
 import type { Db, Tables } from '../../db/schema';
-import type { Tx } from '../../db/write';
+import { type Tx, write } from '../../db/write';
 import { errors } from '../../http/errors';
+import { hideCodes } from '../../labels/hideCodes';
+import { lockJob } from '../jobs/access';
 import { saveJob } from '../jobs/save';
+import { announceAttempt } from '../jobs/taskPairings';
 
 /** A row of `pairings`: one try at pairing a task's device. */
 export type Attempt = Tables['pairings'];
@@ -27,20 +31,40 @@ export function latestAttempt(db: Db, taskId: string): Promise<Attempt | undefin
     .executeTakeFirst();
 }
 
-export async function changeAttempt(tx: Tx, attempt: Attempt, change: Partial<Attempt>): Promise<Attempt> {
+/** The platform's words, without any setup code that they quote. */
+export function safeWords(attempt: Attempt, words: string): string {
+  return attempt.hasSecret ? hideCodes(words) : words;
+}
+
+/** Changes an attempt, saves its locked job, and tells those who may see it. */
+export async function changeAttempt(
+  tx: Tx,
+  attempt: Attempt,
+  change: Partial<Attempt>,
+  job: JobDetail,
+  jobAfter = job,
+): Promise<void> {
   await tx.db.updateTable('pairings').set(change).where('id', '=', attempt.id).execute();
-  return { ...attempt, ...change };
+  await saveJob(tx, job, jobAfter);
+  announceAttempt(tx, job, { ...attempt, ...change });
 }
 
-export async function changeTaskAttempts(tx: Tx, taskId: string, change: Partial<Attempt>): Promise<void> {
-  await tx.db.updateTable('pairings').set(change).where('taskId', '=', taskId).execute();
+/** Changes an attempt if it is as it was read, whichever process gets there first. */
+export async function changeIfSame(
+  context: Context,
+  attempt: Attempt,
+  change: Partial<Attempt>,
+): Promise<void> {
+  await write(context, async (tx) => {
+    if (!(await findAttempt(tx.db, attempt.id))?.awaited) return;
+    const job = await lockJob(tx, attempt.jobId);
+    const { state, cause, awaited } = await readAttempt(tx.db, attempt.id);
+    if (awaited && state === attempt.state && cause === attempt.cause)
+      await changeAttempt(tx, attempt, change, job);
+  });
 }
 
-/** Saves the locked job whose attempt changed, so that its version rises, and tells those who may see it. */
-export async function announce(tx: Tx, attempt: Attempt, before: JobDetail, after = before): Promise<void> {
-  await saveJob(tx, before, after);
-  const { id: pairingId, orgId, jobId, taskId, state } = attempt;
-  tx.afterCommit(({ realtime }) =>
-    realtime.to(orgId, before.assigneeId).emit('pairing:updated', { jobId, taskId, pairingId, state }),
-  );
+/** The end of an attempt that paired nothing. One that was cancelled keeps its own words. */
+export function failure({ cause }: Attempt, message: string): Partial<Attempt> {
+  return { state: 'failed', awaited: 0, ...(!cause && { message }) };
 }

@@ -1,87 +1,59 @@
-import { findTask, workRefusal } from '@smart-home/domain/rules/jobs';
-import { completePairing } from '@smart-home/domain/rules/pairing';
+import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Context } from '../../context';
-import { write } from '../../db/write';
+import { type Tx, write } from '../../db/write';
+import type { FailedPairing, PairingAnswer } from '../../platform/platform';
 import { lockJob } from '../jobs/access';
-import { hideCodes } from '../../labels/hideCodes';
-import { readActor } from '../organizations/queries';
-import type { PairingAnswer } from '../../platform/platform';
-import {
-  announce,
-  type Attempt,
-  changeAttempt,
-  changeTaskAttempts,
-  findAttempt,
-  latestAttempt,
-} from './attempts';
-import { claimDevice, lockDevices } from './claims';
+import { type Attempt, changeAttempt, changeIfSame, failure, findAttempt, safeWords } from './attempts';
+import { locateDevice, lockDevices } from './devices';
+import { LEFT_SINCE, recordJoin } from './joins';
 
-/** The platform's words, without any setup code that they quote. */
-export function safeWords(attempt: Attempt, words: string): string {
-  return attempt.hasSecret ? hideCodes(words) : words;
+/** Stores what the platform said of an attempt when it was asked at `askedAt`. */
+export async function recordAnswer(
+  context: Context,
+  asked: Attempt,
+  answer: PairingAnswer,
+  askedAt: string,
+): Promise<void> {
+  if (answer.state === 'pending') return explainWait(context, asked, answer.message);
+  await write(context, async (tx) => {
+    await lockDevices(tx, asked.orgId);
+    if (!(await findAttempt(tx.db, asked.id))?.awaited) return;
+    const job = await lockJob(tx, asked.jobId);
+    const attempt = await findAttempt(tx.db, asked.id);
+    if (!attempt?.awaited) return;
+
+    if (answer.state === 'failed') return recordFailure(tx, job, attempt, answer, askedAt);
+    if (answer.left) return changeAttempt(tx, attempt, failure(attempt, LEFT_SINCE), job);
+    await recordJoin(tx, job, attempt, { ...answer, askedAt, fromOtherUnit: answer.movedFrom !== undefined });
+  });
 }
 
-/** Changes an attempt if it is still pending, whichever process gets there first. */
-export async function changePending(
+/** Shows the platform's prompt, or why it gave no answer, on an attempt that is pending. */
+export async function explainWait(
   context: Context,
   attempt: Attempt,
-  change: Partial<Attempt>,
+  words: string | undefined,
 ): Promise<void> {
-  await write(context, async (tx) => {
-    const job = await lockJob(tx, attempt.jobId);
-    const current = await findAttempt(tx.db, attempt.id);
-    if (current?.state === 'pending') await announce(tx, await changeAttempt(tx, current, change), job);
-  });
+  const message = words === undefined ? null : safeWords(attempt, words);
+  if (attempt.state === 'pending' && message !== attempt.message)
+    await changeIfSame(context, attempt, { message });
 }
 
-export async function recordAnswer(context: Context, attempt: Attempt, answer: PairingAnswer): Promise<void> {
-  if (answer.state === 'paired') return recordDevice(context, attempt, answer);
-  if (attempt.state !== 'pending') return;
-  if (answer.state === 'failed') {
-    const message = safeWords(attempt, answer.message);
-    await changePending(context, attempt, { state: 'failed', message, awaited: 0 });
-  } else if (attempt.message !== null) {
-    await changePending(context, attempt, { message: null });
-  }
-}
-
-/** All of a task's awaited attempts are for the same device, so a success for any marks the latest as paired. */
-async function recordDevice(
-  context: Context,
-  answered: Attempt,
-  { deviceId: platformDeviceId, deviceName }: Extract<PairingAnswer, { state: 'paired' }>,
+async function recordFailure(
+  tx: Tx,
+  job: JobDetail,
+  attempt: Attempt,
+  { message, stray, elsewhere }: FailedPairing,
+  askedAt: string,
 ): Promise<void> {
-  const { orgId, jobId, taskId } = answered;
-  await write(context, async (tx) => {
-    await lockDevices(tx, orgId);
-    const found = await lockJob(tx, jobId);
-    const attempt = await latestAttempt(tx.db, taskId);
-    if (!attempt || !(await findAttempt(tx.db, answered.id))?.awaited) return;
-    await changeTaskAttempts(tx, taskId, { awaited: 0 });
-    // A late join must not change a task that has been finished some other way.
-    if (attempt.state === 'failed' && workRefusal(found, findTask(found, taskId))) return;
+  const words = safeWords(attempt, message);
+  if (stray) return recordJoin(tx, job, attempt, { ...stray, askedAt, fault: words });
+  if (!elsewhere) return changeAttempt(tx, attempt, failure(attempt, words), job);
 
-    const conflict = await claimDevice(tx, attempt, { platformDeviceId });
-    const job = await lockJob(tx, jobId);
-    if (conflict) {
-      const { message, movable } = conflict;
-      const change = {
-        state: 'failed',
-        message,
-        platformDeviceId: movable ? platformDeviceId : null,
-      } as const;
-      return announce(tx, await changeAttempt(tx, attempt, change), job);
-    }
-
-    await changeTaskAttempts(tx, taskId, { holdsDevice: 0 });
-    const paired = await changeAttempt(tx, attempt, {
-      state: 'paired',
-      message: null,
-      platformDeviceId,
-      deviceName: safeWords(attempt, deviceName) || null,
-      holdsDevice: 1,
-    });
-    const actor = await readActor(tx, attempt.requestedBy);
-    await announce(tx, paired, job, completePairing(job, taskId, actor));
+  const platformDeviceId = elsewhere.deviceId;
+  const { conflict = { message: words, movable: true } } = await locateDevice(tx, attempt, {
+    platformDeviceId,
   });
+  const offer = conflict.movable ? { platformDeviceId } : {};
+  await changeAttempt(tx, attempt, { ...failure(attempt, conflict.message), ...offer }, job);
 }

@@ -5,10 +5,12 @@ import type { BlockedUnit } from '@smart-home/domain/schemas/blockedUnit';
 import type { List } from '@smart-home/domain/schemas/fields';
 import type { Task } from '@smart-home/domain/schemas/task';
 import type { QaQuery } from '@smart-home/domain/schemas/qa';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { groupsOf, offsetOf } from '../../db/rows';
 import type { Db } from '../../db/schema';
 import { loadJobs } from '../jobs/load';
+import { ALERT_STATES } from '../jobs/platformRecords';
+import { IS_WAITING } from '../moveIns/send';
 
 interface Wait {
   jobId: string;
@@ -17,7 +19,10 @@ interface Wait {
 
 /** Longest waiting first. They are few beside the jobs, so they are sorted here. */
 export async function listBlockedUnits(db: Db, orgId: string, query: QaQuery): Promise<List<BlockedUnit>> {
-  const waits = await readWaits(db, orgId, query.propertyId);
+  const waits = [
+    ...(await readWaits(db, orgId, query.propertyId)),
+    ...(await readPlatformWaits(db, orgId, query.propertyId)),
+  ];
   waits.sort((a, b) => compareText(a.since, b.since) || compareText(a.jobId, b.jobId));
   const units = [...groupsOf(waits, ({ jobId }) => jobId).values()].map(([first]) => first);
   const page = units.slice(offsetOf(query), offsetOf(query) + query.size);
@@ -38,6 +43,8 @@ export async function listBlockedUnits(db: Db, orgId: string, query: QaQuery): P
         job,
         projectName: projects.find(({ id }) => id === job.projectId)?.name ?? '',
         since,
+        deviceAlerts: job.deviceAlerts,
+        moveIn: job.moveIn,
         tasksOpen: openTasks(job).length,
         tasks: job.tasks.filter(({ status }) => status === 'blocked' || status === 'done').map(withSteps),
       })),
@@ -55,11 +62,32 @@ function withSteps(task: Task): BlockedUnit['tasks'][number] {
   };
 }
 
+// With a join, SQLite would start from all of the organization's jobs, not from the few rows.
+const isOwnJob = (orgId: string, propertyId: string | undefined): RawBuilder<boolean> =>
+  sql`(select id from jobs where id = "jobId" and "orgId" = ${orgId}
+    and "propertyId" = coalesce(${propertyId ?? null}, "propertyId")) is not null`;
+
+/** Where the record and the platform differ, or may. */
+async function readPlatformWaits(db: Db, orgId: string, propertyId: string | undefined): Promise<Wait[]> {
+  const devices = await db
+    .selectFrom('devices')
+    .select(['jobId', 'since'])
+    .where('state', 'in', ALERT_STATES)
+    .where(isOwnJob(orgId, propertyId))
+    .execute();
+  const moveIns = await db
+    .selectFrom('moveIns')
+    .select((eb) => ['jobId', eb.fn.coalesce('changedAt', 'requestedAt').as('since')])
+    .where(IS_WAITING)
+    // One with no message is on its first way there.
+    .where('message', 'is not', null)
+    .where(isOwnJob(orgId, propertyId))
+    .execute();
+  return [...devices, ...moveIns];
+}
+
 async function readWaits(db: Db, orgId: string, propertyId: string | undefined): Promise<Wait[]> {
-  // With a join, SQLite would start from all of the organization's jobs, not from the few tasks.
-  const ownJob = sql`(select id from jobs where id = tasks."jobId" and "orgId" = ${orgId}
-    and "propertyId" = coalesce(${propertyId ?? null}, "propertyId"))`;
-  const tasks = db.selectFrom('tasks').where(ownJob, 'is not', null);
+  const tasks = db.selectFrom('tasks').where(isOwnJob(orgId, propertyId));
   const blocked = await tasks
     .select(['jobId', 'updatedAt as since'])
     .where('status', '=', sql.lit('blocked'))

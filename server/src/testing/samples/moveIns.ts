@@ -15,5 +15,9 @@ export const moveInSamples: Samples<typeof moveInRoutes> = async (scene) => {
   return {
     'POST /move-ins': { body: { jobId: approved.id, ...resident } },
     'GET /move-ins/:id': { id },
+    'PUT /move-ins/:id': { id, body: { ...resident, lastName: 'Li', confirmed: true } },
+    'DELETE /move-ins/:id': { id },
+    'POST /move-ins/:id/checked': { id, body: { change: 'withdrawal', made: true } },
+    'DELETE /move-ins/:id/resident': { id },
   };
 };
