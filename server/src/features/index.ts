@@ -12,6 +12,7 @@ import { moveInHandlers } from './moveIns/routes';
 import { watchMoveIns } from './moveIns/send';
 import { organizationHandlers } from './organizations/routes';
 import { watchPairings } from './pairings/follow';
+import { watchRemovals } from './pairings/removal';
 import { pairingHandlers } from './pairings/routes';
 import { cleanOlderPhotos } from './photos/older';
 import { photoHandlers } from './photos/routes';
@@ -53,5 +54,6 @@ export function schedulePeriodicWork(context: Context): void {
   cleanOlderPhotos(context);
   watchDeletions(context);
   watchPairings(context);
+  watchRemovals(context);
   watchMoveIns(context);
 }
