@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { ApiClient } from '../client/apiClient';
 import { type MovableClock, movableClock } from '../clock';
@@ -77,6 +78,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     },
     async restart(whileDown) {
       await running.stop();
+      // A whole turn of the event loop, in which `fetch` sees that its pooled connections are closed.
+      await setImmediate().then(() => setImmediate());
       await whileDown?.();
       running = await start(Number(new URL(url).port));
     },

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { shiftDate } from '@smart-home/domain/rules/dates';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { editTask } from '../../client/actions';
 import { createCrew, TASKS } from '../../testing/crew';
@@ -10,7 +11,7 @@ const RESIDENT = {
   firstName: 'Noor',
   lastName: 'Haddad',
   email: 'noor@example.com',
-  moveInDate: '2027-03-14',
+  moveInDate: shiftDate(new Date().toISOString().slice(0, 10), 14),
 };
 
 let server, crew;

@@ -37,7 +37,7 @@ export const moveInHandlers = {
   },
 
   'PUT /move-ins/:id': (request) =>
-    change(request, (held) => correctMoveIn(held, residentIn(request), request.caller)),
+    change(request, (held) => correctMoveIn(held, residentIn(request, held.moveIn), request.caller)),
   'DELETE /move-ins/:id': (request) => change(request, (held) => withdrawMoveIn(held, request.caller)),
   'POST /move-ins/:id/checked': (request) =>
     change(request, (held) => settleByHand(held, request.body, request.caller)),
@@ -61,11 +61,14 @@ async function change(
   return loadJob(db, jobId);
 }
 
-function residentIn({ body, today }: { body: Resident & { confirmed?: boolean }; today: string }): Resident {
+function residentIn(
+  { body, today }: { body: Resident & { confirmed?: boolean }; today: string },
+  earlier?: Resident,
+): Resident {
   const { firstName, lastName, email, phone, moveInDate, confirmed } = body;
   const resident = { firstName, lastName, email, phone: phone && standardPhone(phone), moveInDate };
   const doubt = moveInDateDoubt(moveInDate, today);
-  if (doubt && !confirmed) throw errors.doubtful(doubt);
+  if (doubt && !confirmed && moveInDate !== earlier?.moveInDate) throw errors.doubtful(doubt);
   return resident;
 }
 

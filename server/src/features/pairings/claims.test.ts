@@ -64,11 +64,14 @@ test('of five tasks that scan one device at once, one gets it', async () => {
 });
 
 test('another organization’s device is no obstacle', async () => {
-  await paired('LK-SHARED');
+  const first = await paired('LK-SHARED');
   const other = await createPairingCrew(server);
   const task = await other.addTask();
-  await other.scan(task, 'LK-SHARED');
+  // The stand-in has one account for both, so it asks about a move. Our own record says nothing.
+  expect((await other.scan(task, 'LK-SHARED')).body.message).toBe('This device is paired in another unit.');
+  await other.scan(task, 'LK-SHARED', { moved: true });
   expect((await other.after(1000, task)).status).toBe('done');
+  expect((await crew.after(0, first)).status).toBe('done');
 });
 
 test('for a Matter code the platform’s device id decides', async () => {

@@ -46,16 +46,17 @@ export async function changeDevice(tx: Tx, { id }: Device, change: Partial<Devic
     .execute();
 }
 
-/** Locks the jobs concerned. A task keeps its claim to a device that was taken from it, until someone acts on that. */
+/** By any of its names. Locks the jobs concerned. A task keeps its claim to a device that was taken from it, until someone acts on that. */
 export async function locateDevice(
   tx: Tx,
   { orgId, taskId }: Pick<Attempt, 'orgId' | 'taskId'>,
-  name: { deviceKey: string } | { platformDeviceId: string },
+  names: { deviceKey?: string; platformDeviceId?: string },
 ): Promise<Whereabouts> {
   const query = tx.db
     .selectFrom('devices')
     .selectAll()
-    .where((eb) => eb.and({ orgId, ...name }))
+    .where('orgId', '=', orgId)
+    .where((eb) => eb.or(names))
     .orderBy('pairedAt', 'desc');
   for (const { jobId } of await query.execute()) await lockJob(tx, jobId);
   const rows = await query.execute();

@@ -26,7 +26,9 @@ export const LEFT_SINCE = 'The device joined, but has since been moved or remove
 /** Makes the record follow a join. It finishes the task if it can, and otherwise lists the device as a stray. */
 export async function recordJoin(tx: Tx, found: JobDetail, attempt: Attempt, join: Join): Promise<void> {
   const platformDeviceId = join.deviceId;
-  const { device, conflict } = await locateDevice(tx, attempt, { platformDeviceId });
+  // A platform may give a device a new id each time that it joins.
+  const deviceKey = (!join.fault && attempt.deviceKey) || undefined;
+  const { device, conflict } = await locateDevice(tx, attempt, { platformDeviceId, deviceKey });
   const isRemoved = device?.state === 'removed';
   // A removal may have undone this join, so the platform is asked again once that has ended.
   if (device?.state === 'removing' || (isRemoved && device.since >= join.askedAt)) return;
@@ -40,7 +42,7 @@ export async function recordJoin(tx: Tx, found: JobDetail, attempt: Attempt, joi
   const refusal = conflict && !(attempt.moved && conflict.movable) ? conflict : undefined;
   const serves = isWanted && !refusal && !join.fault;
 
-  if (device && wasHere && !serves) await changeDevice(tx, device, { pairedAt });
+  if (device && wasHere && !serves) await changeDevice(tx, device, { pairedAt, platformDeviceId });
   else if (device) await recordDeparture(tx, device, attempt, found, !refusal);
   // The device may have left another task of this very job.
   const job = await lockJob(tx, attempt.jobId);
