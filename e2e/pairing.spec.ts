@@ -1,16 +1,13 @@
 import { TASKS } from '../server/src/testing/crew';
-import { button, field, text } from './support/app';
+import { button, field, heading, taskRow, text } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expect, FAILED_REQUESTS, test } from './support/fixtures';
 import { goOffline, goOnline, reload, settle } from './support/network';
 import { openTask } from './support/tasks';
+import { expectToast } from './support/toast';
+import { expectPaired, typeSerial } from './support/unit';
 
 const firstTask = async (crew, job) => (await crew.installer.call('GET /jobs/:id', { id: job.id })).tasks[0];
-
-async function pair(page, serial) {
-  await field(page, 'Serial or code').fill(serial);
-  await button(page, 'Pair device').click();
-}
 
 test.use({ expectedErrors: FAILED_REQUESTS });
 test.beforeEach(({ crew }) => crew.link());
@@ -19,14 +16,21 @@ test('Acceptance check 7: Pairing success', async ({ crew, phone }) => {
   const job = await crew.addJob({ tasks: [TASKS.pairing, TASKS.note] });
   const page = await phone(crew.installer);
   await openTask(page, job, TASKS.pairing.title);
-  await pair(page, 'A12');
+  await typeSerial(page, 'A12');
   await expect(text(page, /a serial has 4–64/)).toBeVisible();
   await expectAccessible(page, 'pairing-entry');
 
-  await pair(page, 'LK-20419');
-  await expect(text(page, 'Paired')).toBeVisible();
+  await typeSerial(page, 'LK-20419');
+  await expect(heading(page, TASKS.note.title)).toBeVisible();
   const { status, pairings } = await firstTask(crew, job);
   expect([status, pairings.length]).toEqual(['done', 1]);
+  await expectToast(page, `Paired Smart lock, ${pairings[0].platformDeviceId} (demo platform)`);
+  await expectAccessible(page, 'paired-moved-on');
+
+  await button(page, 'Back').click();
+  await expect(page.getByRole('region', { name: 'Devices' })).toContainText('LK-20419');
+  await taskRow(page, TASKS.pairing.title).click();
+  await expect(text(page, 'Paired')).toBeVisible();
   await expect(text(page, pairings[0].platformDeviceId)).toBeVisible();
   await expect(text(page, 'Smart lock')).toBeVisible();
   await expect(text(page, 'Demo platform')).toBeVisible();
@@ -37,7 +41,7 @@ test('Acceptance check 8: Pairing timeout', async ({ server, crew, phone }) => {
   const job = await crew.addJob({ tasks: [TASKS.pairing, TASKS.note] });
   const page = await phone(crew.installer);
   await openTask(page, job, TASKS.pairing.title);
-  await pair(page, 'SILENT-1');
+  await typeSerial(page, 'SILENT-1');
   await expect(text(page, 'Waiting for the device')).toBeVisible();
   await expectAccessible(page, 'pairing-pending');
 
@@ -59,7 +63,7 @@ test('a pairing outlives the app, and Retry adopts a device that joined late', a
   const job = await crew.addJob({ tasks: [TASKS.pairing] });
   const page = await phone(crew.installer);
   await openTask(page, job, TASKS.pairing.title);
-  await pair(page, 'LATE-1');
+  await typeSerial(page, 'LATE-1');
   await expect(text(page, 'Waiting for the device')).toBeVisible();
   await reload(page);
   await expect(text(page, 'Waiting for the device')).toBeVisible();
@@ -71,7 +75,7 @@ test('a pairing outlives the app, and Retry adopts a device that joined late', a
   await expect(text(page, 'No response from hub')).toBeVisible();
   server.clock.advance(10_000);
   await button(page, 'Retry').click();
-  await expect(text(page, 'Paired')).toBeVisible();
+  await expectPaired(page);
   expect(server.standIn.pairings.size).toBe(1);
 });
 
@@ -83,16 +87,16 @@ test('a doubtful label and a device in use each ask before pairing', async ({ se
   const [{ pairings }] = (await crew.finishTasks(first)).tasks;
   const page = await phone(crew.installer);
   await openTask(page, second, TASKS.pairing.title);
-  await pair(page, '036000291452');
+  await typeSerial(page, '036000291452');
   await expect(page.getByRole('dialog')).toContainText('retail barcode');
   await button(page, 'Cancel').click();
   expect(server.standIn.pairings.size).toBe(1);
 
-  await pair(page, pairings[0].serial.toLowerCase());
+  await typeSerial(page, pairings[0].serial.toLowerCase());
   await expect(page.getByRole('dialog')).toContainText('already paired in Unit 101');
   await expectAccessible(page, 'device-in-use');
   await button(page, 'I moved it here').click();
-  await expect(text(page, 'Paired')).toBeVisible();
+  await expectPaired(page);
   expect((await firstTask(crew, first)).status).toBe('todo');
 });
 
@@ -148,8 +152,8 @@ test('a rejected pairing is finished with a note, or paired again', async ({ cre
 
   await expect(text(page, 'Pair the back door')).toBeVisible();
   await button(page, 'Pair again').click();
-  await pair(page, 'LK-SPARE');
-  await expect(text(page, 'Paired')).toBeVisible();
+  await typeSerial(page, 'LK-SPARE');
+  await expectPaired(page);
   await expect
     .poll(() => crew.installer.call('GET /jobs/:id', { id: job.id }))
     .toMatchObject({ tasksDone: 2 });

@@ -9,6 +9,7 @@ import { LAUNCH } from './support/browser';
 import { fakeCamera } from './support/fakeCamera';
 import { expect, test as base } from './support/fixtures';
 import { openTask } from './support/tasks';
+import { expectPaired } from './support/unit';
 
 const PIN = 40817;
 const QR = zWaveQr([PIN, 12001, 23002, 34003, 45004, 56005, 61006, 7007]);
@@ -52,7 +53,7 @@ test('a Z-Wave QR code that is read many times pairs with no tap and one request
   await expectAccessible(page, 'scanner');
   await held[0].continue();
 
-  await expect(text(page, 'Paired')).toBeVisible();
+  await expectPaired(page);
   await expect(text(page, '12001-23002-34003-45004-56005-61006-07007')).toBeVisible();
   expect([held.length, await decoderLoads()]).toEqual([1, 1]);
   expect([...server.standIn.pairings.values()].map(({ code }) => code)).toEqual([QR]);

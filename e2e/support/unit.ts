@@ -1,11 +1,18 @@
 import { expect, type Page } from '@playwright/test';
 import { button, field, text } from './app';
+import { expectToast } from './toast';
 
-export async function pairDevice(page: Page, serial: string) {
+export async function typeSerial(page: Page, serial: string) {
   await field(page, 'Serial or code').fill(serial);
   await button(page, 'Pair device').click();
-  await expect(text(page, 'Paired')).toBeVisible();
-  await button(page, /^(Next task|Continue)$/).click();
+}
+
+/** A success names the device in a toast, and moves on. */
+export const expectPaired = (page: Page) => expectToast(page, expect.stringMatching(/^Paired /));
+
+export async function pairDevice(page: Page, serial: string) {
+  await typeSerial(page, serial);
+  await expectPaired(page);
 }
 
 export async function submitUnit(page: Page) {

@@ -1,4 +1,5 @@
 import { PAIRING_POLL_MS } from '@smart-home/domain/rules/pairing';
+import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Pairing } from '@smart-home/domain/schemas/pairing';
 import type { TaskOf } from '@smart-home/domain/schemas/task';
 import { useEffect } from 'react';
@@ -7,6 +8,7 @@ import { refreshJob } from '@/services/edits';
 import { api } from '@/services/http';
 import { hasStatus } from '@/services/sync/requestError';
 import { type Scan, sentScans } from '@/stores/memoryOnly';
+import { changed } from './changedJob';
 
 // Screens read pairings from their job, so each call here ends by refreshing it.
 
@@ -33,6 +35,13 @@ export async function recheckPairing(jobId: string, id: string): Promise<Pairing
   await refreshJob(jobId);
   return pairing;
 }
+
+export const cancelPairing = (jobId: string, id: string): Promise<JobDetail> =>
+  changed(jobId, api('DELETE /pairings/:id', { id }));
+
+/** `id` is that of the device's pairing. */
+export const removeDevice = (jobId: string, id: string, byHand: boolean): Promise<JobDetail> =>
+  changed(jobId, api('POST /pairings/:id/removal', { id, body: { byHand }, timeoutMs }));
 
 /** Polls a pending pairing. The server's event usually brings the result sooner. */
 export function usePairingPoll(jobId: string, { id, message }: Pairing): void {

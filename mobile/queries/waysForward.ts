@@ -1,9 +1,8 @@
 import type { BlockedUnit } from '@smart-home/domain/schemas/blockedUnit';
 import type { Job, JobDetail } from '@smart-home/domain/schemas/job';
 import { useQuery } from '@tanstack/react-query';
-import { refreshJob, storeJob } from '@/services/edits';
 import { api } from '@/services/http';
-import { markListsStale } from '@/services/staleLists';
+import { changed } from './changedJob';
 import { type Body, invalidate, LIVE } from './client';
 import { type PagedList, usePagedList } from './paging';
 
@@ -21,19 +20,6 @@ export function useBlockedCount(enabled: boolean, propertyId?: string): number |
   const queryFn = async (): Promise<number> =>
     (await api('GET /qa/blocked-units', { query: { propertyId, size: 1 } })).total;
   return useQuery({ queryKey: [BLOCKED, 'count', propertyId], queryFn, enabled, meta: LIVE }).data;
-}
-
-/** After a failure the job is fetched again: someone else may have acted first, or only the reply was lost. */
-async function changed(jobId: string, reply: Promise<JobDetail>): Promise<JobDetail> {
-  try {
-    storeJob(await reply);
-    return await reply;
-  } catch (error) {
-    await refreshJob(jobId);
-    throw error;
-  } finally {
-    markListsStale();
-  }
 }
 
 type RulingRoute = `POST /tasks/:id/${'send-back' | 'decline-redo' | 'waive'}`;

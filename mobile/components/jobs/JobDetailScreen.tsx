@@ -3,6 +3,7 @@ import { nextStep } from '@smart-home/domain/rules/nextStep';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import { useLocalSearchParams } from 'expo-router';
 import { memo, type ReactElement, useDeferredValue } from 'react';
+import { UnitDevices } from '@/components/devices/UnitDevices';
 import { UndoBar } from '@/components/tasks/UndoBar';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
@@ -59,10 +60,14 @@ const JobPane = memo(function JobPane({ job }: { job: JobDetail }): ReactElement
           <AppText variant="caption">A new date, or any work on the unit, ends the hold.</AppText>
         </Notice>
       )}
+      {job.deviceAlerts.length > 0 && (
+        <Notice tone="pending" message="This unit’s devices differ from its tasks. See Devices, below." />
+      )}
       <TaskRows job={job}>
         {job.notes !== '' && <Notice tone="progress" title="Manager’s notes" message={job.notes} />}
         <JobFacts job={job} />
       </TaskRows>
+      <UnitDevices job={job} />
       <JobHistory job={job} />
     </Pane>
   );

@@ -7,7 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { Facts } from '@/components/ui/Facts';
 import { useToday } from '@/hooks/useSync';
-import { nearDate } from '@/services/format';
+import { fullDate, nearDate } from '@/services/format';
 import { useMember } from '@/stores/session';
 
 export function JobFacts({ job }: { job: JobDetail }): ReactElement {
@@ -32,7 +32,9 @@ export function JobFacts({ job }: { job: JobDetail }): ReactElement {
 function moveInStatus({ moveIn, status, tasks }: JobDetail): string {
   const moveIns = tasks.filter(isMoveIn);
   if (moveIns.length > 0 && moveIns.every(({ waiver }) => waiver)) return 'Waived';
-  if (moveIn) return { done: 'Done', pending: 'Waiting for the platform' }[moveIn.state as 'done'] ?? 'Refused by the platform';
+  if (moveIn?.change || moveIn?.state === 'pending') return 'Waiting for the platform';
+  if (moveIn?.state === 'done') return `Moved in, ${fullDate(moveIn.moveInDate)}`;
+  if (moveIn) return moveIn.withdrawn ? 'Withdrawn' : 'Refused by the platform';
   if (moveIns.length === 0) return 'Not part of this job';
   return status === 'approved' ? 'Ready' : 'After QA approval';
 }

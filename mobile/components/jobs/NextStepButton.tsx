@@ -59,7 +59,7 @@ export function NextStepButton({ job, guarded }: { job: JobDetail; guarded?: boo
         };
       case 'move_in':
         return {
-          label: 'Move in resident',
+          label: job.moveIn?.state === 'pending' ? 'Open the move-in' : 'Move in resident',
           icon: KeyRound,
           disabledBecause: online ? undefined : 'Connect to pair',
           onPress: () => openTask(step.task),

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { moveInDateDoubt } from '@smart-home/domain/rules/moveIn';
 import {
   type MoveIn,
   type Resident,
@@ -21,25 +22,25 @@ import { useToday } from '@/hooks/useSync';
 import { sendMoveIn } from '@/queries/moveIns';
 import { buzz } from '@/services/haptics';
 import { residentDrafts } from '@/stores/memoryOnly';
+import { EraseResident } from './EraseResident';
 import { ResidentFacts } from './ResidentFacts';
 import { ResidentFields } from './ResidentFields';
 
-/** `refused` is the earlier move-in, once it has loaded. */
-export function MoveInForm({
-  job,
-  task,
-  refused,
-}: TaskProps & { refused: MoveIn | undefined }): ReactElement {
+/** `ended` is the earlier move-in, refused or withdrawn, once it has loaded. */
+export function MoveInForm({ job, task, ended }: TaskProps & { ended: MoveIn | undefined }): ReactElement {
   const obstacle = usePlatformObstacle();
-  const blank = { firstName: '', lastName: '', email: '', phone: '', moveInDate: useToday() };
+  const today = useToday();
+  const blank = { firstName: '', lastName: '', email: '', phone: '', moveInDate: today };
   const form = useForm<ResidentForm, unknown, Resident>({
     resolver: zodResolver(residentInput),
     defaultValues: residentDrafts.get(job.id) ?? blank,
   });
   const [confirming, setConfirming] = useState<Resident>();
+  const doubt = confirming && moveInDateDoubt(confirming.moveInDate, today);
   const { submit, busy, problem, setProblem } = useSubmit(form, async (resident) => {
-    const { state } = await sendMoveIn(job.id, resident).finally(() => setConfirming(undefined));
-    if (state === 'done') residentDrafts.delete(job.id);
+    const body = { ...resident, jobId: job.id, confirmed: doubt !== undefined };
+    const { state } = await sendMoveIn(body).finally(() => setConfirming(undefined));
+    if (state !== 'failed') residentDrafts.delete(job.id);
     if (state !== 'pending') buzz(state === 'done' ? 'success' : 'error');
   });
 
@@ -53,8 +54,8 @@ export function MoveInForm({
   );
   // After an app restart, only the server still has what was typed.
   useEffect(() => {
-    if (refused && !residentDrafts.has(job.id)) form.reset(refused);
-  }, [form, job.id, refused]);
+    if (ended && !residentDrafts.has(job.id)) form.reset(ended);
+  }, [form, job.id, ended]);
 
   const review = form.handleSubmit((resident) => {
     Keyboard.dismiss();
@@ -70,21 +71,26 @@ export function MoveInForm({
   return (
     // Remounted for each new refusal, which scrolls back up to it.
     <TaskFrame key={job.moveIn?.id} job={job} task={task} footer={footer}>
-      {job.moveIn && (
-        <Notice role="alert" tone="failed" title="Move-in refused" message={(refused ?? job.moveIn).message}>
+      {job.moveIn?.withdrawn && (
+        <Notice role="status" tone="pending" title="Move-in withdrawn" message="Nobody is moved in here." />
+      )}
+      {job.moveIn && !job.moveIn.withdrawn && (
+        <Notice role="alert" tone="failed" title="Move-in refused" message={(ended ?? job.moveIn).message}>
           <DemoMark />
         </Notice>
       )}
       <ResidentFields form={form} />
+      <EraseResident moveIn={ended} />
       {confirming && (
         <ConfirmSheet
           title="Move this resident in?"
-          message="This gives them control of the unit’s devices, and cannot be undone in this app."
-          confirmLabel="Confirm move-in"
+          message="This gives them control of the unit’s devices, and only a manager can take that back."
+          confirmLabel={doubt ? 'Confirm with this date' : 'Confirm move-in'}
           busy={busy}
           onConfirm={submit}
           onClose={() => setConfirming(undefined)}
         >
+          {doubt && <Notice role="alert" tone="pending" title="Check the date" message={doubt} />}
           <ResidentFacts job={job} resident={confirming} />
         </ConfirmSheet>
       )}

@@ -16,11 +16,16 @@ import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { useMoveIn } from '@/queries/moveIns';
 import { openSection } from '@/services/navigation';
+import { EraseResident } from './EraseResident';
+import { MoveInChanges } from './MoveInChanges';
 import { MoveInForm } from './MoveInForm';
 import { ResidentFacts } from './ResidentFacts';
 
+const RESENT =
+  'The move-in is saved, and is sent again until the platform answers. You can leave this screen.';
+
 export function MoveInTask({ job, task }: TaskProps): ReactElement {
-  const moveIn = useMoveIn(job);
+  const moveIn = useMoveIn(job, job.moveIn);
   const toToday = <Button label="Back to Today" onPress={() => openSection('/')} guarded />;
 
   if (job.moveIn?.state === 'done') {
@@ -40,6 +45,8 @@ export function MoveInTask({ job, task }: TaskProps): ReactElement {
           <Notice tone="done" title="Project complete" message="Every unit in it is finished." />
         )}
         <ResidentFacts job={job} resident={moveIn} />
+        <MoveInChanges job={job} status={job.moveIn} />
+        <EraseResident moveIn={moveIn} />
       </TaskFrame>
     );
   }
@@ -52,17 +59,20 @@ export function MoveInTask({ job, task }: TaskProps): ReactElement {
             icon={Hourglass}
             tone="pending"
             title="Waiting for the platform"
-            message="The move-in is saved, and is sent again until the platform answers. You can leave this screen."
+            message={job.moveIn.change ? undefined : RESENT}
           />
         </View>
-        {job.moveIn.message ? <Notice tone="pending" title="Last try" message={job.moveIn.message} /> : null}
+        <MoveInChanges job={job} status={job.moveIn} />
         <ResidentFacts job={job} resident={moveIn} />
       </TaskFrame>
     );
   }
 
   const locks = moveInLocks(job);
-  if (locks.length === 0) return <MoveInForm job={job} task={task} refused={moveIn} />;
+  const ended = moveIn?.state === 'failed' ? moveIn : undefined;
+  // Erasing the details starts the form afresh.
+  if (locks.length === 0)
+    return <MoveInForm key={String(ended?.firstName === '')} {...{ job, task, ended }} />;
   return (
     <TaskFrame
       job={job}
@@ -80,6 +90,7 @@ export function MoveInTask({ job, task }: TaskProps): ReactElement {
           </Row>
         ))}
       </Card>
+      <EraseResident moveIn={ended} />
     </TaskFrame>
   );
 }

@@ -1,5 +1,5 @@
 import { unitName } from '@smart-home/domain/rules/wording';
-import type { JobDetail } from '@smart-home/domain/schemas/job';
+import type { Job, JobDetail } from '@smart-home/domain/schemas/job';
 import type { Resident } from '@smart-home/domain/schemas/moveIn';
 import Calendar from 'lucide-react-native/icons/calendar';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -15,18 +15,19 @@ export function ResidentFacts({
   job,
   resident,
 }: {
-  job: JobDetail;
+  job: Job & Partial<Pick<JobDetail, 'moveIn'>>;
   resident: Resident | undefined;
 }): ReactElement {
   const date = resident?.moveInDate ?? job.moveIn?.moveInDate;
+  const name = resident?.firstName ? `${resident.firstName} ${resident.lastName}` : 'Details erased';
   return (
     <Facts
       facts={[
-        { icon: User, label: 'Resident', value: resident && `${resident.firstName} ${resident.lastName}` },
+        { icon: User, label: 'Resident', value: resident && name },
         { icon: DoorOpen, label: 'Unit', value: `${unitName(job.unitLabel)}, ${job.propertyName}` },
+        { icon: Calendar, label: 'Moves in', value: date && fullDate(date) },
         { icon: Mail, label: 'Email', value: resident?.email },
         { icon: Phone, label: 'Phone', value: resident?.phone },
-        { icon: Calendar, label: 'Moves in', value: date && fullDate(date) },
       ]}
     />
   );

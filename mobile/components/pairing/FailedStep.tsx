@@ -4,10 +4,12 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { DeviceAlertLines } from '@/components/devices/DeviceAlertLines';
 import type { TaskProps } from '@/components/tasks/runner';
 import { TaskFrame } from '@/components/tasks/TaskFrame';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice, Problem } from '@/components/ui/Notice';
 import { DemoMark } from './DemoMark';
@@ -47,6 +49,13 @@ export function FailedStep({
           <DemoMark />
         </EmptyState>
       </View>
+      {job.deviceAlerts
+        .filter(({ taskId }) => taskId === task.id)
+        .map((alert) => (
+          <Card key={alert.id}>
+            <DeviceAlertLines job={job} alert={alert} />
+          </Card>
+        ))}
       <Notice tone="progress" title="When you retry" message={pairingHint(attempt.deviceCategory)} />
       <Button variant="secondary" label="Scan again" icon={ScanLine} onPress={pairing.scanAgain} />
       <ScanQuestion {...pairing} />

@@ -1,29 +1,21 @@
 import { canWork } from '@smart-home/domain/rules/jobs';
 import { pairedDevice } from '@smart-home/domain/rules/tasks';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import type { TaskProps } from '@/components/tasks/runner';
 import { TaskFrame } from '@/components/tasks/TaskFrame';
-import { buzz } from '@/services/haptics';
-import { sentScans } from '@/stores/memoryOnly';
 import { FailedStep } from './FailedStep';
 import { PairedDevice } from './PairedDevice';
 import { PendingStep } from './PendingStep';
 import { ReworkStep } from './ReworkStep';
 import { ScanStep } from './ScanStep';
 import { usePairing } from './usePairing';
+import { usePairingResult } from './usePairingResult';
 
 export function PairingTask({ job, task }: TaskProps<'pairing'>): ReactElement {
   const pairing = usePairing(task);
   const latest = task.pairings.at(-1);
   const device = pairedDevice(task);
-
-  const state = latest?.state;
-  const shownState = useRef(state);
-  useEffect(() => {
-    if (state === 'paired') sentScans.delete(task.id);
-    if (state !== shownState.current && state !== 'pending') buzz(state === 'paired' ? 'success' : 'error');
-    shownState.current = state;
-  }, [state, task.id]);
+  usePairingResult(task);
 
   if (!canWork(job, task)) {
     return (
@@ -36,5 +28,6 @@ export function PairingTask({ job, task }: TaskProps<'pairing'>): ReactElement {
   if (latest?.state === 'pending') return <PendingStep job={job} task={task} attempt={latest} />;
   if (!latest || pairing.rescanning) return <ScanStep {...step} />;
   if (device) return <ReworkStep {...step} device={device} />;
-  return <FailedStep {...step} attempt={latest} />;
+  // Nothing failed where someone ended the pairing or the device left, and a remark on the task says which.
+  return latest.cause ? <ScanStep {...step} /> : <FailedStep {...step} attempt={latest} />;
 }

@@ -23,7 +23,7 @@ export function ReworkStep({
   const latest = task.pairings.at(-1);
   return (
     <TaskFrame job={job} task={task} footer={<DoneButton task={task} />}>
-      {latest?.state === 'failed' && (
+      {latest?.state === 'failed' && !latest.cause && (
         <Notice role="alert" tone="failed" title="Pairing again failed" message={latest.message} />
       )}
       <NoteField task={task} label="What you fixed" />

@@ -24,7 +24,8 @@ export function toolFor({ job, task }: TaskProps, role: Role): Tool | undefined 
   }
   if (!canWork(job, task)) return undefined;
   if (task.status === 'blocked') return 'resume';
-  return 'block';
+  // The platform may yet take a waiting move-in, so it is withdrawn instead.
+  return job.moveIn?.state === 'pending' ? undefined : 'block';
 }
 
 /** Troubleshoot, beside Mark blocked, Resume or Ask to redo. */

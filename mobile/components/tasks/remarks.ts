@@ -1,4 +1,5 @@
 import { declinedRedo } from '@smart-home/domain/rules/redo';
+import type { Task } from '@smart-home/domain/schemas/task';
 import { taskLook } from '@/constants/statuses';
 import type { Tone } from '@/constants/theme';
 import type { TaskProps } from './runner';
@@ -23,6 +24,19 @@ export function remarksOn({ job, task }: TaskProps): Remark[] {
       words: declined.reason,
       tone: 'progress',
     },
+    pairingEnd(task),
   ];
   return remarks.flatMap((remark) => remark || []);
+}
+
+/** Why a task has no device from its last pairing, where that is no failure. */
+function pairingEnd({ pairings, status }: Task): Remark | undefined {
+  const { cause, serial, message } = pairings.at(-1) ?? {};
+  if (!cause || !message) return undefined;
+  if (cause === 'cancelled') {
+    const isOpen = status === 'todo' || status === 'rejected';
+    return isOpen ? { title: `Not paired: ${serial}`, words: message, tone: 'progress' } : undefined;
+  }
+  const title = cause === 'removed' ? 'Its device was taken off' : 'Its device was moved away';
+  return { title, words: message, tone: 'pending' };
 }

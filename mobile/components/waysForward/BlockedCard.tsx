@@ -2,8 +2,10 @@ import { unitName } from '@smart-home/domain/rules/wording';
 import type { BlockedUnit } from '@smart-home/domain/schemas/blockedUnit';
 import type { Job } from '@smart-home/domain/schemas/job';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { DeviceAlertLines } from '@/components/devices/DeviceAlertLines';
 import { taskCount } from '@/components/jobs/JobCard';
+import { MoveInChanges } from '@/components/moveIn/MoveInChanges';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -25,7 +27,7 @@ interface Props {
 
 /** One unit that waits for a manager: why, what was tried, and the ways forward. */
 export function BlockedCard({ unit, onRule, onReschedule }: Props): ReactElement {
-  const { job, tasks } = unit;
+  const { job, tasks, moveIn } = unit;
   const organization = useOrganization();
   const blocked = tasks.filter(({ status }) => status === 'blocked');
   const asked = tasks.filter(({ redoRequest }) => redoRequest !== null);
@@ -74,6 +76,17 @@ export function BlockedCard({ unit, onRule, onReschedule }: Props): ReactElement
           </Row>
         </Cause>
       ))}
+      {unit.deviceAlerts.map((alert) => (
+        <Fragment key={alert.id}>
+          <Hairline />
+          <DeviceAlertLines job={job} alert={alert} />
+        </Fragment>
+      ))}
+      {moveIn && (moveIn.change || moveIn.state === 'pending') && (
+        <Cause label="Waiting" title="Move-in">
+          <MoveInChanges job={job} status={moveIn} />
+        </Cause>
+      )}
       <Hairline />
       <Row>
         {job.status !== 'completed' && action('Reschedule', () => onReschedule(job))}
@@ -93,7 +106,7 @@ export function BlockedCard({ unit, onRule, onReschedule }: Props): ReactElement
 interface CauseProps {
   label: string;
   title: string;
-  reason: string | null | undefined;
+  reason?: string | null;
   tried?: Pick<Task, 'stepsTried' | 'notes'>;
   children?: ReactNode;
 }
@@ -110,7 +123,7 @@ function Cause({ label, title, reason, tried, children }: CauseProps): ReactElem
         </Column>
         <Tag label={label} tone="pending" />
       </Row>
-      <AppText tone="pending">{reason}</AppText>
+      {reason ? <AppText tone="pending">{reason}</AppText> : null}
       {lines.length > 0 && (
         <AppText variant="caption" ink="muted">
           {['Tried in Troubleshoot:', ...lines].join('\n')}
