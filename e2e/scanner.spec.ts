@@ -1,37 +1,63 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { zWaveQr } from '../server/src/labels/testLabels';
+import type { Page } from '@playwright/test';
+import { matterQr, zWaveQr } from '../server/src/labels/testLabels';
 import { TASKS } from '../server/src/testing/crew';
-import { text } from './support/app';
+import { button, field, text } from './support/app';
 import { expectAccessible } from './support/axe';
 import { LAUNCH } from './support/browser';
-import { fakeCamera } from './support/fakeCamera';
-import { expect, test as base } from './support/fixtures';
+import { fakeCamera, filmCodes } from './support/fakeCamera';
+import { expect, FAILED_REQUESTS, test as base } from './support/fixtures';
 import { openTask } from './support/tasks';
 import { expectPaired } from './support/unit';
 
 const PIN = 40817;
 const QR = zWaveQr([PIN, 12001, 23002, 34003, 45004, 56005, 61006, 7007]);
+const MATTER = matterQr(20202021);
+/** At 2× on a 390 px phone, the frame ends 155 camera pixels from the middle, and the picture at 215. */
+const OUTSIDE = 172;
 
-const test = base.extend({
-  launchOptions: [
-    async ({ launchOptions }, use) => {
-      const folder = mkdtempSync(join(tmpdir(), 'smart-home-camera-'));
-      await use({ ...launchOptions, args: [...LAUNCH.args, ...fakeCamera(QR, join(folder, 'label.y4m'))] });
+const test = base.extend<object, { film: string }>({
+  film: [
+    async ({ browserName }, use) => {
+      const folder = mkdtempSync(join(tmpdir(), `smart-home-${browserName}-camera-`));
+      filmCodes(join(folder, 'label.y4m'), {});
+      await use(join(folder, 'label.y4m'));
       rmSync(folder, { recursive: true });
     },
     { scope: 'worker' },
   ],
+  launchOptions: [
+    ({ launchOptions, film }, use) => use({ ...launchOptions, args: [...LAUNCH.args, ...fakeCamera(film)] }),
+    { scope: 'worker' },
+  ],
 });
+test.use({ expectedErrors: FAILED_REQUESTS });
+test.beforeEach(({ crew }) => crew.link());
 
-test('a Z-Wave QR code that is read many times pairs with no tap and one request', async ({
+const entry = (page: Page) => field(page, 'Serial or code');
+const sent = (server) => [...server.standIn.pairings.values()].map(({ code }) => code);
+
+/** Lets the scanner decode enough frames to have chosen several times. */
+const letItScan = (page: Page) =>
+  page.evaluate(async () => {
+    const grab = window.createImageBitmap;
+    for (let frame = 0; frame < 10; frame += 1)
+      await new Promise((grabbed) => (window.createImageBitmap = (...part) => (grabbed(0), grab(...part))));
+    window.createImageBitmap = grab;
+  });
+
+test('of two barcodes the setup code pairs, with no tap and one request, and not again on the next task', async ({
   server,
   crew,
   phone,
+  film,
 }) => {
-  await crew.link();
-  const job = await crew.addJob({ tasks: [TASKS.pairing] });
+  filmCodes(film, { BE469ZP: 0, [QR]: -105 });
+  const job = await crew.addJob({
+    tasks: [TASKS.pairing, { ...TASKS.pairing, title: 'Pair the back lock' }],
+  });
   const page = await phone(crew.installer);
   const decoderLoads = () =>
     page.evaluate(
@@ -39,25 +65,80 @@ test('a Z-Wave QR code that is read many times pairs with no tap and one request
     );
   expect(await decoderLoads()).toBe(0);
 
-  // The first request is held, while the scanner grabs frame after frame of the same label.
   const held = [];
   await page.context().route('**/api/pairings', (route) => void held.push(route));
-  let frames = 0;
-  await page.exposeFunction('onFrame', () => void (frames += held.length));
-  await page.evaluate(() => {
-    const grab = window.createImageBitmap;
-    window.createImageBitmap = (video) => window.onFrame().then(() => grab(video));
-  });
   await openTask(page, job, TASKS.pairing.title);
-  await expect.poll(() => frames).toBeGreaterThanOrEqual(5);
+  await expect(text(page, 'Checking the label…')).toBeVisible();
+  await letItScan(page);
   await expectAccessible(page, 'scanner');
   await held[0].continue();
-
   await expectPaired(page);
   await expect(text(page, '12001-23002-34003-45004-56005-61006-07007')).toBeVisible();
-  expect([held.length, await decoderLoads()]).toEqual([1, 1]);
-  expect([...server.standIn.pairings.values()].map(({ code }) => code)).toEqual([QR]);
+
+  await button(page, 'Next task').click();
+  await expect(text(page, 'That label was just read')).toBeVisible();
+  await expect(entry(page)).toHaveValue('');
+  await expectAccessible(page, 'scanner-same-label');
+  expect([held.length, await decoderLoads(), sent(server)]).toEqual([1, 1, [QR]]);
   const stored = JSON.stringify(await page.context().storageState({ indexedDB: true }));
   expect(stored).toContain('12001-23002');
   expect(stored).not.toMatch(new RegExp(`${PIN}-?12001`));
+
+  await button(page, 'Scan it again').click();
+  await expect.poll(() => held.length).toBe(2);
+});
+
+test('a code outside the frame is not read, nor one in it during typing', async ({
+  server,
+  crew,
+  phone,
+  film,
+}) => {
+  filmCodes(film, { [MATTER]: OUTSIDE });
+  const job = await crew.addJob({ tasks: [TASKS.pairing] });
+  const page = await phone(crew.installer);
+  await openTask(page, job, TASKS.pairing.title);
+  await expect(text(page, 'Move the label into the frame')).toBeVisible();
+  await expectAccessible(page, 'scanner-outside');
+
+  // Zooming out brings it into the frame.
+  await entry(page).fill('LK-2');
+  await button(page, 'Zoom 2×').click();
+  await button(page, 'Zoom 4×').click();
+  await letItScan(page);
+  await expect(text(page, 'Paused while you type')).toBeVisible();
+  expect(sent(server)).toEqual([]);
+
+  await button(page, 'Clear Serial or code').click();
+  await expectPaired(page);
+  expect(sent(server)).toEqual([MATTER]);
+});
+
+test('a plain serial waits in the field for a tap, and an error leaves the torch in view', async ({
+  server,
+  crew,
+  phone,
+  film,
+}) => {
+  filmCodes(film, { 'SCAN ME FOR HELP': 0, 'LK-20419': 100 });
+  const job = await crew.addJob({ tasks: [TASKS.pairing] });
+  const page = await phone(crew.installer);
+  await openTask(page, job, TASKS.pairing.title);
+  await expect(entry(page)).toHaveValue('SCAN ME FOR HELP');
+  await button(page, 'Clear Serial or code').click();
+  await expect(entry(page)).toHaveValue('LK-20419');
+  await letItScan(page);
+  expect(sent(server)).toEqual([]);
+  await expectAccessible(page, 'scanner-serial');
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.route('**/api/pairings', (route) => route.abort(), { times: 1 });
+  await button(page, 'Pair device').click();
+  await expect(page.getByRole('alert').first()).toBeVisible();
+  await expectAccessible(page, 'scanner-error');
+  await expect(button(page, 'Turn torch on')).toBeInViewport({ ratio: 1 });
+
+  await button(page, 'Pair device').click();
+  await expectPaired(page);
+  expect(sent(server)).toEqual(['LK-20419']);
 });

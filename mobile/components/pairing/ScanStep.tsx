@@ -9,13 +9,23 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useOnline } from '@/hooks/useSync';
 import { capitalized } from '@/services/format';
+import { Scanner } from './camera/Scanner';
 import { CodeEntry } from './CodeEntry';
-import { Scanner } from './Scanner';
 import { ScanQuestion } from './ScanQuestion';
 import type { PairingControls } from './usePairing';
 import { usePlatformObstacle } from './usePlatformObstacle';
+import { type ScanState, useScanning } from './useScanning';
 
-/** Opens with the camera running, so pairing a device takes no tap at all. */
+const CAPTIONS: Record<Exclude<ScanState, 'looking'>, string> = {
+  checking: 'Checking the label…',
+  typing: 'Paused while you type',
+  offered: 'Check the serial, then tap Pair device',
+  outside: 'Move the label into the frame',
+  ignored: 'That label was just read',
+  crowded: 'Two setup codes. Frame only one',
+};
+
+/** Opens with the camera running, so pairing by a setup code takes no tap at all. */
 export function ScanStep({
   job,
   task,
@@ -27,8 +37,14 @@ export function ScanStep({
   // Under Troubleshoot this screen stays mounted, and must not go on scanning.
   const focused = useIsFocused();
   const category = task.config.deviceCategory;
+  const scanning = useScanning(task, pairing);
+  const { state } = scanning;
   return (
-    <TaskFrame job={job} task={task} footer={<CodeEntry pairing={pairing} obstacle={obstacle} />}>
+    <TaskFrame
+      job={job}
+      task={task}
+      footer={<CodeEntry pairing={pairing} scanning={scanning} obstacle={obstacle} />}
+    >
       <AppText ink="muted">
         Expected device: <AppText variant="strong">{capitalized(category)}</AppText>
       </AppText>
@@ -43,13 +59,14 @@ export function ScanStep({
       ) : (
         focused && (
           <Scanner
-            caption={pairing.busy ? 'Checking the label…' : `Point at the ${category}’s label`}
-            onRead={pairing.onRead}
-          />
+            caption={state === 'looking' ? `Point at the ${category}’s label` : CAPTIONS[state]}
+            onSight={scanning.onSight}
+          >
+            {state === 'ignored' && (
+              <Button variant="secondary" label="Scan it again" onPress={scanning.stopIgnoring} />
+            )}
+          </Scanner>
         )
-      )}
-      {pairing.skipsLabels && (
-        <Button variant="link" label="Scan the same label again" onPress={pairing.scanAgain} />
       )}
       <ScanQuestion {...pairing} />
     </TaskFrame>

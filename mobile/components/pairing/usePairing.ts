@@ -21,12 +21,8 @@ export interface PairingControls {
   question: Question | undefined;
   /** The installer chose to scan again, so the last result is hidden. */
   rescanning: boolean;
-  /** A label that the camera read was refused, and is ignored until `scanAgain`. */
-  skipsLabels: boolean;
   /** Does nothing while a request or a question is open. */
   send: (scan: Scan) => void;
-  /** `send` for the camera, which reports a label many times a second. Each label is sent once. */
-  onRead: (code: string) => void;
   answer: (yes: boolean) => void;
   retry: () => void;
   scanAgain: () => void;
@@ -37,10 +33,8 @@ export function usePairing(task: TaskOf<'pairing'>): PairingControls {
   const { run, busy, problem, setProblem } = useAction({ allowOverlap: true });
   const [question, setQuestion] = useState<Question>();
   const [putAside, setPutAside] = useState<Pairing['id']>();
-  const [hasRead, setHasRead] = useState(false);
-  // Refs, because the next read can arrive before the next render. `engaged` also covers an open question.
+  // A ref, because a second tap can come before the next render. It also covers an open question.
   const engaged = useRef(false);
-  const seen = useRef(new Set<string>());
 
   function request(call: () => Promise<Question | void>): void {
     if (engaged.current) return;
@@ -68,14 +62,6 @@ export function usePairing(task: TaskOf<'pairing'>): PairingControls {
       setPutAside(undefined);
     });
 
-  function onRead(code: string): void {
-    if (engaged.current || seen.current.has(code)) return;
-    seen.current.add(code);
-    setHasRead(true);
-    buzz('tap');
-    send({ serial: code });
-  }
-
   function answer(yes: boolean): void {
     engaged.current = false;
     setQuestion(undefined);
@@ -84,8 +70,6 @@ export function usePairing(task: TaskOf<'pairing'>): PairingControls {
   }
 
   function scanAgain(): void {
-    seen.current.clear();
-    setHasRead(false);
     setProblem(undefined);
     setPutAside(latest?.id);
   }
@@ -107,8 +91,7 @@ export function usePairing(task: TaskOf<'pairing'>): PairingControls {
   }
 
   const rescanning = latest !== undefined && putAside === latest.id;
-  const skipsLabels = hasRead && problem !== undefined;
-  return { busy, problem, question, rescanning, skipsLabels, send, onRead, answer, retry, scanAgain };
+  return { busy, problem, question, rescanning, send, answer, retry, scanAgain };
 }
 
 function questionIn(error: unknown): Question['about'] | undefined {

@@ -1,5 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type Ref, useLayoutEffect, useState } from 'react';
 import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { TextInput as PaperInput } from 'react-native-paper';
@@ -9,6 +10,8 @@ import { useGround } from './Ground';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, `${string}Color`> {
   ref?: Ref<TextInput>;
+  /** Adds a button that empties the field. */
+  onClear?: () => void;
 }
 
 export const EMAIL_KEYS: Partial<TextFieldProps> = {
@@ -26,11 +29,18 @@ export function TextField({
   style,
   value,
   onChangeText,
+  onClear,
   ...input
 }: TextFieldProps): ReactElement {
   const ground = useGround();
   const [shown, setShown] = useState(false);
-  const Mask = shown ? EyeOff : Eye;
+  const reveal = {
+    Icon: shown ? EyeOff : Eye,
+    name: shown ? 'Hide characters' : 'Show characters',
+    onPress: () => setShown(!shown),
+  };
+  const clear = value && onClear ? { Icon: X, name: `Clear ${label}`, onPress: onClear } : undefined;
+  const tool = secureTextEntry ? reveal : clear;
   // In a sheet, the new value comes through the Portal one commit late. A phone would put the old text back
   // for that moment, and lose the cursor, so the field shows what was typed until then.
   const [typed, setTyped] = useState<string>();
@@ -66,13 +76,13 @@ export function TextField({
         outlineStyle={[styles.outline, error !== undefined && { borderColor: ground.danger }]}
         contentStyle={[styles.input, input.multiline && styles.multiline, style]}
         right={
-          secureTextEntry && (
+          tool && (
             <PaperInput.Icon
-              accessibilityLabel={shown ? 'Hide characters' : 'Show characters'}
-              icon={() => <Mask aria-hidden size={22} color={ground.muted} />}
+              accessibilityLabel={tool.name}
+              icon={() => <tool.Icon aria-hidden size={22} color={ground.muted} />}
               forceTextInputFocus={false}
-              onPress={() => setShown(!shown)}
-              style={styles.mask}
+              onPress={() => tool.onPress()}
+              style={styles.tool}
             />
           )
         }
@@ -85,5 +95,5 @@ const styles = StyleSheet.create({
   outline: { borderRadius: radius.control },
   input: { minHeight: size.touch, paddingHorizontal: space.md, fontFamily: font.regular },
   multiline: { minHeight: 112, paddingTop: space.md, paddingBottom: space.md },
-  mask: { width: size.touch, height: size.touch, margin: 0 },
+  tool: { width: size.touch, height: size.touch, margin: 0 },
 });

@@ -1,7 +1,6 @@
 import { Camera } from 'expo-camera';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { prepareDecoder } from '@/services/barcodeDecoder';
 
 export type CameraState = 'starting' | 'ready' | 'denied' | 'broken';
 
@@ -9,9 +8,7 @@ async function start(ask: boolean): Promise<CameraState> {
   const { granted } = await (ask
     ? Camera.requestCameraPermissionsAsync()
     : Camera.getCameraPermissionsAsync());
-  if (!granted) return 'denied';
-  await prepareDecoder();
-  return 'ready';
+  return granted ? 'ready' : 'denied';
 }
 
 /** Asks for the camera at once, and looks again when the user comes back from the settings. */

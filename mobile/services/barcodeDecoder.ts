@@ -1,2 +1,0 @@
-/** A phone decodes barcodes by itself. */
-export async function prepareDecoder(): Promise<void> {}
