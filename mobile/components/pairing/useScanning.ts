@@ -27,7 +27,8 @@ export function useScanning(task: Task, pairing: PairingControls): Scanning {
   // `label` is there while the text is as the camera read it.
   const [entry, setEntry] = useState<{ text: string; label?: string[] }>({ text: '' });
   const [focused, setFocused] = useState(false);
-  const [ignored, setIgnored] = useState(() => labelJustPaired(task.id));
+  const [ignored, setIgnored] = useState<string[]>([]);
+  const [wantsLastLabel, setWantsLastLabel] = useState(false);
   const [waiting, setWaiting] = useState<Extract<Choice, { action: 'wait' }>['because']>();
   const sightings = useRef<Sighting[]>([]);
   const [round, setRound] = useState(0);
@@ -46,7 +47,9 @@ export function useScanning(task: Task, pairing: PairingControls): Scanning {
   }
 
   const choose = useEffectEvent(() => {
-    const choice = chooseCode(sightings.current.splice(0), ignored);
+    // Looked up now, since this step may have been built unseen, before that device paired.
+    const last = wantsLastLabel ? [] : labelJustPaired(task.id);
+    const choice = chooseCode(sightings.current.splice(0), [...ignored, ...last]);
     if (paused) return;
     if (choice.action === 'wait') return setWaiting(choice.because);
     setWaiting(undefined);
@@ -83,6 +86,7 @@ export function useScanning(task: Task, pairing: PairingControls): Scanning {
     },
     stopIgnoring() {
       setIgnored([]);
+      setWantsLastLabel(true);
       setWaiting(undefined);
       pairing.scanAgain();
     },
