@@ -6,7 +6,11 @@ import type * as Bundle from './webBundle';
 export const useLater = create<{ code?: typeof Bundle; failed?: boolean }>(() => ({}));
 
 export async function loadLaterCode(): Promise<typeof Bundle> {
-  const code = await import('./webBundle');
+  const code = await import('./webBundle').catch((cause: unknown) => {
+    throw new Error('Part of the app did not arrive. Check your connection, then reload the page.', {
+      cause,
+    });
+  });
   useLater.setState({ code });
   return code;
 }

@@ -1,11 +1,11 @@
 import { SIGN_IN_LINK_MINUTES } from '@smart-home/domain/rules/links';
-import { magicLinkInput } from '@smart-home/domain/schemas/account';
 import { type ReactElement, useState } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Notice, Problem } from '@/components/ui/Notice';
 import { useAction } from '@/hooks/useAction';
+import { loadLaterCode } from '@/later/load';
 import { requestLink, useHealth } from '@/queries/auth';
 
 interface Props extends Pick<ButtonProps, 'label' | 'variant'> {
@@ -24,6 +24,7 @@ export function LinkRequest({ form, ...button }: Props): ReactElement {
   const request = async (): Promise<void> => {
     setSentTo(undefined);
     if (!(await form.trigger('email', { shouldFocus: true }))) return;
+    const { magicLinkInput } = await loadLaterCode();
     const { email } = magicLinkInput.parse(form.getValues());
     await requestLink(email);
     setSentTo(email);

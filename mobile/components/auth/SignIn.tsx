@@ -1,20 +1,24 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { loginInput } from '@smart-home/domain/schemas/account';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { type Resolver, useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { FormText } from '@/components/ui/FormText';
 import { Problem } from '@/components/ui/Notice';
 import { EMAIL_KEYS } from '@/components/ui/TextField';
 import { useSubmit } from '@/hooks/useSubmit';
+import { loadLaterCode } from '@/later/load';
 import { signIn, useHealth } from '@/queries/auth';
 import { AuthCard } from './AuthCard';
 import { LinkRequest } from './LinkRequest';
 
+const resolver: Resolver<{ email: string; password: string }> = async (...typed) => {
+  const { zodResolver, loginInput } = await loadLaterCode();
+  return zodResolver(loginInput)(...typed);
+};
+
 export function SignIn(): ReactElement {
   const health = useHealth();
-  const form = useForm({ resolver: zodResolver(loginInput), defaultValues: { email: '', password: '' } });
+  const form = useForm({ resolver, defaultValues: { email: '', password: '' } });
   const { submit, busy, problem } = useSubmit(form, signIn);
   return (
     <AuthCard

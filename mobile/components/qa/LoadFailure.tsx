@@ -3,6 +3,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Gap } from './useEvidence';
 
 const PARTS: Record<Gap['part'], string> = {
@@ -17,12 +18,14 @@ interface Props {
 
 export function LoadFailure({ gaps, onRetry }: Props): ReactElement | null {
   const parts = new Set(gaps.flatMap((gap) => (gap?.failed ? PARTS[gap.part] : [])));
-  if (parts.size === 0) return null;
+  const message = [...parts].join(' ');
+  useAnnouncement(message);
+  if (!message) return null;
   return (
     <Notice role="alert" tone="failed">
       <Row>
         <Column grow>
-          <AppText>{[...parts].join(' ')}</AppText>
+          <AppText>{message}</AppText>
         </Column>
         <Button variant="secondary" label="Retry" onPress={onRetry} />
       </Row>

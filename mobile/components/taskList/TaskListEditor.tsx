@@ -11,6 +11,7 @@ import Sortable from 'react-native-sortables';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Layout';
+import { Problem } from '@/components/ui/Notice';
 import { space } from '@/constants/theme';
 import { newId } from '@/services/ids';
 import { DraftRow } from './DraftRow';
@@ -82,11 +83,7 @@ export function TaskListEditor<Values extends FieldValues, Output>({
           />
         </GestureHandlerRootView>
       )}
-      {fieldState.error && (
-        <AppText role="alert" variant="caption" ink="danger">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <Problem message={fieldState.error?.message} />
       <Button
         variant="secondary"
         icon={Plus}
