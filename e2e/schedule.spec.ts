@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
-import { button, jobCard, openSection, text } from './support/app';
+import { button, field, jobCard, openSection, text } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expect, FAILED_REQUESTS, test } from './support/fixtures';
 import { goOffline } from './support/network';
 import { radio } from './support/planning';
+import { DESK } from './support/qa';
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
@@ -84,7 +85,10 @@ test.describe(() => {
   test.use({ expectedErrors: FAILED_REQUESTS });
 
   for (const connection of ['online', 'offline']) {
-    test(`Schedule filters by property and status, ${connection}`, async ({ crew, phone }) => {
+    test(`Schedule is searched, and filtered by property and status, ${connection}`, async ({
+      crew,
+      phone,
+    }) => {
       const project = await crew.addProject('Oak Tower');
       await crew.addJob({ unitLabel: '1', scheduledDate: crew.date(3) });
       await crew.addJob({ unitLabel: '2', scheduledDate: crew.date(2), project });
@@ -98,6 +102,11 @@ test.describe(() => {
       await openSection(page, 'Schedule');
       await expect.poll(() => unitsShown(page)).toEqual(['3', '2', '1']);
       await expectAccessible(page, `schedule-${connection}`);
+      await field(page, 'Search').fill('ian tomorrow');
+      await expect.poll(() => unitsShown(page)).toEqual(['3']);
+      await field(page, 'Search').fill('unit 2');
+      await expect.poll(() => unitsShown(page)).toEqual(['2']);
+      await button(page, 'Clear search').click();
       await radio(page, 'Oak Tower').click();
       await expect.poll(() => unitsShown(page)).toEqual(['3', '2']);
       await radio(page, 'Scheduled').click();
@@ -108,4 +117,30 @@ test.describe(() => {
       await expect.poll(() => unitsShown(page)).toEqual(['4']);
     });
   }
+});
+
+test('a job completed early is only under Past, and on a wide screen every chip is in reach', async ({
+  crew,
+  phone,
+}) => {
+  for (const tree of ['Alder', 'Birch', 'Cedar', 'Hawthorn', 'Juniper', 'Sycamore', 'Willow']) {
+    await crew.addProject(`${tree} Street Apartments`);
+  }
+  await crew.review(await crew.submit(await crew.addJob({ scheduledDate: crew.date(2) })));
+  await crew.addJob({ scheduledDate: crew.date(2) });
+  const page = await phone(crew.manager, DESK);
+  const expectChipsInView = async (count: number) => {
+    await expect(page.getByRole('radio')).toHaveCount(count);
+    for (const chip of await page.getByRole('radio').all()) await expect(chip).toBeInViewport({ ratio: 1 });
+  };
+
+  await openSection(page, 'Schedule');
+  await expect.poll(() => unitsShown(page)).toEqual(['102']);
+  await tab(page, 'Past').click();
+  await expect.poll(() => unitsShown(page)).toEqual(['101']);
+  await expectChipsInView(9 + 8);
+  await expectAccessible(page, 'schedule-wide');
+  await openSection(page, 'QA Queue');
+  await expectChipsInView(9);
+  await expectAccessible(page, 'qa-queue-wide');
 });
