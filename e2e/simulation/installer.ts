@@ -21,6 +21,7 @@ export function installerAct({ member }: Phone, job: JobDetail, random: Random, 
   const done = job.tasks.filter(({ status }) => status === 'done');
   if (done.length > 0 && random.chance(0.06))
     return () => member.askRedo(job.id, random.pick(done).id, words);
+  if (job.tasks.length === 0) return () => member.holdJob(job.id, words);
   if (!isWorkable(job)) return log(random.pick(job.tasks));
   if (random.chance(0.03)) return () => member.holdJob(job.id, words);
   if (job.status === 'scheduled' && random.chance(0.3)) return () => member.startJob(job.id);

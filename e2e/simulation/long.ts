@@ -1,7 +1,8 @@
 // Usage: npm run simulate -- [runs] [first seed]
-import { emptyTally, simulateSeeds } from './seeds';
+import { simulateSeeds } from './seeds';
+import { emptyTally, FATES } from './tally';
 
-const BLOCK = 50;
+const BLOCK = 200;
 const [runs = 10_000, first = 0] = process.argv.slice(2).map(Number);
 if (!Number.isInteger(runs) || !Number.isInteger(first) || runs < 1 || first < 0) {
   throw new Error('Give the number of runs, then the first seed, as whole numbers');
@@ -10,8 +11,9 @@ if (!Number.isInteger(runs) || !Number.isInteger(first) || runs < 1 || first < 0
 const tally = emptyTally();
 for (let done = 0; done < runs; done += BLOCK) {
   const count = Math.min(BLOCK, runs - done);
-  const { applied, superseded, setAside, undone } = await simulateSeeds(first + done, count, tally);
+  await simulateSeeds(first + done, count, tally);
   console.log(
-    `${done + count} runs passed: ${applied} edits applied, ${superseded} superseded, ${setAside} set aside, ${undone} undone`,
+    `${done + count} runs passed. Edits: ${FATES.map((fate) => `${tally[fate]} ${fate}`).join(', ')}`,
   );
 }
+console.log(tally);

@@ -5,6 +5,7 @@ import type { Ports, Storage } from '../../mobile/services/sync/ports';
 import type { SyncState } from '../../mobile/services/sync/state';
 import type { MemberClient } from '../../server/src/client/apiClient';
 import type { TestServer } from '../../server/src/testing/server';
+import { carry } from './online';
 
 export interface Packet {
   method: string;
@@ -26,15 +27,6 @@ export interface Answer {
 export type Network = (packet: Packet) => Promise<Answer>;
 
 export const NO_SIGNAL: Network = () => Promise.reject(new TypeError('Network request failed'));
-
-export async function carry(url: string, { method, path, headers, body }: Packet): Promise<Answer> {
-  const response = await fetch(`${url}/api${path}`, { method, headers, body: body as BodyInit });
-  return {
-    status: response.status,
-    body: await response.text(),
-    serverTime: response.headers.get('x-server-time'),
-  };
-}
 
 /** The app's real sync code on a device made of memory, whose network, clock and timers a test controls. */
 export class Phone {

@@ -5,6 +5,7 @@ import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { QueuedEdit, SyncState } from '../../mobile/services/sync/state';
 import type { Answer, Packet, Phone } from './phone';
 import { contentOf, meaning, shows, supersedes, taskOf } from './shows';
+import type { Fate } from './tally';
 import { isRead } from './wire';
 
 interface Tap {
@@ -19,7 +20,8 @@ interface Tap {
 }
 
 /** What the referee has seen of the server. A restore puts an earlier one back. */
-interface Ledger {
+interface Seen {
+  /** All but the deleted ones. */
   jobs: Map<string, JobDetail>;
   /** The writes that the server has accepted. */
   accepted: Set<string>;
@@ -28,11 +30,9 @@ interface Ledger {
   judgedIn: Map<string, number>;
 }
 
-export type Fate = 'applied' | 'superseded' | 'setAside' | 'undone';
-
 /** Sees every state of the server's jobs and every edit that a phone queued, and fails at the first broken promise. */
 export class Referee {
-  private ledger: Ledger = {
+  private seen: Seen = {
     jobs: new Map(),
     accepted: new Set(),
     writtenAt: new Map(),
@@ -46,32 +46,36 @@ export class Referee {
   /** What a store's listener found, where a throw would reach the app and not the test. */
   private fault?: string;
 
-  latest(jobId: string): JobDetail {
-    return this.ledger.jobs.get(jobId)!;
+  latest(jobId: string): JobDetail | undefined {
+    return this.seen.jobs.get(jobId);
+  }
+
+  seeDeletion(jobId: string) {
+    this.seen.jobs.delete(jobId);
   }
 
   /** `at` is when the change was made, by the referee's own account and not the server's stamp. */
   see(job: JobDetail, at: number, isWrite = true) {
-    const before = this.ledger.jobs.get(job.id);
+    const before = this.seen.jobs.get(job.id);
     for (const task of job.tasks) {
       const old = before?.tasks.find(({ id }) => id === task.id);
       const changed = old && (isWrite ? contentOf(old) !== contentOf(task) : old.status !== task.status);
-      if (changed) this.ledger.writtenAt.set(task.id, at);
+      if (changed) this.seen.writtenAt.set(task.id, at);
       const isJudged = job.reviews.length > (before?.reviews.length ?? 0);
       const isSentBack = job.reviewRound !== before?.reviewRound && changed;
-      if (isJudged || isSentBack) this.ledger.judgedIn.set(task.id, job.reviewRound);
+      if (isJudged || isSentBack) this.seen.judgedIn.set(task.id, job.reviewRound);
     }
-    this.ledger.jobs.set(job.id, job);
+    this.seen.jobs.set(job.id, job);
     this.states.push({ job });
   }
 
   /** Gives the function to call when this backup is put back. */
   seeBackup(): () => void {
-    const kept = structuredClone(this.ledger);
+    const kept = structuredClone(this.seen);
     const count = this.states.length;
     return () => {
       for (const state of this.states.slice(count)) state.lost = true;
-      this.ledger = kept;
+      this.seen = kept;
       for (const job of kept.jobs.values()) this.states.push({ job });
     };
   }
@@ -123,7 +127,7 @@ export class Referee {
     if (isRead(packet)) return;
     const key = headers['Idempotency-Key'];
     const write = key ?? `${method} ${path} ${typeof body === 'string' ? body : ''}`;
-    const isRepeat = this.ledger.accepted.has(write);
+    const isRepeat = this.seen.accepted.has(write);
     if (answer.status !== 200) {
       const isRefused = answer.status === 409 && method !== 'PUT';
       return assert.ok(!(isRepeat && isRefused), `A repeat of ${method} ${path} was refused: ${answer.body}`);
@@ -132,9 +136,9 @@ export class Referee {
     const job: JobDetail | null =
       method === 'PATCH' ? wholeJobOf(reply, this.latest(reply.jobId)) : 'job' in reply ? reply.job : reply;
     if (!job) return;
-    this.ledger.accepted.add(write);
+    this.seen.accepted.add(write);
     this.everAccepted.add(write);
-    const before = this.latest(job.id);
+    const before = this.latest(job.id)!;
     if (job.version === before.version) return;
     assert.ok(!isRepeat, `${method} ${path} was applied twice`);
 
@@ -149,33 +153,35 @@ export class Referee {
     const what = JSON.stringify(edit);
     if (edit.kind === 'submit') assert.equal(roundSeen, before.reviewRound, `${what} overrode a manager`);
     if (edit.kind !== 'task' && edit.kind !== 'addPhoto' && edit.kind !== 'removePhoto') return;
-    assert.ok(roundSeen >= (this.ledger.judgedIn.get(edit.taskId) ?? 0), `${what} overrode a manager`);
+    assert.ok(roundSeen >= (this.seen.judgedIn.get(edit.taskId) ?? 0), `${what} overrode a manager`);
     if (edit.kind !== 'task') return;
-    assert.ok(madeAt >= (this.ledger.writtenAt.get(edit.taskId) ?? 0), `${what} overwrote a later write`);
+    assert.ok(madeAt >= (this.seen.writtenAt.get(edit.taskId) ?? 0), `${what} overwrote a later write`);
   }
 
   /** What became of each queued edit, once every queue has drained. */
-  fates(): Fate[] {
-    assert.equal(this.fault, undefined);
-    return this.taps.map(({ phone, queued, since, withdrawn }, index) => {
-      const { edit, jobId, id } = queued;
-      if (withdrawn === 'undone') {
-        assert.ok(!this.everAccepted.has(id), `An edit that was undone was sent: ${JSON.stringify(edit)}`);
-        return 'undone';
-      }
-      const showing = this.states.slice(since).filter(({ job }) => job.id === jobId && shows(job, edit));
-      if (showing.some(({ lost }) => !lost)) return 'applied';
-      const later = this.taps.slice(index + 1).filter((other) => other.phone === phone);
-      if (later.some((other) => other.queued.jobId === jobId && supersedes(other.queued.edit, edit)))
-        return 'superseded';
-      // Someone else had done the same, and that is what a restore lost.
-      if (showing.length > 0 && !this.everAccepted.has(id)) return 'superseded';
-      if (withdrawn) return 'setAside';
-      assert.ok(holds(phone.state.queue, queued), `Lost: ${JSON.stringify(edit)}`);
-      const needsFile = edit.kind === 'addPhoto' && showing.length === 0;
-      assert.ok(!needsFile || phone.files.has(edit.id), 'A set-aside photo lost its file');
-      return 'setAside';
-    });
+  fates(): { kind: Edit['kind']; fate: Fate }[] {
+    assert.ok(!this.fault, this.fault);
+    return this.taps.map((tap, index) => ({ kind: tap.queued.edit.kind, fate: this.fateOf(tap, index) }));
+  }
+
+  private fateOf({ phone, queued, since, withdrawn }: Tap, index: number): Fate {
+    const { edit, jobId, id } = queued;
+    if (withdrawn === 'undone') {
+      assert.ok(!this.everAccepted.has(id), `An edit that was undone was sent: ${JSON.stringify(edit)}`);
+      return 'undone';
+    }
+    const showing = this.states.slice(since).filter(({ job }) => job.id === jobId && shows(job, edit));
+    if (showing.some(({ lost }) => !lost)) return 'applied';
+    const later = this.taps.slice(index + 1).filter((other) => other.phone === phone);
+    if (later.some((other) => other.queued.jobId === jobId && supersedes(other.queued.edit, edit)))
+      return 'superseded';
+    // Someone else had done the same, and that is what a restore lost.
+    if (showing.length > 0 && !this.everAccepted.has(id)) return 'superseded';
+    if (withdrawn) return 'set aside';
+    assert.ok(holds(phone.state.queue, queued), `Lost: ${JSON.stringify(edit)}`);
+    const needsFile = edit.kind === 'addPhoto' && showing.length === 0;
+    assert.ok(!needsFile || phone.files.has(edit.id), 'A set-aside photo lost its file');
+    return 'set aside';
   }
 }
 

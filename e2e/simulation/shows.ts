@@ -10,12 +10,23 @@ export const taskOf = (job: JobDetail | undefined, edit: Edit) =>
 export const meaning = (edit: Edit) =>
   JSON.stringify({ ...edit, updatedAt: undefined, reviewRound: undefined });
 
+const itemsOf = (task: Task) => (task.type === 'checklist' ? task.config.items : []);
+const tickedOf = (task: Task) =>
+  itemsOf(task)
+    .filter((_, at) => task.result?.checked?.[at])
+    .sort();
+
 /** The part of a task in which the last write wins. */
-export function contentOf(task: Task): string {
-  const ticked =
-    task.type === 'checklist' ? task.config.items.filter((_, at) => task.result?.checked?.[at]) : [];
-  return JSON.stringify([task.status, task.blockReason, task.result?.text, ticked.sort()]);
-}
+export const contentOf = (task: Task) =>
+  JSON.stringify([task.status, task.blockReason, task.result?.text, tickedOf(task)]);
+
+/** The work in a task that must outlast a manager's change of it into `changed`. */
+export const keptWorkOf = (task: Task, changed: Task) => ({
+  id: task.id,
+  texts: [task.result?.text, task.blockReason],
+  photos: task.photos.map(({ id }) => id),
+  ticked: tickedOf(task).filter((item) => itemsOf(changed).includes(item)),
+});
 
 function showsResult(task: Task, { result, items }: Edit & { kind: 'task' }): boolean {
   if (!result) return true;
@@ -30,7 +41,7 @@ export function shows(job: JobDetail, edit: Edit): boolean {
   const task = taskOf(job, edit);
   switch (edit.kind) {
     case 'start':
-      return job.status !== 'scheduled';
+      return job.status !== 'scheduled' && job.status !== 'unassigned';
     case 'submit':
       return ['submitted', 'approved', 'completed'].includes(job.status);
     case 'hold':
@@ -54,7 +65,11 @@ export function shows(job: JobDetail, edit: Edit): boolean {
 
 /** Whether an installer's later tap on the same phone leaves nothing of an earlier one to keep. */
 export function supersedes(later: Edit, edit: Edit): boolean {
-  if (edit.kind === 'addPhoto') return later.kind === 'removePhoto' && later.id === edit.id;
+  if (edit.kind === 'addPhoto') {
+    const isMoved =
+      later.kind === 'addPhoto' && later.taskId !== edit.taskId && later.takenAt === edit.takenAt;
+    return isMoved || (later.kind === 'removePhoto' && later.id === edit.id);
+  }
   if (edit.kind !== 'task' || later.kind !== 'task') return false;
   return !edit.status && later.taskId === edit.taskId && later.result !== undefined;
 }

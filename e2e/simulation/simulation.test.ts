@@ -1,14 +1,8 @@
 import { expect, test } from 'vitest';
 import { simulateSeeds } from './seeds';
 
-const RUNS = 50;
-
-test.each([0, 50, 100, 150])(
-  `no edit is lost or doubled in ${RUNS} days of bad signal, from seed %i`,
-  async (first) => {
-    const tally = await simulateSeeds(first, RUNS);
-    // Runs that never reached one of the outcomes would prove nothing about it.
-    expect(Math.min(...Object.values(tally))).toBeGreaterThan(0);
-  },
-  300_000,
-);
+test('no edit is lost, doubled or wrongly overwritten in 200 days of bad signal', async () => {
+  const tally = await simulateSeeds(0, 200);
+  // The days prove nothing about what never happened in them.
+  expect(Object.keys(tally).filter((name) => !(tally[name] > 0))).toEqual([]);
+}, 900_000);

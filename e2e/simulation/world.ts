@@ -5,13 +5,15 @@ import { backup, restore } from '../../server/src/cli/backup';
 import type { MemberClient } from '../../server/src/client/apiClient';
 import { createCrew, type Crew, testJpeg } from '../../server/src/testing/crew';
 import type { TestServer } from '../../server/src/testing/server';
+import { OnlineMember } from './online';
 import { Phone } from './phone';
 
-const PICTURES = 128;
+const PICTURES = 64;
 
 export interface World {
   server: TestServer;
   crew: Crew;
+  manager: MemberClient;
   /** Signed in: the installer's, a second one of theirs, and a colleague's. */
   phones: Phone[];
   /** Whose each phone is. */
@@ -26,14 +28,15 @@ export async function makeWorld(server: TestServer): Promise<World> {
   const pictures = await Promise.all(Array.from({ length: PICTURES }, (_, at) => testJpeg(8 + at, 8)));
   let taken = 0;
   const jpegs = { next: () => pictures[taken++ % PICTURES]! };
-  const members = [crew.installer, crew.installer, await crew.addMember('installer')];
+  const installer = new OnlineMember(crew.installer);
+  const members = [installer, installer, new OnlineMember(await crew.addMember('installer'))];
   // Next year's jobs, for the cache to give up when storage is full.
   for (const assignee of [...members, members[2], ...members, members[2]]) {
     await crew.addJob({ assignee, scheduledDate: crew.date(400), notes: 'Later. '.repeat(700) });
   }
   const phones = members.map(() => new Phone(server, jpegs.next()));
   await Promise.all(phones.map((phone, index) => phone.signIn(members[index]!)));
-  return { server, crew, phones, members, jpegs };
+  return { server, crew, manager: new OnlineMember(crew.manager), phones, members, jpegs };
 }
 
 /** Takes a backup, and gives the function that puts it back. */
