@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import type { Day } from './day';
 import type { Phone } from './phone';
+import { answerSetAside } from './syncSheet';
 
 const TOKEN_LIFETIME_MS = 15 * 60_000;
 
 /** The signal comes back for good. Every edit must be accounted for, and the phones must end like the server. */
 export async function endDay(day: Day): Promise<void> {
-  const { server, crew, manager, referee, wire, phones, jobIds, settle } = day;
+  const { server, crew, manager, random, referee, wire, phones, jobIds, settle } = day;
   const waiting = () => phones.flatMap(({ state }) => state.queue.filter(({ setAside }) => !setAside));
   const discardAll = (phone: Phone) =>
     referee.seeWithdrawal(phone, 'discarded', () => jobIds.forEach((id) => phone.member.discard(id)));
@@ -27,9 +28,24 @@ export async function endDay(day: Day): Promise<void> {
     assert.deepEqual(waiting(), [], 'A queue is stuck');
   }
 
+  /** One tap on each job's set-aside work. False when there was none. */
+  async function answerAll() {
+    const cards = phones.flatMap((phone) => jobIds.map((jobId) => ({ phone, jobId })));
+    let answered = false;
+    for (const { phone, jobId } of cards) {
+      const setAside = phone.state.queue.filter((queued) => queued.jobId === jobId && queued.setAside);
+      if (setAside.length === 0) continue;
+      answered = true;
+      await answerSetAside(day, phone, setAside);
+      await carryAll();
+    }
+    return answered;
+  }
+
   // A refresh token that the restored server has forgotten would otherwise be refused on a later day.
   if (day.trouble === 'restore') server.clock.advance(TOKEN_LIFETIME_MS);
   await drain();
+  if (random.chance(0.6) && (await answerAll())) await drain();
   for (const { kind, fate } of referee.fates()) [kind, fate].forEach(day.count);
 
   phones.forEach(discardAll);

@@ -19,10 +19,10 @@ export function installerAct({ member }: Phone, job: JobDetail, random: Random, 
       note: words,
     });
   const done = job.tasks.filter(({ status }) => status === 'done');
-  if (done.length > 0 && random.chance(0.06))
+  if (done.length > 0 && random.chance(0.08))
     return () => member.askRedo(job.id, random.pick(done).id, words);
   if (job.tasks.length === 0) return () => member.holdJob(job.id, words);
-  if (!isWorkable(job)) return log(random.pick(job.tasks));
+  if (!isWorkable(job)) return random.chance(0.15) ? log(random.pick(job.tasks)) : () => undefined;
   if (random.chance(0.03)) return () => member.holdJob(job.id, words);
   if (job.status === 'scheduled' && random.chance(0.3)) return () => member.startJob(job.id);
   if (openTasks(job).length === 0) return () => member.submitJob(job.id);
@@ -42,7 +42,7 @@ export function installerAct({ member }: Phone, job: JobDetail, random: Random, 
   return random.weighted<Act>([
     [doneProblem(task) ? 0 : 12, edit({ status: 'done' })],
     [task.type === 'pairing' && task.pairings.length === 0 ? 0 : 6, fill],
-    [task.photos.length, () => member.removePhoto(job.id, task.id, random.pick(task.photos).id)],
+    [2 * task.photos.length, () => member.removePhoto(job.id, task.id, random.pick(task.photos).id)],
     [task.status === 'blocked' ? 6 : 0, edit({ status: 'todo' })],
     [2, edit({ status: 'blocked', blockReason: words })],
     [0.5, log(task)],

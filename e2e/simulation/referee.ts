@@ -11,7 +11,7 @@ import { isRead } from './wire';
 interface Tap {
   phone: Phone;
   queued: QueuedEdit;
-  /** The server's state at the tap, as an index into its job's states. No earlier one may vouch for it. */
+  /** The first of the server's states that may vouch for it: none before the tap, or before an edit ahead of it. */
   since: number;
   /** The round and the task's text on the installer's screen. */
   roundSeen: number;
@@ -146,7 +146,18 @@ export class Referee {
     const edit = tap?.queued.edit;
     const madeAt = edit?.kind === 'task' ? Date.parse(edit.updatedAt) : arrivedAt;
     if (tap && edit) this.checkOrder(tap, edit, before, madeAt);
+    if (tap) this.moveUpBehind(tap);
     this.see(job, Math.min(madeAt, arrivedAt));
+  }
+
+  /** An edit that was just applied may have undone what made those behind it look applied already. */
+  private moveUpBehind(applied: Tap) {
+    const { phone, queued } = applied;
+    for (const tap of this.taps.slice(this.taps.indexOf(applied))) {
+      const { id, jobId } = tap.queued;
+      const isBehind = jobId === queued.jobId && !this.everAccepted.has(id);
+      if (isBehind && phone.state.queue.some((other) => other.id === id)) tap.since = this.states.length;
+    }
   }
 
   private checkOrder({ roundSeen }: Tap, edit: Edit, before: JobDetail, madeAt: number) {
@@ -179,7 +190,8 @@ export class Referee {
     if (showing.length > 0 && !this.everAccepted.has(id)) return 'superseded';
     if (withdrawn) return 'set aside';
     assert.ok(holds(phone.state.queue, queued), `Lost: ${JSON.stringify(edit)}`);
-    const needsFile = edit.kind === 'addPhoto' && showing.length === 0;
+    // A photo that the server had before a restore may have left the phone.
+    const needsFile = edit.kind === 'addPhoto' && !this.states.some(({ job }) => shows(job, edit));
     assert.ok(!needsFile || phone.files.has(edit.id), 'A set-aside photo lost its file');
     return 'set aside';
   }

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { taskIn } from '@smart-home/domain/rules/jobs';
 import { workReplacedBy } from '../../mobile/services/sync/recovery';
 import { partOf, photoIdOf, type QueuedEdit } from '../../mobile/services/sync/state';
@@ -7,7 +8,8 @@ import type { Phone } from './phone';
 /** One tap on a job's set-aside work, of those that the sync sheet offers. */
 export function answerSetAside({ random, referee, count }: Day, phone: Phone, setAside: QueuedEdit[]) {
   const { member } = phone;
-  const chosen = random.pick(setAside);
+  const photos = setAside.filter(photoIdOf);
+  const chosen = random.pick(photos.length > 0 && random.chance(0.5) ? photos : setAside);
   const [jobId, part] = [chosen.jobId, partOf(chosen)];
   const edits = setAside.filter((queued) => partOf(queued) === part);
   const job = phone.state.jobs[jobId];
@@ -27,6 +29,13 @@ export function answerSetAside({ random, referee, count }: Day, phone: Phone, se
     retry('replace', { part, replacing: shown });
   }
 
+  // The other task may be full or done.
+  const move = () =>
+    member.movePhotos(jobId, part, home.id).then(
+      () => count('move photos'),
+      (error: Error) => assert.equal(error.name, 'Refusal', error),
+    );
+
   function discard() {
     referee.seeWithdrawal(phone, 'discarded', () => member.discard(jobId, random.pick([part, undefined])));
     count('discard');
@@ -35,8 +44,8 @@ export function answerSetAside({ random, referee, count }: Day, phone: Phone, se
   return random.weighted<() => unknown>([
     [5, () => retry('retry')],
     [2, () => retry('retry', { part })],
-    [shown ? 4 : 0, replace],
-    [home ? 20 : 0, () => member.movePhotos(jobId, part, home.id).then(() => count('move photos'))],
+    [shown ? 8 : 0, replace],
+    [home ? 20 : 0, move],
     [1, discard],
   ])();
 }
