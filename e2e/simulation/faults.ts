@@ -16,13 +16,7 @@ export const FAULTS: Record<string, Fault> = {
   },
   'A proxy’s 200 acknowledges an edit': {
     changes: [
-      [
-        `${PHONE}/transport.ts`,
-        'status < 400 ? isOurs :',
-        "status < 400 ? isOurs || name !== 'GET /jobs/:id' :",
-      ],
-      [`${PHONE}/transport.ts`, '.then(parse)', '.then((raw) => parse(raw, name))'],
-      [`${PHONE}/transport.ts`, 'body }: RawReply)', 'body }: RawReply, name)'],
+      [`${PHONE}/transport.ts`, 'const isOurs = Number(serverTime) > 0;', 'const isOurs = true;'],
       [`${PHONE}/sender.ts`, 'if (job === null) return', 'if (!job?.id) return'],
     ],
     verdict: /^Lost/,

@@ -171,8 +171,12 @@ export class Referee {
 
   /** What became of each queued edit, once every queue has drained. */
   fates(): { kind: Edit['kind']; fate: Fate }[] {
+    const fates = this.taps.map((tap, index) => ({
+      kind: tap.queued.edit.kind,
+      fate: this.fateOf(tap, index),
+    }));
     assert.ok(!this.fault, this.fault);
-    return this.taps.map((tap, index) => ({ kind: tap.queued.edit.kind, fate: this.fateOf(tap, index) }));
+    return fates;
   }
 
   private fateOf({ phone, queued, since, withdrawn }: Tap, index: number): Fate {

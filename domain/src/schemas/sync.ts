@@ -9,12 +9,10 @@ import { templateSchema } from './template';
 import { guideSchema } from './troubleshoot';
 
 export const syncInput = z.object({
-  /** The version of each job that the phone holds, by job id. */
-  known: z.record(id, z.int()).default({}),
-  /** How many jobs the reply may carry. */
-  size: z.int().min(0).max(SYNC_PAGE).default(SYNC_PAGE),
-  /** `digestOf` the member's own jobs on the phone. */
+  /** `digestOf` the member's own jobs on the phone, which then fetches those that differ in pages. */
   digest: z.int().optional(),
+  /** For a client that sends no digest: the version of each job that it holds, by job id. */
+  known: z.record(id, z.int()).default({}),
   /** From the reply that last brought guides and templates. */
   libraryDigest: z.string().max(64).optional(),
   /** Ids of edits, pairings and move-ins that the server has taken from this phone. */
@@ -27,10 +25,8 @@ export const syncSchema = z.object({
   jobIds: z.array(z.string()).optional(),
   /** The `revisionOf` each of them. */
   revisions: z.array(z.string()).optional(),
-  /** The first of them that the phone lacks, or holds in another version. */
+  /** Those of them that `known` lacks, or has in another version. Empty if a digest was sent. */
   jobs: z.array(jobDetailSchema),
-  /** Whether it lacks more than those. */
-  more: z.boolean(),
   libraryDigest: z.string(),
   /** These four are left out if `libraryDigest` fits. Installers get no templates. */
   member: memberSchema.optional(),

@@ -59,7 +59,7 @@ export function createPuller(context: Context, onAccount: (account: Account) => 
     const own = [...held.values()].filter((job) => job.assigneeId === member.id && isKeptOnPhone(job, today));
     const asked = toCheck(records.receipts());
     const acknowledged = asked.map(({ queued }) => queued.id);
-    const body = { size: 0, digest: digestOf(own), libraryDigest: records.libraryDigest(), acknowledged };
+    const body = { digest: digestOf(own), libraryDigest: records.libraryDigest(), acknowledged };
     const reply = await api('POST /sync', { body });
     if (reply.member && reply.organization)
       onAccount({ member: reply.member, organization: reply.organization });

@@ -15,7 +15,7 @@ export const syncHandlers = {
   'POST /sync': async ({ context, db, caller, body, today }) => {
     const kept = await readKeptJobs(db, caller, today);
     const isCurrent = body.digest === digestOf(kept);
-    const lacking = isCurrent ? [] : kept.filter(({ id, version }) => body.known[id] !== version);
+    const lacking = kept.filter(({ id, version }) => body.known[id] !== version).map(({ id }) => id);
     const templates = hasRole(caller.role, 'manager') ? await templatesOf(db, caller.orgId).execute() : [];
     const library = {
       member: caller,
@@ -29,11 +29,7 @@ export const syncHandlers = {
       .slice(0, 16);
     return {
       ...(!isCurrent && { jobIds: kept.map(({ id }) => id), revisions: kept.map(revisionOf) }),
-      jobs: await loadJobs(
-        db,
-        lacking.slice(0, body.size).map(({ id }) => id),
-      ),
-      more: lacking.length > body.size,
+      jobs: body.digest === undefined ? await loadJobs(db, lacking) : [],
       libraryDigest,
       ...(libraryDigest !== body.libraryDigest && library),
       forgotten: await readForgotten(db, caller, body.acknowledged),
