@@ -19,7 +19,7 @@ export function installerAct({ member }: Phone, job: JobDetail, random: Random, 
       note: words,
     });
   const done = job.tasks.filter(({ status }) => status === 'done');
-  if (done.length > 0 && random.chance(0.08))
+  if (done.length > 0 && random.chance(isWorkable(job) ? 0.08 : 0.25))
     return () => member.askRedo(job.id, random.pick(done).id, words);
   if (job.tasks.length === 0) return () => member.holdJob(job.id, words);
   if (!isWorkable(job)) return random.chance(0.15) ? log(random.pick(job.tasks)) : () => undefined;

@@ -120,7 +120,7 @@ function work(day: Day, job: JobDetail, words: string): [number, Act][] {
     on('send back', done, 4, (task) =>
       manager.call('POST /tasks/:id/send-back', { id: task.id, body: comment }),
     ),
-    on('decline a redo', done.filter(awaitsAnswer), 15, (task) =>
+    on('decline a redo', done.filter(awaitsAnswer), 25, (task) =>
       manager.call('POST /tasks/:id/decline-redo', { id: task.id, body: comment }),
     ),
   ];

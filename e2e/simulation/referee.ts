@@ -16,6 +16,8 @@ interface Tap {
   /** The round and the task's text on the installer's screen. */
   roundSeen: number;
   textSeen: string | undefined;
+  /** For a retry: the first tap of the same edit. */
+  original?: Tap;
   withdrawn?: 'discarded' | 'undone';
 }
 
@@ -88,25 +90,29 @@ export class Referee {
       const seen = before.jobs[jobId]!;
       const textSeen = taskOf(seen, edit)?.result?.text;
       const since = this.states.findLastIndex(({ job }) => job.id === jobId);
-      const isRetry = holds(
-        before.queue.filter(
-          ({ setAside }) => setAside && !queue.some((kept) => kept.setAside && same(kept, queued)),
-        ),
-        queued,
-      );
-      if (isRetry) this.checkRetry(phone, queued, textSeen);
-      this.taps.push({ phone, queued, since, roundSeen: seen.reviewRound, textSeen });
+      const isRetry = holds(setAsideIn(before.queue), queued) && !holds(setAsideIn(queue), queued);
+      const original = this.taps.find((tap) => isRetry && tap.phone === phone && same(tap.queued, queued));
+      const tap = { phone, queued, since, roundSeen: seen.reviewRound, textSeen, original };
+      if (original) this.checkRetry(tap);
+      this.taps.push(tap);
     }
   }
 
-  private checkRetry(phone: Phone, queued: QueuedEdit, text: string | undefined) {
+  private checkRetry({ phone, queued, textSeen: text, original }: Tap) {
     const { edit } = queued;
     if (!text || edit.kind !== 'task' || (edit.result?.text ?? text) === text || this.replaced.has(text))
       return;
-    const wasSeen = this.taps.some(
-      (tap) => tap.phone === phone && same(tap.queued, queued) && tap.textSeen === text,
+    const own = this.taps.filter((tap) => tap.phone === phone);
+    const wasSeen = own.some((tap) => same(tap.queued, queued) && tap.textSeen === text);
+    // A Retry sends a task's edits in the order in which they were made, so each replaces the one before.
+    const isOlderRetry = own.some(
+      (tap) =>
+        tap.original &&
+        textOf(tap.queued.edit) === text &&
+        tap.original.queued.order < original!.queued.order,
     );
-    if (!wasSeen) this.fault ??= `Retry replaced “${text}” unseen with ${JSON.stringify(edit)}`;
+    if (!wasSeen && !isOlderRetry)
+      this.fault ??= `Retry replaced “${text}” unseen with ${JSON.stringify(edit)}`;
   }
 
   /** Runs a Discard or an Undo, and notes the edits that it took away. */
@@ -203,5 +209,9 @@ export class Referee {
 
 const same = (one: QueuedEdit, other: QueuedEdit) =>
   one.jobId === other.jobId && meaning(one.edit) === meaning(other.edit);
+
+const textOf = (edit: Edit) => (edit.kind === 'task' ? edit.result?.text : undefined);
+
+const setAsideIn = (queue: QueuedEdit[]) => queue.filter(({ setAside }) => setAside);
 
 const holds = (queue: QueuedEdit[], queued: QueuedEdit) => queue.some((other) => same(other, queued));

@@ -54,6 +54,7 @@ async function playStep(day: Day, signal: number, words: string): Promise<unknow
   const { jobs, queue, undoable } = phone.state;
   const [onPhone, onServer] = [jobs[jobId], referee.latest(jobId)];
   const setAside = queue.filter((queued) => queued.jobId === jobId && queued.setAside);
+  const awaitsManager = onServer?.status === 'submitted' || onServer?.tasks.some((task) => task.redoRequest);
   const flying = Math.min(wire.flights.length, 1);
   const { inBackground } = phone.sync.device.getState();
   const counted = (name: Happening, act: () => unknown) => () => (day.count(name), act());
@@ -83,7 +84,7 @@ async function playStep(day: Day, signal: number, words: string): Promise<unknow
     [22, tap],
     [undoable.length && 3, counted('undo', undo)],
     [setAside.length && 9, () => answerSetAside(day, phone, setAside)],
-    [onServer?.status === 'submitted' ? 15 : 6, () => onServer && actOnline(day, onServer, words)],
+    [awaitsManager ? 15 : 6, () => onServer && actOnline(day, onServer, words)],
     [signal * flying, () => wire.advance(random.pick(wire.flights))],
     [4 * flying, () => wire.drop(random.pick(wire.flights))],
     [2 * flying, () => wire.answerInstead(random.pick(wire.flights), random.pick(IMPOSTORS))],
