@@ -4,7 +4,14 @@ import { PASSWORD } from '../../server/src/testing/crew';
 import { button, field, heading, openSection, text } from './app';
 import { visit } from './network';
 
-/** From Sign-in to Today, as the new organization's admin. */
+/** Takes the first zone that the search finds. */
+export async function chooseTimeZone(page: Page, search: string) {
+  await button(page, /^Time zone:/).click();
+  await field(page, 'Search').fill(search);
+  await page.getByRole('radio').first().click();
+}
+
+/** From Sign-in, or from the server's setup link, to Today as the new organization's admin. */
 export async function createOrganization(
   page: Page,
   {
@@ -12,11 +19,12 @@ export async function createOrganization(
     timeZone = 'America/Chicago',
     name = 'Ada Admin',
     email = 'ada@example.com',
+    link = '',
   } = {},
 ) {
-  await button(page, 'Create an organization').click();
+  await (link ? visit(page, link) : button(page, 'Create an organization').click());
   await field(page, 'Organization name').fill(organization);
-  await field(page, 'Time zone').fill(timeZone);
+  await chooseTimeZone(page, timeZone);
   await field(page, 'Your name').fill(name);
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(PASSWORD);

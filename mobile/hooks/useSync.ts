@@ -146,7 +146,10 @@ export function useToday(): string {
   const read = useMemo(() => () => todayIn(organization, sync.serverNow()), [organization]);
   const [today, setToday] = useState(read);
   useEffect(() => {
-    const timer = setInterval(() => setToday(read()), DATE_CHECK_MS);
+    const check = (): void => setToday(read());
+    // An admin may just have changed the zone.
+    check();
+    const timer = setInterval(check, DATE_CHECK_MS);
     return () => clearInterval(timer);
   }, [read]);
   return today;

@@ -1,15 +1,15 @@
-import type { Invite, Member } from '@smart-home/domain/schemas/account';
+import type { Invite, Member, PendingInvite, Role } from '@smart-home/domain/schemas/account';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Option } from '@/components/ui/Chips';
 import { api } from '@/services/http';
-import { type Body, queryClient } from './client';
+import { type Body, invalidate, LIVE, queryClient } from './client';
 import { everyPage, type PagedList, usePagedList } from './paging';
 
 /** The reply waits for the mail server. */
 const INVITE_TIMEOUT_MS = 30_000;
 
 export function useMembers(): PagedList<Member> {
-  return usePagedList(['members'], (query) => api('GET /members', { query }));
+  return usePagedList(['members'], (query) => api('GET /members', { query }), LIVE);
 }
 
 /** Every member, as a choice. Two with one name are told apart by their emails. */
@@ -28,8 +28,27 @@ export function useAssignees(): UseQueryResult<Option<string>[]> {
   });
 }
 
+export function usePendingInvites(): UseQueryResult<PendingInvite[]> {
+  return useQuery({
+    queryKey: ['members', 'invites'],
+    queryFn: () => everyPage((query) => api('GET /invites', { query })),
+    meta: LIVE,
+  });
+}
+
+/** A refusal often means that the team has changed, so its lists are read again either way. */
+function changingTeam<Reply>(call: Promise<Reply>): Promise<Reply> {
+  return call.finally(() => void invalidate('members'));
+}
+
 export const inviteMember = (body: Body<'POST /invites'>): Promise<Invite> =>
-  api('POST /invites', { body, timeoutMs: INVITE_TIMEOUT_MS });
+  changingTeam(api('POST /invites', { body, timeoutMs: INVITE_TIMEOUT_MS }));
+
+export const cancelInvite = (id: string, idempotencyKey: string): Promise<unknown> =>
+  changingTeam(api('DELETE /invites/:id', { id, idempotencyKey }));
+
+export const changeRole = (id: string, role: Role): Promise<Member> =>
+  changingTeam(api('PATCH /members/:id', { id, body: { role } }));
 
 export async function removeMember(id: string): Promise<void> {
   await api('DELETE /members/:id', { id });

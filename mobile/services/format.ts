@@ -20,6 +20,11 @@ export function dateTime(stamp: string, zone: Zone): string {
   return format(parseISO(wallClockIn(zone, Date.parse(stamp))), 'MMM d, yyyy, h:mm a');
 }
 
+/** "Sunday, 5:30 PM" in that zone. */
+export function dayAndTime(now: number, zone: Zone): string {
+  return format(parseISO(wallClockIn(zone, now)), 'EEEE, h:mm a');
+}
+
 export function capitalized(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -77,6 +77,8 @@ export function createRealtime(catchUp: () => void): Realtime {
         ),
     });
     socket.on('connect', catchUp);
+    // The server closes a socket whose session has ended, and the next call learns why.
+    socket.on('disconnect', (reason) => reason === 'io server disconnect' && soon(catchUp, JOB_DELAY_MS));
     socket.on('organization:updated', () => soon(onOrganizationChanged, JOB_DELAY_MS));
     socket.on('job:updated', onJobChanged);
     socket.on('pairing:updated', onJobChanged);

@@ -28,7 +28,7 @@ export function Join(): ReactElement {
     return (
       <LinkPage
         title="This invite no longer works"
-        subtitle="It was already used or has expired. Ask your admin for a new one. If you have joined already, get a sign-in link:"
+        subtitle="It was already used, was cancelled or has expired. Ask your admin for a new one. If you have joined already, get a sign-in link:"
       >
         <NewLinkForm />
       </LinkPage>

@@ -3,13 +3,15 @@ import type { ReactElement } from 'react';
 import { type Resolver, useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { FormText } from '@/components/ui/FormText';
-import { Problem } from '@/components/ui/Notice';
+import { Notice, Problem } from '@/components/ui/Notice';
 import { EMAIL_KEYS } from '@/components/ui/TextField';
 import { useSubmit } from '@/hooks/useSubmit';
 import { loadLaterCode } from '@/later/load';
 import { signIn, useHealth } from '@/queries/auth';
+import { useSession } from '@/stores/session';
 import { AuthCard } from './AuthCard';
 import { LinkRequest } from './LinkRequest';
+import { SetupNotice } from './SetupNotice';
 
 const resolver: Resolver<{ email: string; password: string }> = async (...typed) => {
   const { zodResolver, loginInput } = await loadLaterCode();
@@ -18,6 +20,7 @@ const resolver: Resolver<{ email: string; password: string }> = async (...typed)
 
 export function SignIn(): ReactElement {
   const health = useHealth();
+  const removal = useSession(({ reason }) => reason);
   const form = useForm({ resolver, defaultValues: { email: '', password: '' } });
   const { submit, busy, problem } = useSubmit(form, signIn);
   return (
@@ -34,6 +37,8 @@ export function SignIn(): ReactElement {
         )
       }
     >
+      {removal ? <Notice role="alert" tone="pending" title="You were signed out" message={removal} /> : null}
+      {health?.needsSetupLink && <SetupNotice />}
       <FormText
         control={form.control}
         name="email"

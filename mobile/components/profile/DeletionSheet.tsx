@@ -10,11 +10,12 @@ import { useAction } from '@/hooks/useAction';
 import { useUnsentCount } from '@/hooks/useSync';
 import { requestDeletion, useDeletionOutcome } from '@/queries/me';
 import { openSection } from '@/services/navigation';
-import { signOut, useOrganization } from '@/stores/session';
+import { eraseAccount, useMember, useOrganization } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 
 /** Asks the server what a deletion would do, and names that before the member confirms. */
 export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const member = useMember();
   const { name } = useOrganization();
   const unsent = useUnsentCount();
   const preview = useDeletionOutcome();
@@ -36,13 +37,13 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElemen
     };
     return (
       <Sheet
-        title="Invite another admin first"
+        title="Make another admin first"
         onClose={onClose}
         footer={<Button guarded label="Go to Team" onPress={openTeam} />}
       >
         <AppText>
-          You are the only admin of {name}, and others still work in it. Once another admin has joined, you
-          can delete your account.
+          You are the only admin of {name}, and others still work in it. Give one of them the Admin role, and
+          you can delete your account.
         </AppText>
       </Sheet>
     );
@@ -62,7 +63,7 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElemen
   }[outcome];
   const confirm = async (): Promise<void> => {
     await requestDeletion(outcome);
-    await signOut();
+    await eraseAccount(member.id);
     showToast(`Your ${outcome} is closed, and its data is being deleted`);
   };
   return (

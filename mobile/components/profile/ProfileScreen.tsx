@@ -6,6 +6,8 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactElement, useState } from 'react';
 import { SignOut } from '@/components/shell/SignOut';
 import { MemberLine } from '@/components/team/MemberLine';
+import { TimeZoneSheet } from '@/components/timeZone/TimeZoneSheet';
+import { findZone } from '@/components/timeZone/zones';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -20,9 +22,9 @@ import { PasswordSheet } from './PasswordSheet';
 
 export function ProfileScreen(): ReactElement {
   const member = useMember();
-  const organization = useOrganization();
+  const { name, timeZone } = useOrganization();
   const online = useOnline();
-  const [sheet, setSheet] = useState<'password' | 'deletion'>();
+  const [sheet, setSheet] = useState<'timeZone' | 'password' | 'deletion'>();
   const close = (): void => setSheet(undefined);
   return (
     <Screen title="Profile">
@@ -32,10 +34,19 @@ export function ProfileScreen(): ReactElement {
       <Facts
         facts={[
           { icon: BadgeCheck, label: 'Role', value: ROLE_NAME[member.role] },
-          { icon: Building, label: 'Organization', value: organization.name },
-          { icon: Globe, label: 'Time zone', value: organization.timeZone },
+          { icon: Building, label: 'Organization', value: name },
+          { icon: Globe, label: 'Time zone', value: findZone(timeZone)?.label ?? timeZone },
         ]}
       />
+      {member.role === 'admin' && (
+        <Button
+          variant="secondary"
+          icon={Globe}
+          label="Change the time zone"
+          disabledBecause={online ? undefined : 'Connect to change the time zone'}
+          onPress={() => setSheet('timeZone')}
+        />
+      )}
       <Button
         variant="secondary"
         icon={KeyRound}
@@ -58,6 +69,7 @@ export function ProfileScreen(): ReactElement {
           onPress={() => setSheet('deletion')}
         />
       </Card>
+      {sheet === 'timeZone' && <TimeZoneSheet onClose={close} />}
       {sheet === 'password' && <PasswordSheet onClose={close} />}
       {sheet === 'deletion' && <DeletionSheet onClose={close} />}
     </Screen>

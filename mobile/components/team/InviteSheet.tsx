@@ -1,26 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { ROLES } from '@smart-home/domain/rules/roles';
-import { type Invite, inviteInput, type Role } from '@smart-home/domain/schemas/account';
+import { type Invite, inviteInput } from '@smart-home/domain/schemas/account';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
 import { FormText } from '@/components/ui/FormText';
 import { Problem } from '@/components/ui/Notice';
-import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
 import { EMAIL_KEYS } from '@/components/ui/TextField';
-import { ROLE_NAME } from '@/constants/statuses';
 import { useSubmit } from '@/hooks/useSubmit';
 import { inviteMember } from '@/queries/members';
 import { InviteResult } from './InviteResult';
-
-const OPTIONS = ROLES.map((value) => ({ value, label: ROLE_NAME[value] }));
-const DUTIES: Record<Role, string> = {
-  installer: 'Sees and works only their own jobs.',
-  manager: 'Plans, assigns and reviews every job.',
-  admin: 'A manager who also runs the team and the platform link.',
-};
+import { RoleField } from './RoleField';
 
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [made, setMade] = useState<{ invite: Invite; email: string }>();
@@ -47,9 +37,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
       }
     >
       <FormText control={form.control} name="email" label="Email" {...EMAIL_KEYS} autoComplete="off" />
-      <Field label="Role" hint={DUTIES[role.value]}>
-        <Segments label="Role" options={OPTIONS} value={role.value} onChange={role.onChange} />
-      </Field>
+      <RoleField value={role.value} onChange={role.onChange} />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { countOf } from '@smart-home/domain/rules/wording';
-import type { Member, Role } from '@smart-home/domain/schemas/account';
+import type { Member } from '@smart-home/domain/schemas/account';
+import UserCog from 'lucide-react-native/icons/user-cog';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
@@ -8,19 +9,19 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardList } from '@/components/ui/CardList';
 import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row, SectionTitle } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
-import { ROLE_NAME } from '@/constants/statuses';
-import type { Tone } from '@/constants/theme';
 import { useOnline } from '@/hooks/useSync';
 import { useMembers } from '@/queries/members';
 import { useMember } from '@/stores/session';
 import { InviteSheet } from './InviteSheet';
 import { MemberLine } from './MemberLine';
+import { PendingInvites } from './PendingInvites';
 import { RemoveSheet } from './RemoveSheet';
-
-const ROLE_TONE: Record<Role, Tone> = { installer: 'progress', manager: 'submitted', admin: 'approved' };
+import { RoleSheet } from './RoleSheet';
+import { RoleTag } from './RoleTag';
 
 export function TeamScreen(): ReactElement {
   const me = useMember();
@@ -28,6 +29,7 @@ export function TeamScreen(): ReactElement {
   const team = useMembers();
   const [inviting, setInviting] = useState(false);
   const [leaver, setLeaver] = useState<Member>();
+  const [changing, setChanging] = useState<Member>();
   const isAdmin = me.role === 'admin';
 
   const card = ({ item }: { item: Member }): ReactElement => (
@@ -36,19 +38,26 @@ export function TeamScreen(): ReactElement {
         member={item}
         tags={
           <>
-            <Tag label={ROLE_NAME[item.role]} tone={ROLE_TONE[item.role]} />
+            <RoleTag of={item.role} />
             {item.id === me.id && <Tag label="You" tone="waiting" />}
           </>
         }
         action={
           isAdmin &&
           item.id !== me.id && (
-            <IconButton
-              icon={UserMinus}
-              ink="danger"
-              label={`Remove ${item.displayName}`}
-              onPress={() => setLeaver(item)}
-            />
+            <Row gap="xs">
+              <IconButton
+                icon={UserCog}
+                label={`Change the role of ${item.displayName}`}
+                onPress={() => setChanging(item)}
+              />
+              <IconButton
+                icon={UserMinus}
+                ink="danger"
+                label={`Remove ${item.displayName}`}
+                onPress={() => setLeaver(item)}
+              />
+            </Row>
           )
         }
       />
@@ -74,15 +83,19 @@ export function TeamScreen(): ReactElement {
             renderItem={card}
             onEndReached={team.loadMore}
             ListHeaderComponent={
-              <AppText ink="muted">
-                {countOf(team.total ?? members.length, 'member')}.{' '}
-                {isAdmin ? 'Invitees show once they join.' : 'Admins invite and remove them.'}
-              </AppText>
+              <Column>
+                {isAdmin && <PendingInvites />}
+                <SectionTitle>{countOf(team.total ?? members.length, 'member')}</SectionTitle>
+                {!isAdmin && (
+                  <AppText ink="muted">Admins invite and remove them, and change their roles.</AppText>
+                )}
+              </Column>
             }
           />
         )}
       </Loaded>
       {inviting && <InviteSheet onClose={() => setInviting(false)} />}
+      {changing && <RoleSheet member={changing} onClose={() => setChanging(undefined)} />}
       {leaver && <RemoveSheet member={leaver} onClose={() => setLeaver(undefined)} />}
     </Screen>
   );

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { color, grounds, radius, space } from '@/constants/theme';
 import { AppText } from './AppText';
+import { Column } from './Layout';
 
 interface Props {
   label: string;
+  detail?: string;
   checked: boolean;
   /** Left out, the row is read-only. */
   onToggle?: () => void;
@@ -15,7 +17,7 @@ interface Props {
  * A whole row as the target, for a gloved thumb. It is not Paper's checkbox and ripple, with which a tick
  * takes half as long again to show.
  */
-export function CheckRow({ label, checked, onToggle, role = 'checkbox' }: Props): ReactElement {
+export function CheckRow({ label, detail, checked, onToggle, role = 'checkbox' }: Props): ReactElement {
   return (
     <Pressable
       role={role}
@@ -25,7 +27,16 @@ export function CheckRow({ label, checked, onToggle, role = 'checkbox' }: Props)
       style={({ pressed }) => [styles.row, checked && styles.checkedRow, pressed && styles.pressed]}
     >
       <CheckMark checked={checked} round={role === 'radio'} />
-      <AppText>{label}</AppText>
+      {detail ? (
+        <Column gap="xs" grow>
+          <AppText>{label}</AppText>
+          <AppText variant="caption" ink="muted">
+            {detail}
+          </AppText>
+        </Column>
+      ) : (
+        <AppText>{label}</AppText>
+      )}
     </Pressable>
   );
 }

@@ -2,8 +2,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { AppText } from './AppText';
 import { CheckRow } from './CheckRow';
-import type { Option } from './Chips';
 import type { FieldProps } from './Field';
+import { findOptions, type Searchable } from './findOptions';
 import { Column } from './Layout';
 import { PickerBox } from './PickerBox';
 import { Sheet } from './Sheet';
@@ -13,10 +13,13 @@ const SEARCH_FROM = 10;
 const MOST_SHOWN = 40;
 
 interface Props<Value> extends FieldProps {
-  options: Option<Value>[];
+  options: Searchable<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
   placeholder?: string;
+  searchPlaceholder?: string;
+  /** A second line, worked out only for the rows that are shown. */
+  detailOf?: (value: Value) => string;
 }
 
 /** One of many, chosen in a sheet. A long list gets a search field. */
@@ -25,11 +28,12 @@ export function SelectField<Value>({
   value,
   onChange,
   placeholder = 'Choose',
+  searchPlaceholder,
+  detailOf,
   ...field
 }: Props<Value>): ReactElement {
   const [search, setSearch] = useState<string | null>(null);
-  const wanted = search?.trim().toLowerCase() ?? '';
-  const found = options.filter(({ label }) => label.toLowerCase().includes(wanted));
+  const found = findOptions(options, search ?? '');
   const choose = (chosen: Value): void => {
     setSearch(null);
     onChange(chosen);
@@ -46,7 +50,13 @@ export function SelectField<Value>({
       {search !== null && (
         <Sheet title={field.label} onClose={() => setSearch(null)}>
           {options.length > SEARCH_FROM && (
-            <TextField label="Search" value={search} onChangeText={setSearch} autoCorrect={false} />
+            <TextField
+              label="Search"
+              placeholder={searchPlaceholder}
+              value={search}
+              onChangeText={setSearch}
+              autoCorrect={false}
+            />
           )}
           <Column role="radiogroup" aria-label={field.label} gap="sm">
             {found.slice(0, MOST_SHOWN).map((option) => (
@@ -54,12 +64,17 @@ export function SelectField<Value>({
                 key={String(option.value)}
                 role="radio"
                 label={option.label}
+                detail={detailOf?.(option.value)}
                 checked={option.value === value}
                 onToggle={() => choose(option.value)}
               />
             ))}
           </Column>
-          {found.length === 0 && <AppText ink="muted">Nothing to choose from.</AppText>}
+          {found.length === 0 && (
+            <AppText ink="muted">
+              {search ? 'Nothing matches this search.' : 'Nothing to choose from.'}
+            </AppText>
+          )}
           {found.length > MOST_SHOWN && (
             <AppText ink="muted">Search to see the other {found.length - MOST_SHOWN}.</AppText>
           )}

@@ -26,7 +26,11 @@ export const errors = {
     new ApiError(401, 'member_removed', 'Your account was deleted at your request.'),
   wrongCredentials: (): ApiError => new ApiError(401, 'wrong_credentials', 'The email or password is wrong'),
   inviteSpent: (): ApiError =>
-    new ApiError(401, 'link_spent', 'This invite was already used or has expired. Ask for a new one.'),
+    new ApiError(
+      401,
+      'link_spent',
+      'This invite was already used, was cancelled or has expired. Ask for a new one.',
+    ),
   linkSpent: (): ApiError => new ApiError(401, 'link_spent', 'This link was already used or has expired'),
 
   notAllowed: (): ApiError => new ApiError(403, 'not_allowed', 'Not allowed'),

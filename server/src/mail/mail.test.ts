@@ -3,7 +3,6 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { registerAdmin } from '../client/actions';
 import { createCrew, PASSWORD } from '../testing/crew';
 import { dumpDatabase } from '../testing/dump';
-import { listen } from '../testing/events';
 import { startMailbox } from '../testing/mailbox';
 import { readOutbox } from '../testing/outbox';
 import { startTestServer } from '../testing/server';

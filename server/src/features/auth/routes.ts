@@ -1,4 +1,3 @@
-import { write } from '../../db/write';
 import type { Handlers } from '../../http/handler';
 import { transact } from '../../http/transaction';
 import { tidyOutbox } from '../../mail/outbox';
