@@ -1,5 +1,6 @@
-// Stand-ins for the camera, the files and the keychain, enough to take a whole unit through the app.
+// Stand-ins for the camera, the files, images and the keychain, enough to take a whole unit through the app.
 import { createHash } from 'node:crypto';
+import { useEffect, useEffectEvent } from 'react';
 
 export const files = new Map<string, Buffer>();
 
@@ -67,6 +68,22 @@ export const imageManipulator = {
     },
   },
 };
+
+/** Loads its source as a phone would, from the files or the server. */
+function Image({ source, onLoad, onError }) {
+  const settle = useEffectEvent((loaded: boolean) => (loaded ? onLoad : onError)?.());
+  useEffect(() => {
+    if (!source?.uri) return;
+    if (!source.uri.startsWith('http')) return settle(files.has(source.uri));
+    fetch(source.uri, { headers: source.headers }).then(
+      ({ ok }) => settle(ok),
+      () => settle(false),
+    );
+  }, [source]);
+  return null;
+}
+
+export const image = { Image };
 
 export const scanner = {
   Camera: { requestCameraPermissionsAsync: allowed, getCameraPermissionsAsync: allowed },

@@ -4,13 +4,23 @@ import { getMockContext } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 import { camera } from './phoneParts';
 import { startRealServer } from './realServer';
-import { press, see, type, watchBack } from './steps';
+import { press, scan, see, type, watchBack } from './steps';
 
 jest.mock('expo-camera', () => jest.requireActual('./phoneParts').scanner);
 jest.mock('expo-file-system', () => jest.requireActual('./phoneParts').fileSystem);
+jest.mock('expo-image', () => jest.requireActual('./phoneParts').image);
 jest.mock('expo-image-manipulator', () => jest.requireActual('./phoneParts').imageManipulator);
 jest.mock('expo-image-picker', () => jest.requireActual('./phoneParts').imagePicker);
 jest.mock('expo-secure-store', () => jest.requireActual('./phoneParts').secureStore);
+// A phone gives a hidden Activity's views `display: none`. The test renderer leaves them open to queries.
+jest.mock('react', () => {
+  const react = jest.requireActual('react');
+  const Activity = (props) => {
+    const style = { display: props.mode === 'hidden' ? 'none' : 'flex' };
+    return react.createElement('View', { style }, react.createElement(react.Activity, props));
+  };
+  return { ...react, Activity };
+});
 
 // With a cold cache, opening a screen also compiles it.
 configure({ asyncUtilTimeout: 120_000 });
@@ -71,9 +81,9 @@ test('a unit goes from sign-in through its tasks and a review to move-in', async
   server.setSignal(true);
   await screen.findByRole('button', { name: 'Synced' });
   await press('Done');
-  await type('Serial or code', 'LK-20419');
+  await scan({ 'NEIGHBOUR-1': -60, 'LK-20419': 120 });
+  await screen.findByDisplayValue('LK-20419');
   await press('Pair device');
-  await press(/^(Next task|Continue)$/);
   await press('Submit for QA');
   await serverHas('submitted');
   await press('Back to Today');
