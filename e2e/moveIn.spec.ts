@@ -1,5 +1,5 @@
 import { TASKS } from '../server/src/testing/crew';
-import { button, field, text } from './support/app';
+import { button, field, openSection, taskRow, text } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { reload, settle } from './support/network';
@@ -99,4 +99,105 @@ test('a move-in that the platform has not answered waits, then completes by itse
   server.clock.advance(60_000);
   await expect(text(page, 'Resident moved in')).toBeVisible();
   expect(server.standIn.residents.size).toBe(1);
+});
+
+const NOOR = { 'First name': 'Noor', 'Last name': 'Haddad', Email: 'noor@exmaple.com' };
+const emailsAt = (server) => [...server.standIn.residents.values()].map(({ email }) => email);
+
+/** A job whose resident has moved in, open at its move-in task on a member's phone. */
+async function movedIn(crew, phone, member) {
+  const job = await approvedJob(crew);
+  const resident = { firstName: 'Noor', lastName: 'Haddad', email: NOOR.Email, moveInDate: crew.date() };
+  const { id } = await crew.installer.call('POST /move-ins', { body: { ...resident, jobId: job.id } });
+  const page = await phone(member);
+  await page.goto(`/jobs/${job.id}`);
+  await taskRow(page, TASKS.moveIn.title).click();
+  await expect(text(page, NOOR.Email)).toBeVisible();
+  return { page, id, resident };
+}
+
+test('a far date is questioned, and a move-in that never left is corrected and stopped by its installer', async ({
+  server,
+  crew,
+  phone,
+}) => {
+  const job = await approvedJob(crew);
+  const page = await phone(crew.installer);
+  await openTask(page, job, TASKS.moveIn.title);
+  await fill(page, NOOR);
+  await page.getByLabel('Move-in date').fill('2207-03-14');
+  await server.standIn.setReachable(false);
+  await button(page, 'Move in resident').click();
+  await expect(text(page, 'The move-in date is over a year ahead.')).toBeInViewport();
+  await expect(text(page.getByRole('dialog'), /2207/)).toBeInViewport();
+  await expectAccessible(page, 'move-in-far-date');
+  await button(page, 'Confirm with this date').click();
+  await expect(text(page, 'Waiting for the platform')).toBeVisible();
+  await expect(button(page, 'Mark blocked')).toHaveCount(0);
+
+  await button(page, 'Correct').click();
+  await fill(page, { Email: 'noor@example.com' });
+  await button(page, 'Send correction').click();
+  await expect(text(page, 'noor@example.com')).toBeVisible();
+  await expectAccessible(page, 'move-in-unsent');
+  await button(page, 'Withdraw').click();
+  await button(page, 'Withdraw move-in').click();
+  await expect(text(page, 'Move-in withdrawn')).toBeVisible();
+  await expect(field(page, 'Email')).toHaveValue('noor@example.com');
+
+  await settle(page);
+  await server.standIn.setReachable(true);
+  server.clock.advance(60_000);
+  await server.context.background.runAll();
+  expect(emailsAt(server)).toEqual([]);
+});
+
+test('an admin corrects a resident beside a colleague, is told of a refusal, and erases the details', async ({
+  server,
+  crew,
+  phone,
+}) => {
+  const { page, id, resident } = await movedIn(crew, phone, crew.admin);
+  await button(page, 'Correct').click();
+  await fill(page, { Email: 'noor@example.com', 'Last name': 'Refused' });
+  await crew.manager.call('PUT /move-ins/:id', { id, body: { ...resident, firstName: 'Nour' } });
+  await expect(field(page, 'First name')).toHaveValue('Nour');
+  await button(page, 'Send correction').click();
+  await expect(page.getByRole('dialog')).toContainText('The lease for this unit is under another name');
+  await expectAccessible(page, 'move-in-correction');
+  await fill(page, { 'Last name': 'Hadad' });
+  await button(page, 'Send correction').click();
+  await expect(text(page, 'Nour Hadad')).toBeVisible();
+  expect(emailsAt(server)).toEqual(['noor@example.com']);
+
+  await button(page, 'Erase the resident’s details').click();
+  await button(page, 'Erase details').click();
+  await expect(text(page, 'Details erased')).toBeVisible();
+  await expectAccessible(page, 'move-in-erased');
+  await button(page, 'Back').click();
+  await expect(text(page, /^Moved in, .*\d{4}$/)).toBeVisible();
+});
+
+test('on a five-call platform a withdrawal waits on the Blocked tab for a manager’s word', async ({
+  server,
+  crew,
+  phone,
+}) => {
+  server.standIn.setFeatures([]);
+  const { page } = await movedIn(crew, phone, crew.manager);
+  await button(page, 'Withdraw').click();
+  await button(page, 'Withdraw move-in').click();
+  await expect(text(page, 'The withdrawal is not made yet')).toBeVisible();
+  await expect(text(page, 'Resident moved in')).toBeVisible();
+  await expectAccessible(page, 'move-in-by-hand');
+
+  await openSection(page, 'QA Queue');
+  await page.getByText(/^Blocked/).click();
+  await expect(text(page, /A manager does it there by hand/)).toBeVisible();
+  await expectAccessible(page, 'blocked-move-in');
+  await button(page, 'I checked by hand').click();
+  await expectAccessible(page, 'move-in-checked');
+  await button(page, 'Yes, they are out').click();
+  await expect(text(page, 'Unit 101')).toHaveCount(0);
+  expect((await crew.manager.call('GET /projects/:id', { id: crew.project.id })).status).toBe('active');
 });
