@@ -1,20 +1,16 @@
 import { STAND_IN_JOIN_MS, STAND_IN_KEY } from '../server/src/platform/standIn';
 import { TASKS } from '../server/src/testing/crew';
-import { button, field, heading, jobCard, openSection, taskRow, text } from './support/app';
+import { button, field, heading, openSection, taskRow, text } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expect, FAILED_REQUESTS, test } from './support/fixtures';
 import { settle } from './support/network';
 import { openTask } from './support/tasks';
 import { pairDevice, typeSerial } from './support/unit';
+import { openBlocked } from './support/waysForward';
 
 const read = (crew, { id }) => crew.manager.call('GET /jobs/:id', { id });
 const codesIn = async (server, crew, job) =>
   server.standIn.devicesIn((await read(crew, job)).platformUnitId).map(({ code }) => code);
-
-async function openBlocked(page) {
-  await openSection(page, 'QA Queue');
-  await page.getByText(/^Blocked/).click();
-}
 
 test.use({ expectedErrors: FAILED_REQUESTS });
 
@@ -42,8 +38,7 @@ test('a mistyped serial is cancelled at once, and a replaced lock is listed unti
   await taskRow(page, TASKS.pairing.title).click();
   await button(page, 'Pair again').click();
   await pairDevice(page, 'LK-SECOND');
-  await openSection(page, 'Today');
-  await jobCard(page, '101').click();
+  await button(page, 'Back').click();
   const devices = page.getByRole('region', { name: 'Devices' });
   await expect(devices).toContainText('LK-SECOND took its place.');
   await devices.scrollIntoViewIfNeeded();
@@ -75,7 +70,7 @@ test('a five-call platform’s stray reaches the Blocked tab, which says what to
   await server.context.background.runAll();
 
   const manager = await phone(crew.manager);
-  await openBlocked(manager);
+  await openBlocked(manager, 1);
   await expect(text(manager, 'LATE-1 joined after its pairing had ended.')).toBeVisible();
   await expectAccessible(manager, 'blocked-stray');
   await button(manager, /^Remove: /).click();

@@ -1,9 +1,11 @@
 import { TASKS } from '../server/src/testing/crew';
-import { button, field, openSection, taskRow, text } from './support/app';
+import { button, field, taskRow, text } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { reload, settle } from './support/network';
+import { pickDate } from './support/planning';
 import { openTask } from './support/tasks';
+import { openBlocked } from './support/waysForward';
 
 async function approvedJob(crew) {
   const job = await crew.addJob({ tasks: [TASKS.note, TASKS.moveIn] });
@@ -125,11 +127,11 @@ test('a far date is questioned, and a move-in that never left is corrected and s
   const page = await phone(crew.installer);
   await openTask(page, job, TASKS.moveIn.title);
   await fill(page, NOOR);
-  await page.getByLabel('Move-in date').fill('2207-03-14');
+  await pickDate(page, 'Move-in date', crew.date(-40));
   await server.standIn.setReachable(false);
   await button(page, 'Move in resident').click();
-  await expect(text(page, 'The move-in date is over a year ahead.')).toBeInViewport();
-  await expect(text(page.getByRole('dialog'), /2207/)).toBeInViewport();
+  await expect(text(page, 'The move-in date is over a month ago.')).toBeInViewport();
+  await expect(text(page.getByRole('dialog'), 'Moves in')).toBeInViewport();
   await expectAccessible(page, 'move-in-far-date');
   await button(page, 'Confirm with this date').click();
   await expect(text(page, 'Waiting for the platform')).toBeVisible();
@@ -188,11 +190,10 @@ test('on a five-call platform a withdrawal waits on the Blocked tab for a manage
   await button(page, 'Withdraw').click();
   await button(page, 'Withdraw move-in').click();
   await expect(text(page, 'The withdrawal is not made yet')).toBeVisible();
-  await expect(text(page, 'Resident moved in')).toBeVisible();
+  await expect(text(page, 'Move-in withdrawn')).toHaveCount(0);
   await expectAccessible(page, 'move-in-by-hand');
 
-  await openSection(page, 'QA Queue');
-  await page.getByText(/^Blocked/).click();
+  await openBlocked(page, 1);
   await expect(text(page, /A manager does it there by hand/)).toBeVisible();
   await expectAccessible(page, 'blocked-move-in');
   await button(page, 'I checked by hand').click();

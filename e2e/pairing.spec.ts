@@ -55,7 +55,7 @@ test('Acceptance check 8: Pairing timeout', async ({ server, crew, phone }) => {
   expect((await firstTask(crew, job)).pairings.map(({ state }) => state)).toEqual(['failed', 'pending']);
 });
 
-test('a pairing outlives the app, and Retry adopts a device that joined late', async ({
+test('a pairing outlives the app, and a device that joins late finishes its task unasked', async ({
   server,
   crew,
   phone,
@@ -73,8 +73,8 @@ test('a pairing outlives the app, and Retry adopts a device that joined late', a
   // At once, because the clock runs on and the device joins ten seconds later.
   await server.context.background.runAll();
   await expect(text(page, 'No response from hub')).toBeVisible();
+  await settle(page);
   server.clock.advance(10_000);
-  await button(page, 'Retry').click();
   await expectPaired(page);
   expect(server.standIn.pairings.size).toBe(1);
 });

@@ -1,8 +1,9 @@
 import type { Task } from '@smart-home/domain/schemas/task';
 import isEqual from 'fast-deep-equal';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Remark } from '@/components/tasks/remarks';
+import { ShowTask } from '@/components/tasks/runner';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
 import { Tag } from '@/components/ui/Tag';
@@ -12,6 +13,7 @@ import { TASK_TYPE } from '@/constants/taskTypes';
 import { color, radius, space, tones } from '@/constants/theme';
 import { openTask } from '@/services/navigation';
 import { usePicked } from '@/stores/pickedPhotos';
+import { shieldTap } from '@/stores/tapShield';
 
 const SAVING: StatusLook = { label: 'Saving photos', tone: 'pending' };
 
@@ -24,11 +26,15 @@ export const TaskRow = memo(function TaskRow({ task, remarks = [] }: Props): Rea
   const Icon = TASK_TYPE[task.type].icon;
   const look = usePicked((picked) => picked[task.id]?.saving) ? SAVING : taskLook(task);
   const needsWork = task.status === 'rejected' || task.status === 'blocked';
+  // Inside the Task Runner, a second runner on top would make Back seem to do nothing.
+  const showTask = useContext(ShowTask);
+  const open = (): void => {
+    if (!showTask) return openTask(task);
+    shieldTap();
+    showTask(task.id);
+  };
   return (
-    <Touch
-      onPress={() => openTask(task)}
-      style={[styles.row, needsWork && { borderColor: tones[look.tone] }]}
-    >
+    <Touch onPress={open} style={[styles.row, needsWork && { borderColor: tones[look.tone] }]}>
       <Column gap="sm">
         <Row gap="md">
           <Icon aria-hidden size={20} color={tones[look.tone]} />

@@ -13,7 +13,7 @@ export function EraseResident({ moveIn }: { moveIn: MoveIn | undefined }): React
   const { role } = useMember();
   const [asking, setAsking] = useState(false);
   const { run, busy, problem } = useAction();
-  if (role !== 'admin' || !moveIn?.firstName || moveIn.change) return null;
+  if (role !== 'admin' || !moveIn?.firstName) return null;
 
   const erase = async (): Promise<void> => {
     residentDrafts.delete(moveIn.jobId);

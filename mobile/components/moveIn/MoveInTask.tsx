@@ -26,44 +26,41 @@ const RESENT =
 
 export function MoveInTask({ job, task }: TaskProps): ReactElement {
   const moveIn = useMoveIn(job, job.moveIn);
-  const toToday = <Button label="Back to Today" onPress={() => openSection('/')} guarded />;
-
-  if (job.moveIn?.state === 'done') {
+  if (job.moveIn && job.moveIn.state !== 'failed') {
+    const { state, change } = job.moveIn;
+    const isSettled = state === 'done' && !change;
+    // One tree for waiting and done, so that an open correction keeps its text while the platform answers.
     return (
-      <TaskFrame job={job} task={task} footer={toToday}>
+      <TaskFrame
+        job={job}
+        task={task}
+        footer={<Button label="Back to Today" onPress={() => openSection('/')} guarded />}
+      >
         <View role="status">
-          <EmptyState
-            icon={CircleCheck}
-            tone="done"
-            title="Resident moved in"
-            message={`${unitName(job.unitLabel)} is complete.`}
-          >
-            <DemoMark />
-          </EmptyState>
+          {isSettled ? (
+            <EmptyState
+              icon={CircleCheck}
+              tone="done"
+              title="Resident moved in"
+              message={`${unitName(job.unitLabel)} is complete.`}
+            >
+              <DemoMark />
+            </EmptyState>
+          ) : (
+            <EmptyState
+              icon={Hourglass}
+              tone="pending"
+              title="Waiting for the platform"
+              message={change ? undefined : RESENT}
+            />
+          )}
         </View>
-        {moveIn?.projectCompleted && (
+        {isSettled && moveIn?.projectCompleted && (
           <Notice tone="done" title="Project complete" message="Every unit in it is finished." />
         )}
-        <ResidentFacts job={job} resident={moveIn} />
+        {isSettled && <ResidentFacts job={job} resident={moveIn} />}
         <MoveInChanges job={job} status={job.moveIn} />
-        <EraseResident moveIn={moveIn} />
-      </TaskFrame>
-    );
-  }
-
-  if (job.moveIn?.state === 'pending') {
-    return (
-      <TaskFrame job={job} task={task} footer={toToday}>
-        <View role="status">
-          <EmptyState
-            icon={Hourglass}
-            tone="pending"
-            title="Waiting for the platform"
-            message={job.moveIn.change ? undefined : RESENT}
-          />
-        </View>
-        <MoveInChanges job={job} status={job.moveIn} />
-        <ResidentFacts job={job} resident={moveIn} />
+        {isSettled ? <EraseResident moveIn={moveIn} /> : <ResidentFacts job={job} resident={moveIn} />}
       </TaskFrame>
     );
   }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { color, size } from '@/constants/theme';
+import { color, space } from '@/constants/theme';
 import { useWide } from '@/hooks/useWide';
 import { useDrawerOpen } from '@/stores/drawer';
 import { useSession } from '@/stores/session';
@@ -23,12 +23,12 @@ export function Shell({ children }: { children: ReactNode }): ReactElement {
       <View style={styles.screens}>
         {children}
         {toast !== null && (
-          // Under the header, because the bottom belongs to the pinned button.
+          // Over the header, because the bottom belongs to the pinned button, and the page's title must show.
           <Snackbar
             key={toast}
             visible
             duration={4000}
-            wrapperStyle={[styles.toast, { top: top + size.header }]}
+            wrapperStyle={[styles.toast, { top: top - space.sm }]}
             onDismiss={() => useToast.setState({ message: null })}
           >
             {toast}
