@@ -24,7 +24,7 @@ test('an invite is listed until it is cancelled or used, and Team shows who join
   await expectAccessible(admin, 'team-invites');
   await openSection(manager, 'Team');
   await expect(heading(manager, '3 members')).toBeVisible();
-  await expect(button(manager, /^(Cancel|Change the role|Remove)/)).toHaveCount(0);
+  await expect(button(manager, /^(Cancel|Change role|Remove)/)).toHaveCount(0);
 
   await button(admin, `Cancel the invite to ${typo}`).click();
   await expectAccessible(admin, 'cancel-invite');
@@ -53,7 +53,7 @@ test('a new role reaches the member’s open phone, and keeps their name', async
   const admin = await phone(crew.admin);
   await openSection(admin, 'Team');
   const giveRole = async (name: string) => {
-    await button(admin, 'Change the role of Ian Installer').click();
+    await button(admin, 'Change role of Ian Installer').click();
     await expect(button(admin, 'Save role')).toBeDisabled();
     await admin.getByRole('radio', { name }).click();
     await expectAccessible(admin, 'change-role');

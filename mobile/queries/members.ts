@@ -36,9 +36,14 @@ export function usePendingInvites(): UseQueryResult<PendingInvite[]> {
   });
 }
 
-/** A refusal often means that the team has changed, so its lists are read again either way. */
-function changingTeam<Reply>(call: Promise<Reply>): Promise<Reply> {
-  return call.finally(() => void invalidate('members'));
+/** Ends once the team's lists show the change. A refusal often means that they were out of date. */
+async function changingTeam<Reply>(call: Promise<Reply>): Promise<Reply> {
+  const reply = await call.catch((error: unknown) => {
+    void invalidate('members');
+    throw error;
+  });
+  await invalidate('members');
+  return reply;
 }
 
 export const inviteMember = (body: Body<'POST /invites'>): Promise<Invite> =>

@@ -7,10 +7,9 @@ import { Column, Row } from '@/components/ui/Layout';
 interface Props {
   member: Member;
   tags?: ReactNode;
-  action?: ReactNode;
 }
 
-export function MemberLine({ member, tags, action }: Props): ReactElement {
+export function MemberLine({ member, tags }: Props): ReactElement {
   return (
     <Row gap="md">
       <Initials name={member.displayName} />
@@ -23,7 +22,6 @@ export function MemberLine({ member, tags, action }: Props): ReactElement {
           {member.email}
         </AppText>
       </Column>
-      {action}
     </Row>
   );
 }

@@ -8,7 +8,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CardList } from '@/components/ui/CardList';
-import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row, SectionTitle } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
@@ -42,25 +41,27 @@ export function TeamScreen(): ReactElement {
             {item.id === me.id && <Tag label="You" tone="waiting" />}
           </>
         }
-        action={
-          isAdmin &&
-          item.id !== me.id && (
-            <Row gap="xs">
-              <IconButton
-                icon={UserCog}
-                label={`Change the role of ${item.displayName}`}
-                onPress={() => setChanging(item)}
-              />
-              <IconButton
-                icon={UserMinus}
-                ink="danger"
-                label={`Remove ${item.displayName}`}
-                onPress={() => setLeaver(item)}
-              />
-            </Row>
-          )
-        }
       />
+      {isAdmin && item.id !== me.id && (
+        <Row>
+          <Button
+            grow
+            variant="secondary"
+            icon={UserCog}
+            label="Change role"
+            name={`Change role of ${item.displayName}`}
+            onPress={() => setChanging(item)}
+          />
+          <Button
+            grow
+            variant="secondary"
+            icon={UserMinus}
+            label="Remove"
+            name={`Remove ${item.displayName}`}
+            onPress={() => setLeaver(item)}
+          />
+        </Row>
+      )}
     </Card>
   );
 
