@@ -63,8 +63,8 @@ export function buildServer() {
       const { build } = await import('esbuild');
       await build({
         absWorkingDir: ROOT,
-        entryPoints: ['server/src/cli/main.ts'],
-        outfile: 'dist/cli.js',
+        entryPoints: { cli: 'server/src/cli/launch.ts', main: 'server/src/cli/main.ts' },
+        outdir: 'dist',
         bundle: true,
         platform: 'node',
         format: 'esm',

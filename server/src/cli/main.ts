@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { isMainThread, parentPort } from 'node:worker_threads';
 import { countOf } from '@smart-home/domain/rules/wording';
 import { version } from '../../../package.json';
 import { readSettings, SetupError } from '../settings';
@@ -97,11 +98,12 @@ function stopOnSignal(running: { stop(): Promise<void> }): void {
   let stopping: Promise<void> | undefined;
   // Under npm, one Ctrl-C arrives twice.
   const stop = (): void => void (stopping ??= running.stop().then(() => process.exit(0)));
-  process.on('SIGINT', stop).on('SIGTERM', stop);
+  if (parentPort) parentPort.on('message', stop).postMessage('stoppable');
+  else process.on('SIGINT', stop).on('SIGTERM', stop);
 }
 
 // Every file that a command makes is for its user alone.
-process.umask(0o077);
+if (isMainThread) process.umask(0o077);
 
 try {
   await run(process.argv.slice(2));
