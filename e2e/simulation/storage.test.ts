@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { TASKS } from '../../server/src/testing/crew';
+import { LONGEST_TASKS, TASKS } from '../../server/src/testing/crew';
 import { NO_SIGNAL } from './phone';
 import { useField } from './setUp';
 
@@ -22,6 +22,12 @@ test('the cache keeps to its budget, without the farthest jobs, even when it was
   expect(phone.storedSize).toBeLessThan(2_510_000);
   await phone.restart();
   expect(Object.keys(phone.state.jobs)).toEqual(expect.arrayContaining(near));
+}, 60_000);
+
+test('jobs too long to share a reply all reach the phone in one sync', async () => {
+  const jobIds = await field.assignMany(3, LONGEST_TASKS, field.crew.date());
+  const phone = await field.phoneOf();
+  expect(Object.keys(phone.state.jobs).sort()).toEqual(jobIds.sort());
 }, 60_000);
 
 test('with storage full of jobs, all 20 notes finished offline survive a restart', async () => {

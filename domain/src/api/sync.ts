@@ -14,7 +14,8 @@ export const syncRoutes = {
     summary: 'Read a page of the caller’s own jobs, with their tasks',
     access: 'installer',
     body: syncJobsInput,
-    reply: z.object({ jobs: z.array(jobDetailSchema) }),
+    // `rest` names those that did not fit in this reply.
+    reply: z.object({ jobs: z.array(jobDetailSchema), rest: z.array(z.string()) }),
   },
   'POST /projects/:id/jobs/changes': {
     summary: 'Read the part of a project’s job list that differs from the caller’s copy',

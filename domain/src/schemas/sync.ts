@@ -27,6 +27,8 @@ export const syncSchema = z.object({
   revisions: z.array(z.string()).optional(),
   /** Those of them that `known` lacks, or has in another version. Empty if a digest was sent. */
   jobs: z.array(jobDetailSchema),
+  /** They did not all fit. Ask again, with these in `known`. */
+  more: z.boolean().optional(),
   libraryDigest: z.string(),
   /** These four are left out if `libraryDigest` fits. Installers get no templates. */
   member: memberSchema.optional(),

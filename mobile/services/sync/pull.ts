@@ -44,11 +44,13 @@ export function createPuller(context: Context, onAccount: (account: Account) => 
   }
 
   async function fetchPages(jobIds: string[]): Promise<void> {
-    for (let page = 0; page * SYNC_PAGE < jobIds.length; page += 1) {
+    const wanted = [...jobIds];
+    for (let page = 0; wanted.length > 0; page += 1) {
       if (next && page >= PAGES_BEFORE_RESTART) return;
-      const ids = jobIds.slice(page * SYNC_PAGE, (page + 1) * SYNC_PAGE);
+      const ids = wanted.splice(0, SYNC_PAGE);
       const held = new Map(ids.map((id) => [id, records.cache.get(id)]));
-      const { jobs } = await api('POST /sync/jobs', { body: { jobIds: ids } });
+      const { jobs, rest } = await api('POST /sync/jobs', { body: { jobIds: ids } });
+      wanted.unshift(...rest);
       records.change({ jobs, heldBefore: (id) => held.get(id) });
     }
   }

@@ -9,7 +9,9 @@ const REFUSAL_STATUS: Partial<Record<RefusalCode, number>> = { invalid_input: 42
 // Fastify's codes, then SQLite's and PostgreSQL's.
 const BY_CODE: Record<string, () => ApiError> = {
   FST_ERR_CTP_BODY_TOO_LARGE: () =>
-    errors.tooLarge(`A request can be at most ${megabytes(SERVER_LIMITS.bodyBytes)}`),
+    errors.tooLarge(
+      `A request can be at most ${megabytes(SERVER_LIMITS.bodyBytes)}, or ${SERVER_LIMITS.publicBodyBytes / 1024} KB before sign-in`,
+    ),
   FST_ERR_CTP_INVALID_MEDIA_TYPE: () =>
     errors.invalid('Send the body as application/json, or a photo as image/jpeg'),
   FST_ERR_CTP_INVALID_JSON_BODY: () => errors.invalid('The body is not valid JSON'),

@@ -8,23 +8,22 @@ export function readJsonBodies(api: FastifyInstance): void {
   api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
     // Many clients name the JSON type on every call, also on those with no body.
     if (text === '') return done(null, undefined);
-    return parse(request, text, (error, body) => {
-      if (error || !hasTooManyValues(body)) return done(error, body);
-      done(
-        errors.tooLarge(`A request can hold at most ${SERVER_LIMITS.bodyValues.toLocaleString('en')} values`),
-      );
-    });
+    if (!hasTooManyValues(text)) return parse(request, text, done);
+    done(
+      errors.tooLarge(`A request can hold at most ${SERVER_LIMITS.bodyValues.toLocaleString('en')} values`),
+    );
   });
 }
 
-// A schema checks every item of a list before its length, which for a million items takes seconds.
-function hasTooManyValues(body: unknown): boolean {
-  const values = [body];
-  for (const value of values) {
-    if (typeof value !== 'object' || value === null) continue;
-    for (const part of Object.values(value)) {
-      if (values.push(part) > SERVER_LIMITS.bodyValues) return true;
-    }
+// Counted before parsing: a million empty objects take thirty times their size, and seconds in a schema.
+function hasTooManyValues(json: string): boolean {
+  let values = 0;
+  let isInString = false;
+  for (let at = 0; at < json.length && values <= SERVER_LIMITS.bodyValues; at += 1) {
+    const character = json[at];
+    if (character === '\\') at += 1;
+    else if (character === '"') isInString = !isInString;
+    else if (!isInString && (character === ',' || character === '[' || character === '{')) values += 1;
   }
-  return false;
+  return values > SERVER_LIMITS.bodyValues;
 }

@@ -11,6 +11,7 @@ import type { Context } from '../context';
 import { authenticate, type Caller } from './caller';
 import { errors } from './errors';
 import type { AllHandlers } from './handler';
+import { SERVER_LIMITS } from './limits';
 
 const BEARER = /^Bearer +(\S+)$/i;
 
@@ -46,6 +47,7 @@ function registerRoute(
     method,
     url,
     schema: schemaOf(url, route),
+    bodyLimit: route.access === 'public' ? SERVER_LIMITS.publicBodyBytes : undefined,
     // Runs before the body is read.
     onRequest: (request) => admit(context, request, route.access),
     async handler(request, http) {

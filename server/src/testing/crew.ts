@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { shiftDate, todayIn } from '@smart-home/domain/rules/dates';
 import { openTasks } from '@smart-home/domain/rules/jobs';
+import { LIMITS } from '@smart-home/domain/rules/limits';
 import { hasFile } from '@smart-home/domain/rules/tasks';
 import type { Role } from '@smart-home/domain/schemas/account';
 import type { Job, JobDetail } from '@smart-home/domain/schemas/job';
@@ -32,6 +33,14 @@ export const TASKS = {
   note: { title: 'Leave a note', type: 'note', config: {} },
   moveIn: { title: 'Move the resident in', type: 'move_in', config: {} },
 } satisfies Record<string, TaskDefinition>;
+
+/** As many tasks as a job may have, each with all the text that it may hold: over a megabyte. */
+export const LONGEST_TASKS = Array<TaskDefinition>(LIMITS.tasksPerJob).fill({
+  title: 'T'.repeat(LIMITS.name),
+  instructions: 'i'.repeat(LIMITS.comment),
+  type: 'checklist',
+  config: { items: Array(LIMITS.checklistItems).fill('x'.repeat(LIMITS.checklistItem)) },
+});
 
 /** No two are the same picture. */
 export function testJpeg(width = 64, height = 48, background = 'teal'): Promise<Buffer> {

@@ -8,6 +8,8 @@ import { loadPlatformRecords } from './platformRecords';
 import { selectJobs, type TaskLists, toJob, toTask } from './rows';
 import { loadPhotos } from './taskPhotos';
 
+const JOBS_AT_ONCE = 5;
+
 /** Checks no access: see `access.ts`. */
 export async function loadJob(db: Db, jobId: string): Promise<JobDetail> {
   const [job] = await loadBatch(db, [jobId]);
@@ -15,10 +17,9 @@ export async function loadJob(db: Db, jobId: string): Promise<JobDetail> {
   return job;
 }
 
-export async function loadJobs(db: Db, jobIds: string[]): Promise<JobDetail[]> {
-  const jobs: JobDetail[] = [];
-  for (const batch of batches(jobIds)) jobs.push(...(await loadBatch(db, batch)));
-  return jobs;
+/** A few at a time, because one job can weigh a megabyte and a selection can hold thousands. */
+export async function* eachJob(db: Db, jobIds: string[]): AsyncGenerator<JobDetail> {
+  for (const batch of batches(jobIds, JOBS_AT_ONCE)) yield* await loadBatch(db, batch);
 }
 
 async function loadBatch(db: Db, jobIds: string[]): Promise<JobDetail[]> {

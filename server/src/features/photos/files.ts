@@ -45,8 +45,7 @@ export async function storeUpload(folder: string, upload: Readable): Promise<Sto
   }
   try {
     await writeFile(full, withinLimit(upload));
-    const { thumbnail, photo, digest } = await prepareJpeg(full);
-    await writeFile(full, photo);
+    const { thumbnail, digest } = await prepareJpeg(full);
     await writeFile(small, thumbnail);
     await Promise.all([flush(full, 'file'), flush(small, 'file'), flush(folder, 'folder')]);
     return { file, digest };

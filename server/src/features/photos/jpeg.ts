@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { writeFileSync } from 'node:fs';
+import { open as openFile } from 'node:fs/promises';
 import { LIMITS } from '@smart-home/domain/rules/limits';
-import sharp from 'sharp';
+import pLimit from 'p-limit';
+import sharp, { type Metadata } from 'sharp';
 import { ApiError, errors } from '../../http/errors';
 import { SERVER_LIMITS } from '../../http/limits';
 import { withoutMetadata } from './metadata';
@@ -13,21 +15,28 @@ sharp.cache(false);
 
 export interface PreparedJpeg {
   thumbnail: Buffer;
-  /** Without metadata, and no larger than the app sends them. */
-  photo: Buffer;
   digest: string;
 }
 
-let lastInLine: Promise<unknown> = Promise.resolve();
+// Photos take turns, which bounds memory and leaves Node's other threads to the disk and to sign-ins.
+const inTurn = pLimit(1);
+// They share this, because a buffer that outlives a few awaits is freed only by a full collection.
+const room = Buffer.allocUnsafeSlow(LIMITS.photoBytes);
 
 /**
- * Decodes the whole file, so one that is cut short or is no JPEG is refused. Photos take turns, which
- * bounds memory and leaves Node's other threads to the disk and to sign-ins.
+ * Rewrites a file without its metadata, and no larger than the app sends them. It decodes the whole picture, so
+ * one that is cut short or is no JPEG is refused.
  */
 export function prepareJpeg(path: string): Promise<PreparedJpeg> {
-  const prepared = lastInLine.then(() => decode(path));
-  lastInLine = prepared.catch(() => {});
-  return prepared;
+  return inTurn(async () => {
+    const file = await openFile(path);
+    const { bytesRead } = await file.read(room, 0, room.length).finally(() => file.close());
+    const sent = room.subarray(0, bytesRead);
+    const { photo, thumbnail } = await decode(sent);
+    // At once, for the same reason. It is flushed later, out of turn.
+    writeFileSync(path, photo);
+    return { thumbnail, digest: digestOf(sent) };
+  });
 }
 
 /** Phones take the same digest. It guards against a slip, not an attack, and MD5 is the one that they offer. */
@@ -35,26 +44,30 @@ export function digestOf(jpeg: Buffer): string {
   return createHash('md5').update(jpeg).digest('hex');
 }
 
-async function decode(path: string): Promise<PreparedJpeg> {
-  const sent = await readFile(path);
-  const open = () => sharp(sent, { failOn: 'error', limitInputPixels: false, autoOrient: true });
-  const within = (edge: number): Promise<Buffer> =>
-    open().resize(edge, edge, { fit: 'inside', withoutEnlargement: true }).jpeg().toBuffer();
+async function decode(sent: Buffer): Promise<{ photo: Buffer; thumbnail: Buffer }> {
+  const open = (jpeg: Buffer) => sharp(jpeg, { failOn: 'error', limitInputPixels: false, autoOrient: true });
+  const within = (edge: number, jpeg: Buffer): Promise<Buffer> =>
+    open(jpeg).resize(edge, edge, { fit: 'inside', withoutEnlargement: true }).jpeg().toBuffer();
   try {
-    const { format, width, height, orientation } = await open().metadata();
+    const metadata = await open(sent).metadata();
+    const { format, width, height, orientation } = metadata;
     if (format !== 'jpeg') throw new Error(`Got ${format}`);
-    if (width * height > SERVER_LIMITS.photoPixels) {
-      throw errors.tooLarge(
-        `A photo can have at most ${Math.floor(SERVER_LIMITS.photoPixels / 1e6)} megapixels`,
-      );
+    assertFewEnoughPixels(metadata);
+    if (Math.max(width, height) > LIMITS.photoLongEdge) {
+      const photo = await within(LIMITS.photoLongEdge, sent);
+      return { photo, thumbnail: await within(THUMBNAIL_EDGE, photo) };
     }
-    const isOversized = Math.max(width, height) > LIMITS.photoLongEdge;
-    return {
-      thumbnail: await within(THUMBNAIL_EDGE),
-      photo: isOversized ? await within(LIMITS.photoLongEdge) : withoutMetadata(sent, orientation),
-      digest: digestOf(sent),
-    };
+    return { thumbnail: await within(THUMBNAIL_EDGE, sent), photo: withoutMetadata(sent, orientation) };
   } catch (error) {
     throw error instanceof ApiError ? error : errors.invalid('This file is not a whole JPEG photo');
   }
+}
+
+function assertFewEnoughPixels({ width, height, isProgressive, chromaSubsampling }: Metadata): void {
+  // A progressive picture is held whole while it is read, and with full colour it is twice the size.
+  const isHeavy = isProgressive && chromaSubsampling !== '4:2:0';
+  const most = SERVER_LIMITS.photoPixels / (isHeavy ? 2 : 1);
+  if (width * height <= most) return;
+  const kind = isHeavy ? 'A progressive photo in full colour' : 'A photo';
+  throw errors.tooLarge(`${kind} can have at most ${Math.floor(most / 1e6)} megapixels`);
 }

@@ -2,7 +2,9 @@ import type { Revised } from '@smart-home/domain/rules/digest';
 import { JOB_STATUSES } from '@smart-home/domain/rules/jobs';
 import { turnOf } from '@smart-home/domain/rules/offline';
 import type { Member } from '@smart-home/domain/schemas/account';
+import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Db } from '../../db/schema';
+import { eachJob } from '../jobs/load';
 import { UNDATED } from '../jobs/rows';
 
 const UNFINISHED = JOB_STATUSES.filter((status) => status !== 'completed');
@@ -46,4 +48,33 @@ export async function readForgotten(db: Db, member: Member, ids: string[]): Prom
     .execute();
   const known = new Set(rows.map(({ id }) => id));
   return ids.filter((id) => !known.has(id));
+}
+
+/** In the order given, once each. */
+export async function ownJobIds(db: Db, member: Member, jobIds: string[]): Promise<string[]> {
+  const rows = await db
+    .selectFrom('jobs')
+    .select(['id', 'assigneeId'])
+    .where('id', 'in', ['', ...jobIds])
+    .execute();
+  const own = new Set(rows.filter(({ assigneeId }) => assigneeId === member.id).map(({ id }) => id));
+  return jobIds.filter((id) => own.delete(id));
+}
+
+/** Loads jobs until the reply is full, and names the `rest`. */
+export async function readPage(
+  db: Db,
+  jobIds: string[],
+  mostCharacters: number,
+): Promise<{ jobs: JobDetail[]; rest: string[] }> {
+  const jobs: JobDetail[] = [];
+  let characters = 0;
+  for await (const job of eachJob(db, jobIds)) {
+    jobs.push(job);
+    characters += JSON.stringify(job).length;
+    if (characters <= mostCharacters) continue;
+    const sent = new Set(jobs.map(({ id }) => id));
+    return { jobs, rest: jobIds.filter((id) => !sent.has(id)) };
+  }
+  return { jobs, rest: [] };
 }

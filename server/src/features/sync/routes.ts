@@ -3,19 +3,21 @@ import { digestOf, groupDigests, groupOf, revisionOf } from '@smart-home/domain/
 import { LIMITS } from '@smart-home/domain/rules/limits';
 import { hasRole } from '@smart-home/domain/rules/roles';
 import type { Handlers } from '../../http/handler';
+import { SERVER_LIMITS } from '../../http/limits';
 import { readGuides } from '../guides/queries';
-import { loadJobs } from '../jobs/load';
 import { selectJobs, toJob } from '../jobs/rows';
 import { readOrganization } from '../organizations/queries';
 import { readProject } from '../projects/queries';
 import { templatesOf, withTemplateTasks } from '../templates/queries';
-import { readForgotten, readKeptJobs } from './queries';
+import { ownJobIds, readForgotten, readKeptJobs, readPage } from './queries';
 
 export const syncHandlers = {
   'POST /sync': async ({ context, db, caller, body, today }) => {
     const kept = await readKeptJobs(db, caller, today);
     const isCurrent = body.digest === digestOf(kept);
     const lacking = kept.filter(({ id, version }) => body.known[id] !== version).map(({ id }) => id);
+    const wanted = body.digest === undefined ? lacking : [];
+    const { jobs, rest } = await readPage(db, wanted, SERVER_LIMITS.wholeSyncCharacters);
     const templates = hasRole(caller.role, 'manager') ? await templatesOf(db, caller.orgId).execute() : [];
     const library = {
       member: caller,
@@ -29,7 +31,8 @@ export const syncHandlers = {
       .slice(0, 16);
     return {
       ...(!isCurrent && { jobIds: kept.map(({ id }) => id), revisions: kept.map(revisionOf) }),
-      jobs: body.digest === undefined ? await loadJobs(db, lacking) : [],
+      jobs,
+      ...(rest.length > 0 && { more: true }),
       libraryDigest,
       ...(libraryDigest !== body.libraryDigest && library),
       forgotten: await readForgotten(db, caller, body.acknowledged),
@@ -37,8 +40,10 @@ export const syncHandlers = {
   },
 
   'POST /sync/jobs': async ({ db, caller, body }) => {
-    const jobs = await loadJobs(db, [...new Set(body.jobIds)]);
-    return { jobs: jobs.filter(({ assigneeId }) => assigneeId === caller.id) };
+    const own = await ownJobIds(db, caller, body.jobIds);
+    const { jobs, rest } = await readPage(db, own, SERVER_LIMITS.syncPageCharacters);
+    // One may have been reassigned between the two reads.
+    return { jobs: jobs.filter(({ assigneeId }) => assigneeId === caller.id), rest };
   },
 
   'POST /projects/:id/jobs/changes': async ({ db, caller, id, body, today }) => {

@@ -3,7 +3,7 @@ import { wholeJobOf } from '@smart-home/domain/edits/task';
 import { groupDigests, groupOf, revisionOf } from '@smart-home/domain/rules/digest';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { editTask, LATEST } from '../../client/actions';
-import { createCrew, TASKS } from '../../testing/crew';
+import { createCrew, LONGEST_TASKS, TASKS } from '../../testing/crew';
 import { listen } from '../../testing/events';
 import { startTestServer } from '../../testing/server';
 
@@ -31,6 +31,24 @@ test('a client that sends only the versions it holds gets every job that it lack
   expect([second.jobs.length, second.guides]).toEqual([11, first.guides]);
   const paged = await crew.installer.call('POST /sync', { body: { digest: 0 } });
   expect([paged.jobIds, paged.jobs]).toEqual([first.jobIds, []]);
+});
+
+test('very long jobs end a page early, and templates cannot outgrow a sync', async () => {
+  const crew = await createCrew(server);
+  const jobIds = [];
+  while (jobIds.length < 7) jobIds.push((await crew.addJob({ tasks: LONGEST_TASKS })).id);
+  const first = await crew.installer.call('POST /sync', { body: {} });
+  expect([first.jobs.length, first.more]).toEqual([6, true]);
+  const known = Object.fromEntries(first.jobs.map(({ id, version }) => [id, version]));
+  const second = await crew.installer.call('POST /sync', { body: { known } });
+  expect([second.jobs.length, second.more]).toEqual([1, undefined]);
+  const page = await crew.installer.call('POST /sync/jobs', { body: { jobIds } });
+  expect([page.jobs.length, page.rest]).toEqual([1, jobIds.filter((id) => id !== page.jobs[0].id)]);
+
+  const add = () => crew.manager.send('POST /templates', { body: { name: 'Long', tasks: LONGEST_TASKS } });
+  for (let made = 0; made < 4; made += 1) await add();
+  expect(await add()).toMatchObject({ status: 422, body: { message: expect.stringContaining('no room') } });
+  expect((await crew.manager.call('POST /sync', { body: {} })).templates).toHaveLength(4);
 });
 
 test('a page holds only the caller’s own jobs, and only their own edits are vouched for', async () => {

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { type Changes, mergeOrRefuse, templateFields } from '@smart-home/domain/rules/merging';
 import type { Template, TemplateInput } from '@smart-home/domain/schemas/template';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { groupBy } from '../../db/rows';
 import type { Db, Tables } from '../../db/schema';
 import type { Tx } from '../../db/write';
 import { errors } from '../../http/errors';
+import { SERVER_LIMITS } from '../../http/limits';
 import { organizationChanged } from '../organizations/changed';
 
 type TemplateRow = Tables['templates'];
@@ -53,6 +54,7 @@ export async function createTemplate(
     .values({ id, orgId, name: input.name, createdBy, updatedAt: tx.now })
     .execute();
   await insertTasks(tx, id, input.tasks, []);
+  await assertRoom(tx, orgId);
   organizationChanged(tx, orgId);
   return id;
 }
@@ -74,6 +76,7 @@ export async function editTemplate(
   await own.set({ name }).execute();
   await tx.db.deleteFrom('templateTasks').where('templateId', '=', id).execute();
   await insertTasks(tx, id, tasks, template.tasks);
+  await assertRoom(tx, orgId);
   organizationChanged(tx, orgId);
 }
 
@@ -108,4 +111,16 @@ async function insertTasks(
     };
   });
   await tx.db.insertInto('templateTasks').values(rows).execute();
+}
+
+async function assertRoom(tx: Tx, orgId: string): Promise<void> {
+  // A task's ids and field names weigh about 200 characters.
+  const { characters } = await tx.db
+    .selectFrom('templates')
+    .innerJoin('templateTasks', 'templateId', 'templates.id')
+    .select(sql<number>`sum(200 + length(title) + length(instructions) + length(config))`.as('characters'))
+    .where('orgId', '=', orgId)
+    .executeTakeFirstOrThrow();
+  if (characters > SERVER_LIMITS.templateCharacters)
+    throw errors.invalid('There is no room for more in your templates. Delete some that you no longer use.');
 }

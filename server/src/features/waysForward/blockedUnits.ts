@@ -1,4 +1,5 @@
 import { openTasks } from '@smart-home/domain/rules/jobs';
+import { omit } from '@smart-home/domain/rules/omit';
 import { isMoveIn } from '@smart-home/domain/rules/taskTypes';
 import { compareText } from '@smart-home/domain/rules/unitLabels';
 import type { BlockedUnit } from '@smart-home/domain/schemas/blockedUnit';
@@ -8,7 +9,7 @@ import type { QaQuery } from '@smart-home/domain/schemas/qa';
 import { type RawBuilder, sql } from 'kysely';
 import { groupsOf, offsetOf } from '../../db/rows';
 import type { Db } from '../../db/schema';
-import { loadJobs } from '../jobs/load';
+import { eachJob } from '../jobs/load';
 import { ALERT_STATES } from '../jobs/platformRecords';
 import { IS_WAITING } from '../moveIns/send';
 
@@ -27,35 +28,36 @@ export async function listBlockedUnits(db: Db, orgId: string, query: QaQuery): P
   const units = [...groupsOf(waits, ({ jobId }) => jobId).values()].map(([first]) => first);
   const page = units.slice(offsetOf(query), offsetOf(query) + query.size);
 
-  const jobs = await loadJobs(
-    db,
-    page.map(({ jobId }) => jobId),
-  );
+  const jobIds = page.map(({ jobId }) => jobId);
+  const found = new Map<string, Omit<BlockedUnit, 'projectName' | 'since'>>();
+  for await (const job of eachJob(db, jobIds)) {
+    const tasks = job.tasks.filter(({ status }) => status === 'blocked' || status === 'done').map(withSteps);
+    const { deviceAlerts, moveIn } = job;
+    found.set(job.id, {
+      job: omit(job, 'tasks'),
+      deviceAlerts,
+      moveIn,
+      tasksOpen: openTasks(job).length,
+      tasks,
+    });
+  }
   const projects = await db
     .selectFrom('projects')
     .select(['id', 'name'])
-    .where('id', 'in', ['', ...jobs.map(({ projectId }) => projectId)])
+    .where('id', 'in', ['', ...[...found.values()].map(({ job }) => job.projectId)])
     .execute();
-  const items = page.flatMap(({ jobId, since }) =>
-    jobs
-      .filter(({ id }) => id === jobId)
-      .map((job) => ({
-        job,
-        projectName: projects.find(({ id }) => id === job.projectId)?.name ?? '',
-        since,
-        deviceAlerts: job.deviceAlerts,
-        moveIn: job.moveIn,
-        tasksOpen: openTasks(job).length,
-        tasks: job.tasks.filter(({ status }) => status === 'blocked' || status === 'done').map(withSteps),
-      })),
-  );
+  const items = page.flatMap(({ jobId, since }) => {
+    const unit = found.get(jobId);
+    const projectName = projects.find(({ id }) => id === unit?.job.projectId)?.name ?? '';
+    return unit ? { ...unit, projectName, since } : [];
+  });
   return { items, total: units.length };
 }
 
 function withSteps(task: Task): BlockedUnit['tasks'][number] {
   const logs = task.status === 'blocked' || task.redoRequest ? task.troubleshootLogs : [];
   return {
-    ...task,
+    ...omit(task, 'config', 'instructions', 'result'),
     isMoveIn: isMoveIn(task),
     stepsTried: [...new Set(logs.flatMap(({ stepsTried }) => stepsTried))],
     notes: logs.flatMap(({ note }) => note.trim() || []),
