@@ -57,7 +57,13 @@ export async function serveApi(app: FastifyInstance, context: Context, handlers:
         done(null, payload);
       });
       api.all('/*', { schema: { hide: true } }, refuseUnknownAddress);
-      await api.register(compress, { encodings: ['gzip'], threshold: 256, globalDecompression: false });
+      await api.register(compress, {
+        encodings: ['gzip'],
+        threshold: 256,
+        globalDecompression: false,
+        // Most replies shrink to under this, and each would otherwise take a buffer of 16 KB.
+        zlibOptions: { chunkSize: 2048 },
+      });
       await api.register(cookie, { hook: false });
       await describeRoutes(api);
       await registerRoutes(api, context, handlers);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { writeFileSync } from 'node:fs';
+import { type FileHandle, mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { LIMITS } from '@smart-home/domain/rules/limits';
@@ -44,8 +45,10 @@ export async function storeUpload(folder: string, upload: Readable): Promise<Sto
     await Promise.all([flush(dirname(folder), 'folder'), flush(dirname(dirname(folder)), 'folder')]);
   }
   try {
-    await writeFile(full, withinLimit(upload));
-    const { thumbnail, digest } = await prepareJpeg(full);
+    const handle = await open(full, 'wx+');
+    const { thumbnail, digest } = await receive(upload, handle)
+      .then(() => prepareJpeg(handle))
+      .finally(() => handle.close());
     await writeFile(small, thumbnail);
     await Promise.all([flush(full, 'file'), flush(small, 'file'), flush(folder, 'folder')]);
     return { file, digest };
@@ -76,13 +79,14 @@ export async function cleanStoredFile(folder: string, file: string): Promise<str
   return digestOf(stored);
 }
 
-async function* withinLimit(upload: Readable): AsyncGenerator<Buffer> {
+async function receive(upload: Readable, { fd }: FileHandle): Promise<void> {
   let bytes = 0;
   // Destroying the request would close the connection before the refusal is sent.
   for await (const chunk of upload.iterator({ destroyOnReturn: false })) {
     bytes += chunk.length;
     assertWithinLimit(bytes);
-    yield chunk;
+    // Only into the system's cache. A buffer that waits for a thread grows old, and stays until a full collection.
+    writeFileSync(fd, chunk);
   }
 }
 

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { writeFileSync } from 'node:fs';
-import { open as openFile } from 'node:fs/promises';
+import { ftruncateSync, writeSync } from 'node:fs';
+import type { FileHandle } from 'node:fs/promises';
 import { LIMITS } from '@smart-home/domain/rules/limits';
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
@@ -27,14 +27,14 @@ const room = Buffer.allocUnsafeSlow(LIMITS.photoBytes);
  * Rewrites a file without its metadata, and no larger than the app sends them. It decodes the whole picture, so
  * one that is cut short or is no JPEG is refused.
  */
-export function prepareJpeg(path: string): Promise<PreparedJpeg> {
+export function prepareJpeg(file: FileHandle): Promise<PreparedJpeg> {
   return inTurn(async () => {
-    const file = await openFile(path);
-    const { bytesRead } = await file.read(room, 0, room.length).finally(() => file.close());
+    const { bytesRead } = await file.read(room, 0, room.length, 0);
     const sent = room.subarray(0, bytesRead);
     const { photo, thumbnail } = await decode(sent);
     // At once, for the same reason. It is flushed later, out of turn.
-    writeFileSync(path, photo);
+    for (let at = 0; at < photo.length;) at += writeSync(file.fd, photo, at, photo.length - at, at);
+    ftruncateSync(file.fd, photo.length);
     return { thumbnail, digest: digestOf(sent) };
   });
 }
