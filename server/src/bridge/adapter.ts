@@ -66,7 +66,7 @@ async function planPairing(
   target: Target,
 ): Promise<Plan> {
   await db.insertInto('units').orIgnore().values({ id: unitId, propertyId }).execute();
-  const { deviceId, code, security = null } = target;
+  const { deviceId, label, security = null } = target;
   const device = await find(db, 'devices', { id: deviceId });
   if (device && device.unitId !== unitId && !move) {
     const elsewhere = { ...(await placeOf(db, device.unitId)), deviceId };
@@ -80,7 +80,7 @@ async function planPairing(
     };
   }
   const hub = (await findAll(db, 'devices', { unitId })).findLast(({ id, hubId }) => id === hubId);
-  const hubId = code ? hub?.id : deviceId;
+  const hubId = label ? hub?.id : deviceId;
   if (!hubId) return { ends: failed('This unit has no hub yet. Pair its hub first, then this device.') };
   return { unitId, hubId, deviceId, category: deviceCategory, security };
 }
@@ -106,7 +106,7 @@ export function adapterOf(bridge: Bridge): Adapter {
       return open(bridge, 'pairing', key, async (tx) => {
         if ('state' in target) return { ends: target };
         const plan = await planPairing(tx, request, target);
-        if (target.code && !('ends' in plan)) bridge.labels.set(key, target.code);
+        if (target.label && !('ends' in plan)) bridge.labels.set(key, target.label);
         return plan;
       }) as Promise<PairingAnswer>;
     },

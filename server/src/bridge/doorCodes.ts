@@ -1,5 +1,5 @@
 import { todayIn } from '@smart-home/domain/rules/dates';
-import { sendMail } from '../mail/send';
+import { deliver } from '../mail/send';
 import type { Bridge } from './context';
 import { connectHub, HubError } from './hub';
 import { doorCode, setLockCode } from './lockCode';
@@ -107,9 +107,8 @@ async function emailCode(
       : 'It works from now on.',
     'It replaces any code that you were sent before. Keep it to yourself.',
   ].join('\n\n');
-  const sent = await sendMail(bridge, { to: moveIn.email, subject: `Your door code for ${unit}`, text });
-  // With no mail server, the outbox is where mail goes.
-  if (!sent && bridge.settings.smtpUrl) return false;
+  const message = { to: moveIn.email, subject: `Your door code for ${unit}`, text };
+  if ((await deliver(bridge, message)) === 'failed') return false;
   await change(bridge.db, 'moveIns', unchanged, { email: null });
   return true;
 }

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { LOCK_SLOTS, simulateDevice } from './testing/devices';
 import { eventually } from './testing/eventually';
@@ -121,6 +123,22 @@ test('a replacement lock gets the resident’s code, and the old one leaves with
   await Promise.all([unit.remove(lock.deviceId), unit.hub.pressButton(lock)]);
   expect(lock.codes()).not.toContain(code);
   expect(site.codesSentTo('staying@example.com')).toEqual([code]);
+});
+
+test('with no mail server, a code that the outbox could not take is written there once it can', async () => {
+  const { SMTP_URL, DATA_DIR } = site.env;
+  const outbox = join(DATA_DIR, 'outbox');
+  await writeFile(outbox, 'in the folder’s way');
+  await site.restart(() => (site.env.SMTP_URL = ''));
+  await moveIn('outbox@example.com');
+  await eventually(() => expect(errors().at(-1).faults).toEqual(['The code could not be emailed']));
+  await rm(outbox);
+  site.clock.advance(5_000);
+  await eventually(async () => {
+    const mail = await readFile(join(outbox, (await readdir(outbox))[0]), 'utf8');
+    expect(mail).toMatch(/^To: outbox@example.com$[^]*^\d{6}$/m);
+  });
+  await site.restart(() => (site.env.SMTP_URL = SMTP_URL));
 });
 
 test('a full lock and a refused email are logged as errors, and the other lock still gets the code', async () => {

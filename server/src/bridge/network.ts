@@ -1,9 +1,10 @@
 import * as z from 'zod';
+import { withoutPin } from '../labels/zwave';
 import { type Hub, HubError } from './hub';
 
 // What the bridge reads from a hub's Z-Wave network, and the commands that pairing and removal share.
 
-export const DSK = /^\d{5}(-\d{5}){7}$/;
+const DSK = /^\d{5}(-\d{5}){7}$/;
 export const USER_CODE_CLASS = 99;
 const MODES = ['idle', 'including', 'excluding', 'busy', 'idle'] as const;
 const INACTIVE_ENTRY = 1;
@@ -32,8 +33,6 @@ export interface Network {
   mode: (typeof MODES)[number];
   nodes: Node[];
 }
-
-export const withoutPin = (dsk: string): string => dsk.slice('00000-'.length);
 
 export async function readNetwork(hub: Hub): Promise<Network> {
   const { controller, nodes } = (await hub.ask('start_listening', {}, state)).state;

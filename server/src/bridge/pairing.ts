@@ -1,9 +1,7 @@
-import { parseQRCodeString, QRCodeVersion } from '@zwave-js/core/qr';
 import * as z from 'zod';
 import type { PairingAnswer } from '../platform/platform';
 import { categoryOf, faultOf, nameOf, S2_CLASSES } from './checks';
 import {
-  DSK,
   isProvisioned,
   liveNode,
   type Network,
@@ -54,12 +52,12 @@ async function begin(step: Step): Promise<PairingAnswer> {
     earlier.findLast(({ canSleep }) => canSleep) ?? (await liveNode(hub, network, request.deviceId));
   if (present) return claim(step, present);
 
-  const code = bridge.labels.get(request.key);
-  if (!code) return failed('The bridge restarted before the hub was ready. Scan the label again.');
-  const qr = DSK.test(code) ? undefined : await parseQRCodeString(code);
+  const label = bridge.labels.get(request.key);
+  if (!label) return failed('The bridge restarted before the hub was ready. Scan the label again.');
+  const { code, zWave } = label;
   // The driver does not listen for a SmartStart device while it has a node with that DSK, even a dead one.
   const smartStart =
-    qr?.version === QRCodeVersion.SmartStart &&
+    zWave?.form === 'smart-start' &&
     earlier.length === 0 &&
     (
       await hub.ask(
@@ -72,7 +70,8 @@ async function begin(step: Step): Promise<PairingAnswer> {
   await markArmed(step, smartStart ? 'smart-start' : 'inclusion');
   bridge.labels.delete(request.key);
   // Given the DSK in advance, the hub checks it and finishes the key exchange even if the bridge is killed.
-  const provisioning = qr ? code : { dsk: code, securityClasses: [...S2_CLASSES, S0_CLASS] };
+  const provisioning =
+    zWave?.form === 'dsk' ? { dsk: code, securityClasses: [...S2_CLASSES, S0_CLASS] } : code;
   if (smartStart) await hub.tell('controller.provision_smart_start_node', { entry: code });
   else await hub.tell('controller.begin_inclusion', { options: { strategy: S2_STRATEGY, provisioning } });
   return prompt(request, smartStart);

@@ -1,15 +1,14 @@
-import { parseQRCodeString } from '@zwave-js/core/qr';
+import type { Label } from '../labels/label';
 import { readLabel } from '../labels/readLabel';
 import type { Failed, PairingRequest } from '../platform/platform';
 import { S2_CLASSES, wrongKind } from './checks';
 import type { Bridge } from './context';
-import { DSK, withoutPin } from './network';
 import { failed } from './requests';
 
-/** The device that a pairing's label names. A hub has no `code`. */
+/** The device that a pairing's label names. A hub has no `label`. */
 export interface Target {
   deviceId: string;
-  code?: string;
+  label?: Label;
   security?: number;
 }
 
@@ -26,13 +25,11 @@ export async function readTarget(
   if (deviceCategory === 'hub')
     return failed('This hub is not on the bridge’s list. Check its serial, or ask an admin to add it.');
   if ('refusal' in label) return failed(label.refusal);
-
-  if (DSK.test(label.code)) return { deviceId: withoutPin(label.code), code: label.code };
-  const qr = await parseQRCodeString(label.code).catch(() => undefined);
-  if (!qr)
+  const { serial, zWave } = label;
+  if (!zWave)
     return failed(
       'A Z-Wave hub cannot pair by this code. Scan the device’s Z-Wave QR code, or type its whole DSK.',
     );
-  const security = S2_CLASSES.find((strongest) => qr.requestedSecurityClasses.includes(strongest));
-  return { deviceId: withoutPin(qr.dsk), code: label.code, security };
+  const security = S2_CLASSES.find((strongest) => zWave.securityClasses.includes(strongest));
+  return { deviceId: serial, label, security };
 }

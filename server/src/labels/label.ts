@@ -13,6 +13,8 @@ export interface Label {
   product?: string;
   /** The kind of device, where the label says. */
   category?: string;
+  /** Which Z-Wave label it is, and the security that it asks for. */
+  zWave?: { form: 'smart-start' | 's2' | 'dsk'; securityClasses: readonly number[] };
   /** Why the installer should look again before this is sent. */
   doubt?: string;
   /** Masked only because it could be a PIN: the installer may say that it is a serial. */

@@ -1,4 +1,4 @@
-import { parseQRCodeString } from '@zwave-js/core/qr';
+import { parseQRCodeString, QRCodeVersion } from '@zwave-js/core/qr';
 import { type Label, masked, type Reading, withoutSeparators } from './label';
 
 const MAX_BLOCK = 65_535;
@@ -25,8 +25,10 @@ export async function readZWaveQr(text: string): Promise<Reading | undefined> {
     return masked('Code', text, 'This looks like the start of a Z-Wave QR code, with the rest missing.');
   }
   try {
-    const { dsk, genericDeviceClass } = await parseQRCodeString(code);
-    return { ...fromDsk(dsk), code, category: Z_WAVE_CATEGORIES[genericDeviceClass] };
+    const { dsk, genericDeviceClass, version, requestedSecurityClasses } = await parseQRCodeString(code);
+    const form = version === QRCodeVersion.SmartStart ? 'smart-start' : 's2';
+    const zWave = { form, securityClasses: requestedSecurityClasses } as const;
+    return { ...fromDsk(dsk), code, category: Z_WAVE_CATEGORIES[genericDeviceClass], zWave };
   } catch {
     const cause = code.length < SHORTEST_QR ? 'is cut short' : 'is damaged: its checksum is wrong';
     return { refusal: `This Z-Wave QR code ${cause}. Scan it again, or type the DSK printed beside it.` };
@@ -62,7 +64,10 @@ export function readDsk(text: string): Reading | undefined {
   return undefined;
 }
 
-/** The first block is the PIN. */
+/** A DSK's first block is its PIN. */
+export const withoutPin = (dsk: string): string => dsk.slice('00000-'.length);
+
 function fromDsk(dsk: string): Label {
-  return { code: dsk, serial: dsk.slice('00000-'.length), hasSecret: true, unique: true };
+  const zWave = { form: 'dsk', securityClasses: [] } as const;
+  return { code: dsk, serial: withoutPin(dsk), hasSecret: true, unique: true, zWave };
 }

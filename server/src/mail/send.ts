@@ -5,8 +5,16 @@ import { type MailContext, saveToOutbox } from './outbox';
 /** An admin waits for the invite's mail, so a silent server must not hold the reply for long. */
 const PATIENCE_MS = 8_000;
 
-/** True when a mail server took the message. A failure is logged, never thrown. */
+/** True when a mail server took the message. */
 export async function sendMail(context: MailContext, message: Message): Promise<boolean> {
+  return (await deliver(context, message)) === 'sent';
+}
+
+/** A failure is logged, never thrown. */
+export async function deliver(
+  context: MailContext,
+  message: Message,
+): Promise<'sent' | 'in outbox' | 'failed'> {
   const { to, subject, text } = message;
   const { smtpUrl, mailFrom = `no-reply@${new URL(context.publicUrl()).hostname}` } = context.settings;
   // As objects, addresses are never parsed into several.
@@ -14,7 +22,7 @@ export async function sendMail(context: MailContext, message: Message): Promise<
   try {
     if (!smtpUrl) {
       await saveToOutbox(context, mailFrom, message);
-      return false;
+      return 'in outbox';
     }
     await createTransport({
       url: smtpUrl,
@@ -22,11 +30,11 @@ export async function sendMail(context: MailContext, message: Message): Promise<
       greetingTimeout: PATIENCE_MS,
       socketTimeout: PATIENCE_MS,
     }).sendMail(mail);
-    return true;
+    return 'sent';
   } catch (error) {
     // The mail server's own words can quote the recipient.
     const { code, responseCode } = error as { code?: string; responseCode?: number };
     context.log.warn({ code, responseCode }, 'Sending mail failed');
-    return false;
+    return 'failed';
   }
 }
