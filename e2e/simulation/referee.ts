@@ -90,7 +90,7 @@ export class Referee {
       const seen = before.jobs[jobId]!;
       const textSeen = taskOf(seen, edit)?.result?.text;
       const since = this.states.findLastIndex(({ job }) => job.id === jobId);
-      const isRetry = holds(setAsideIn(before.queue), queued) && !holds(setAsideIn(queue), queued);
+      const isRetry = setAsideLike(queued, queue) < setAsideLike(queued, before.queue);
       const original = this.taps.find((tap) => isRetry && tap.phone === phone && same(tap.queued, queued));
       const tap = { phone, queued, since, roundSeen: seen.reviewRound, textSeen, original };
       if (original) this.checkRetry(tap);
@@ -212,6 +212,7 @@ const same = (one: QueuedEdit, other: QueuedEdit) =>
 
 const textOf = (edit: Edit) => (edit.kind === 'task' ? edit.result?.text : undefined);
 
-const setAsideIn = (queue: QueuedEdit[]) => queue.filter(({ setAside }) => setAside);
+const setAsideLike = (queued: QueuedEdit, queue: QueuedEdit[]) =>
+  queue.filter((other) => other.setAside && same(other, queued)).length;
 
 const holds = (queue: QueuedEdit[], queued: QueuedEdit) => queue.some((other) => same(other, queued));

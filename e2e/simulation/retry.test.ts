@@ -114,3 +114,24 @@ test('a photo that never arrived leaves the next installer no empty tile', async
   await phone.runSync();
   expect((await field.onServer(job)).tasks[0]!.photos).toMatchObject([{ uploadState: 'uploaded' }]);
 });
+
+test('Retry does not bring back a block or a tick that the installer had taken back', async () => {
+  const { job, taskId, phone } = await field.working(TASKS.checklist);
+  await editTask(field.crew.installer, job.tasks[0]!, { result: { checked: [false, false] } });
+  await phone.runSync();
+  phone.member.editTask(job.id, taskId, { result: { checked: [true, false] } });
+  phone.member.editTask(job.id, taskId, { status: 'blocked', blockReason: 'No power' });
+  phone.member.editTask(job.id, taskId, { result: { checked: [false, false] } });
+  phone.member.editTask(job.id, taskId, { status: 'todo' });
+  for (const member of [field.crew.admin, field.crew.installer]) {
+    await assign(job, member);
+    await phone.runSync();
+  }
+
+  await phone.member.retry(job.id);
+  await phone.runSync();
+  expect(kinds(phone)).toEqual([]);
+  expect((await field.onServer(job)).tasks).toMatchObject([
+    { status: 'todo', result: { checked: [false, false] } },
+  ]);
+});

@@ -148,7 +148,7 @@ export function createRecords({ member, store, disk, photoFiles, serverNow, toda
       }
       for (const queued of edits.values()) {
         const copy = queued.setAside && touched.has(queued.jobId) && cache.get(queued.jobId);
-        if (copy && isAlreadySo(copy, queued)) drop(queued, false);
+        if (copy && isAlreadySo(copy, queued, [...edits.values()])) drop(queued, false);
       }
       library = change.library ?? library;
       onDisk.touch();

@@ -1,4 +1,5 @@
 import { kindOf, taskIdOf } from '@smart-home/domain/edits/edit';
+import { isDraft } from '@smart-home/domain/edits/task';
 import { taskIn } from '@smart-home/domain/rules/jobs';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { QueuedEdit, Reason } from './state';
@@ -18,7 +19,17 @@ export const SERVER_RESTORED: Reason = {
 };
 
 /** Whether the server's copy leaves a refused edit nothing to do, so that nobody need hear of it. */
-export function isAlreadySo(job: JobDetail, { edit, setAside }: QueuedEdit): boolean {
+export function isAlreadySo(job: JobDetail, queued: QueuedEdit, queue: QueuedEdit[]): boolean {
+  if (queue.some((earlier) => takesBack(queued, earlier))) return false;
+  const { edit, setAside } = queued;
   const retaken = setAside?.code === PHOTO_LOST.code && taskIn(job, taskIdOf(edit))?.status === 'done';
   return retaken || kindOf(edit).isAlreadySo(job, edit);
+}
+
+/** A Resume or an untick stays with the edit that it took back, or Retry would send that one alone. */
+function takesBack({ edit, order }: QueuedEdit, earlier: QueuedEdit): boolean {
+  if (edit.kind !== 'task' || earlier.edit.kind !== 'task') return false;
+  if (earlier.order >= order || earlier.edit.taskId !== edit.taskId) return false;
+  if (edit.status === 'todo') return earlier.edit.status === 'blocked';
+  return isDraft(edit) && !!edit.result?.checked && !!earlier.edit.result;
 }

@@ -40,7 +40,7 @@ export function createSender(context: Context, { refresh }: Puller): Sender {
     const [first, ...later] = waiting(queued.jobId);
     if (first?.id !== queued.id) return;
     const copy = records.cache.get(queued.jobId);
-    if (code === 'already_submitted' || (copy && isAlreadySo(copy, queued))) {
+    if (code === 'already_submitted' || (copy && isAlreadySo(copy, queued, records.queueOf(queued.jobId)))) {
       return records.change({ dropEdits: [queued] });
     }
     const refused = [
