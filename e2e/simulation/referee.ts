@@ -53,6 +53,7 @@ export class Referee {
   }
 
   seeDeletion(jobId: string) {
+    this.states.push({ job: { ...this.latest(jobId)!, tasks: [] } });
     this.seen.jobs.delete(jobId);
   }
 
