@@ -91,7 +91,7 @@ test('set-aside work is shown beside newer work, and photos move from a task tha
     await expect(text(page, words)).toBeVisible();
   }
   await expectAccessible(page, 'sync-two-versions');
-  await button(page, 'Retry Unit 101').click();
+  await button(page, 'Retry all in Unit 101').click();
   await expect(text(page, /This work was not sent/)).toBeVisible();
   await expectAccessible(page, 'sync-two-versions-end');
   await button(page, `Replace it with yours: ${TASKS.note.title}`).click();

@@ -25,6 +25,7 @@ export function SetAsideCard({ first: { jobId, unitLabel }, edits, onDiscard }: 
   const unit = unitName(unitLabel);
   const lines = workLines(edits, job);
   const reasons = distinct(edits.map(({ setAside }) => setAside?.message));
+  const isMany = lines.length > 1;
   const shared = reasons.length === 1 ? reasons[0] : undefined;
 
   return (
@@ -41,7 +42,7 @@ export function SetAsideCard({ first: { jobId, unitLabel }, edits, onDiscard }: 
           job={job}
           line={line}
           showReasons={!shared}
-          isOneOfMany={lines.length > 1}
+          isOneOfMany={isMany}
           onDiscard={() => onDiscard({ jobId, part: line.part, name: `“${line.title}” in ${unit}` })}
         />
       ))}
@@ -51,14 +52,14 @@ export function SetAsideCard({ first: { jobId, unitLabel }, edits, onDiscard }: 
         <Button
           grow
           variant="secondary"
-          label={lines.length > 1 ? 'Discard all' : 'Discard'}
-          name={`Discard ${unit}`}
+          label={isMany ? 'Discard all' : 'Discard'}
+          name={isMany ? `Discard all in ${unit}` : `Discard ${unit}`}
           onPress={() => onDiscard({ jobId, name: unit })}
         />
         <Button
           grow
-          label={lines.length > 1 ? 'Retry all' : 'Retry'}
-          name={`Retry ${unit}`}
+          label={isMany ? 'Retry all' : 'Retry'}
+          name={isMany ? `Retry all in ${unit}` : `Retry ${unit}`}
           busy={busy}
           onPress={() => retry()}
         />

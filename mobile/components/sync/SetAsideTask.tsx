@@ -79,7 +79,7 @@ export function SetAsideTask({ jobId, job, line, showReasons, isOneOfMany, onDis
           <Button
             variant="link"
             label={current ? 'Discard yours' : 'Discard'}
-            name={`Discard ${title}`}
+            name={current ? `Discard yours: ${title}` : `Discard ${title}`}
             onPress={onDiscard}
           />
           {!current && (task || part === WHOLE_JOB) && (

@@ -43,7 +43,7 @@ export const photoFiles: PhotoFiles = {
       for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
       request.upload.onprogress = ({ loaded, total }) => onProgress(loaded, total);
       request.onload = resolve;
-      request.onerror = request.onabort = reject;
+      request.onerror = request.onabort = request.ontimeout = reject;
       signal.addEventListener('abort', () => request.abort());
       request.send(blob);
     });
