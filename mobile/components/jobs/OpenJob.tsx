@@ -3,8 +3,9 @@ import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { JobGone } from '@/components/sync/JobGone';
+import { KeptDrafts } from '@/components/tasks/KeptDrafts';
 import { Loaded } from '@/components/ui/Loaded';
-import { Frame } from '@/components/ui/Screen';
+import { Frame, Pane } from '@/components/ui/Screen';
 import { useOpenJob } from '@/hooks/useSync';
 
 interface Props {
@@ -19,7 +20,14 @@ export function OpenJob({ jobId, back, children }: Props): ReactElement {
   const label = (job ?? gone)?.unitLabel;
   return (
     <Frame title={label ? unitName(label) : 'Job'} back={back}>
-      {gone ? <JobGone {...gone} /> : <Loaded from={{ data: job, error, refetch: retry }}>{children}</Loaded>}
+      {gone ? (
+        <Pane>
+          <JobGone {...gone} />
+          <KeptDrafts jobId={jobId} />
+        </Pane>
+      ) : (
+        <Loaded from={{ data: job, error, refetch: retry }}>{children}</Loaded>
+      )}
     </Frame>
   );
 }
