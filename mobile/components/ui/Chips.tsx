@@ -63,16 +63,16 @@ export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Va
       ))}
     </View>
   );
-  if (wide) return group;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.line}>
+    <ScrollView horizontal={!wide} showsHorizontalScrollIndicator={false} style={styles.frame}>
       {group}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexGrow: 0, flexShrink: 0 },
+  // Many wrapped lines would leave the list no room. Half a line shows that there are more.
+  frame: { flexGrow: 0, flexShrink: 0, maxHeight: size.touch * 4.5 },
   group: { flexDirection: 'row', columnGap: space.sm },
   wraps: { flexWrap: 'wrap' },
   target: { minHeight: size.touch, maxWidth: 240, justifyContent: 'center', borderRadius: radius.pill },
