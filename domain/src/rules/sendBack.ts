@@ -28,6 +28,7 @@ export function sendBack(job: JobDetail, taskId: string, input: Comment, actor: 
   );
   const reopened: JobDetail = {
     ...withTasks(job, tasks),
+    assigneeId: input.assigneeId ?? job.assigneeId,
     status: statusAfter(job.status, task),
     completedAt: null,
     reviewRound: job.reviewRound + 1,

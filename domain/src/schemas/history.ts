@@ -36,7 +36,12 @@ export const noticeSchema = z.object({ reason: z.string(), at: z.string() });
 
 const words = (missing: string): z.ZodString => text(LIMITS.comment).trim().min(1, missing);
 
-export const sendBackInput = z.object({ comment: words('Say what to redo'), reviewRound: round });
+export const sendBackInput = z.object({
+  comment: words('Say what to redo'),
+  reviewRound: round,
+  /** Who does the rework, if not the job's own installer. */
+  assigneeId: id.optional(),
+});
 export const declineRedoInput = z.object({ comment: words('Say why it stays as it is'), reviewRound: round });
 export const waiveInput = z.object({ reason: words('Say why it is waived'), reviewRound: round });
 export const waiveMoveInsInput = waiveInput.pick({ reason: true }).extend({

@@ -6,15 +6,16 @@ import { SelectField } from '@/components/ui/SelectField';
 import { useAssignees } from '@/queries/members';
 
 interface Props {
-  job: Pick<Job, 'needsReassigning'>;
+  job: Pick<Job, 'assigneeId'>;
   value: string | undefined;
+  error?: string;
   onChange: (memberId: string) => void;
 }
 
 /** Asks who does the rework on a unit that has no installer. */
-export function TakerField({ job, value, onChange }: Props): ReactElement {
-  const { data, error, refetch } = useAssignees();
-  if (!data && error) {
+export function TakerField({ job, value, error, onChange }: Props): ReactElement {
+  const { data, isError, refetch } = useAssignees();
+  if (!data && isError) {
     return (
       <Notice
         role="alert"
@@ -28,7 +29,8 @@ export function TakerField({ job, value, onChange }: Props): ReactElement {
   return (
     <SelectField
       label="Who takes this unit?"
-      hint={job.needsReassigning ? 'Its installer has left the team.' : 'It has no installer.'}
+      hint={job.assigneeId ? 'Its installer has left the team.' : 'It has no installer.'}
+      error={error}
       options={data ?? []}
       value={value}
       onChange={onChange}

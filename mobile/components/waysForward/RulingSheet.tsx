@@ -1,11 +1,13 @@
 import { LIMITS } from '@smart-home/domain/rules/limits';
 import { submitRefusal } from '@smart-home/domain/rules/jobs';
+import { lacksInstaller } from '@smart-home/domain/rules/review';
 import { unitName } from '@smart-home/domain/rules/wording';
 import { router } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 import { FormSheet } from '@/components/editing/FormSheet';
 import { SaveButton } from '@/components/editing/SaveButton';
 import { useRequestKey } from '@/components/editing/useRequestKey';
+import { TakerField } from '@/components/qa/TakerField';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chips';
@@ -14,6 +16,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
 import { useAction } from '@/hooks/useAction';
 import { useOnline } from '@/hooks/useSync';
+import { useAssignees } from '@/queries/members';
 import { submitForReview } from '@/queries/waysForward';
 import { currentJob } from '@/services/edits';
 import { RequestError } from '@/services/sync/requestError';
@@ -28,24 +31,28 @@ export function RulingSheet({ ruling, onClose }: { ruling: Ruling; onClose: () =
   const draft = (only && kind.draft?.(only)) ?? '';
   const [taskId, setTaskId] = useState(only?.id);
   const [words, setWords] = useState(draft);
+  const [takerId, setTakerId] = useState<string>();
   const [tried, setTried] = useState(false);
   const round = useRef(job.reviewRound);
   const key = useRequestKey();
   const online = useOnline();
   const { run, busy, problem } = useAction();
+  // A completed job does not say that its installer has left.
+  const hasLeft = useAssignees().data?.every(({ value }) => value !== job.assigneeId);
+  const needsTaker = kind.reopens && (lacksInstaller(job) || hasLeft);
 
   async function rule(thenReview: boolean): Promise<void> {
     setTried(true);
     const task = tasks.find(({ id }) => id === taskId);
-    if (!task || !words.trim()) return;
+    if (!task || !words.trim() || (needsTaker && !takerId)) return;
     const ruled = await kind
-      .send({ id: task.id, jobId: job.id }, words, round.current, key)
+      .send({ id: task.id, jobId: job.id }, words, { reviewRound: round.current, assigneeId: takerId }, key)
       .catch(afterFailure);
     const reviews = thenReview && submitRefusal(ruled) === null;
     if (reviews) await submitForReview(ruled);
     onClose();
-    showToast(`${kind.done} “${task.title}” in ${unitName(job.unitLabel)}`);
     if (reviews) router.push(`/qa/${job.id}`);
+    else showToast(`${kind.done} “${task.title}” in ${unitName(job.unitLabel)}`);
   }
 
   // The message has told the manager what happened meanwhile, so a second try goes by the job as it now is.
@@ -104,6 +111,14 @@ export function RulingSheet({ ruling, onClose }: { ruling: Ruling; onClose: () =
         value={words}
         onChangeText={setWords}
       />
+      {needsTaker && (
+        <TakerField
+          job={job}
+          value={takerId}
+          error={tried && !takerId ? 'Choose who takes this unit' : undefined}
+          onChange={setTakerId}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { isWorkable } from '@smart-home/domain/rules/jobs';
 import { unitName } from '@smart-home/domain/rules/wording';
 import type { Job, JobDetail } from '@smart-home/domain/schemas/job';
 import type { Task } from '@smart-home/domain/schemas/task';
@@ -25,10 +26,12 @@ interface Kind {
   draft?: (task: RuledTask) => string | null | undefined;
   usual?: string[];
   done: string;
+  /** It makes work, so the unit must have an installer. */
+  reopens?: boolean;
   send: (
     task: { id: string; jobId: string },
     words: string,
-    reviewRound: number,
+    rest: { reviewRound: number; assigneeId?: string },
     key: string,
   ) => Promise<JobDetail>;
 }
@@ -41,23 +44,19 @@ const WAIVE: Kind = {
   draft: ({ blockReason }) => blockReason,
   usual: ['Does not apply here', 'Done by others', 'Left for a later visit'],
   done: 'Waived',
-  send: (task, reason, reviewRound, key) => waive(task, { reason, reviewRound }, key),
+  send: (task, reason, rest, key) => waive(task, { reason, ...rest }, key),
 };
 
 const SEND_BACK: Kind = {
   verb: 'Send back',
   field: 'Comment',
   missing: 'Say what to redo',
-  effect: (job) => {
-    const reopens =
-      job.status === 'in_progress' || job.status === 'rejected' ? '' : ' The unit then needs QA again.';
-    return job.assigneeId === null || job.needsReassigning
-      ? `This unit has no installer, so give it one in Edit job.${reopens}`
-      : `${job.assigneeName} sees this and redoes the task.${reopens}`;
-  },
+  effect: (job) =>
+    `The installer sees this and redoes the task.${isWorkable(job) ? '' : ' The unit then needs QA again.'}`,
+  reopens: true,
   draft: ({ redoRequest }) => redoRequest?.reason,
   done: 'Sent back',
-  send: (task, comment, reviewRound, key) => sendBack(task, { comment, reviewRound }, key),
+  send: (task, comment, rest, key) => sendBack(task, { comment, ...rest }, key),
 };
 
 export const RULINGS: Record<Ruling['kind'], Kind> = {
@@ -80,6 +79,6 @@ export const RULINGS: Record<Ruling['kind'], Kind> = {
     missing: 'Say why it stays as it is',
     effect: () => 'The task stays done, and the installer sees this.',
     done: 'Declined to redo',
-    send: (task, comment, reviewRound, key) => declineRedo(task, { comment, reviewRound }, key),
+    send: (task, comment, rest, key) => declineRedo(task, { comment, ...rest }, key),
   },
 };

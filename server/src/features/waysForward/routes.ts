@@ -8,6 +8,7 @@ import { transaction } from '../../http/transaction';
 import { lockJobFor, lockJobOfTask, readSelection } from '../jobs/access';
 import { loadJob } from '../jobs/load';
 import { saveJob } from '../jobs/save';
+import { assertOnTeam } from '../organizations/queries';
 import { keepSentBack } from '../qa/evidence';
 import { acceptEdit } from '../tasks/accept';
 import { listBlockedUnits } from './blockedUnits';
@@ -19,8 +20,11 @@ function ruling<Body>(
 ): (request: MemberRequest & { id: string; body: Body }) => Promise<JobDetail> {
   return transaction({
     load: ({ tx, caller, id }) => lockJobOfTask(tx, caller, id),
-    async act({ tx, id, body, actor }, job) {
+    async act({ tx, caller, id, body, actor }, job) {
       const ruled = rule(job, id, body, actor);
+      if (ruled.assigneeId && ruled.assigneeId !== job.assigneeId) {
+        await assertOnTeam(tx.db, caller.orgId, ruled.assigneeId);
+      }
       await keepSentBack(tx, job, ruled);
       await saveJob(tx, job, ruled);
     },

@@ -39,6 +39,18 @@ test('sending back a completed job reopens its project, once however often it is
   expect((await readProject(project)).status).toBe('completed');
 });
 
+test('a send-back can hand the job on, but only to a member of the team', async () => {
+  const { tasks, reviewRound } = await approved({});
+  const taker = await crew.addMember('installer');
+  const handTo = ({ id: assigneeId }) =>
+    crew.manager.send('POST /tasks/:id/send-back', {
+      id: tasks[0].id,
+      body: { comment: 'Wrong lock', reviewRound, assigneeId },
+    });
+  expect((await handTo((await createCrew(server)).installer)).status).toBe(404);
+  expect((await handTo(taker)).body).toMatchObject({ status: 'rejected', assigneeId: taker.id });
+});
+
 test('of two managers who send one task back at once, the second is told who was first', async () => {
   const job = await approved({});
   const replies = await Promise.all([sendBack(job), sendBack(job, crew.admin)]);
