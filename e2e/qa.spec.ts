@@ -86,7 +86,7 @@ test('three rounds of review reach both roles without a reload, and each opens o
   });
 
   await test.step('round 2 shows before and after, and sends back the pairing and a task approved earlier', async () => {
-    await expect(jobCard(manager, '101')).toContainText('Resubmitted');
+    await expect(jobCard(manager, '101')).toContainText('Reworked');
     await jobCard(manager, '101').click();
     await expect(reviewed(manager, NOTE)).toContainText(
       /Say where the hub is.*BeforeAll in order.*AfterHub is in the hall closet/,
@@ -148,7 +148,7 @@ test('a decision opens the next unit of the filtered queue, and the line back to
   await editTask(crew.installer, tasks[0], { status: 'blocked', blockReason: 'No key' });
 
   const page = await phone(crew.manager, DESK);
-  const queue = button(page, /^Unit \d+ ?(Submitted|Resubmitted)/);
+  const queue = button(page, /^Unit \d+ ?(Submitted|Reworked)/);
   await openSection(page, 'QA Queue');
   await expect(queue).toHaveText([/^Unit 9/, /^Unit 2/, /^Unit 70/, /^Unit 4/]);
   await page.getByRole('radio', { name: 'Birch House' }).click();

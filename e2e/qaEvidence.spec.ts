@@ -34,6 +34,7 @@ test('nine tasks with five photos fit a desk, lead with the photos on a phone, a
   for (let unit = 102; unit <= 109; unit += 1) {
     await button(page, 'Approve all 9').click();
     await expect(heading(page, `Unit ${unit}`)).toBeVisible();
+    await expect(button(page, `Unit ${unit - 1} approved`)).toBeVisible();
     const onDesk = unit <= 105;
     if (!onDesk) await page.setViewportSize({ width: 390, height: 844 });
     await expect(button(page, 'Approve all 9')).toBeEnabled();
@@ -168,7 +169,7 @@ test('flagged tasks come first and each needs a verdict, and a deleted task give
   await expect(reviewed(page, 'From June')).toContainText('Old photo');
   await expect(reviewed(page, 'Borrowed')).toContainText(`Also used for “${TASKS.photo.title}” in Unit 7.`);
   await expect(page.getByRole('region', { name: 'Exceptions' })).toContainText(
-    /Blocked · Thermostat · Ian Installer: No C wire.*Task deleted: Thermostat/,
+    /Was blocked · Thermostat · Ian Installer: No C wire.*Task deleted: Thermostat/,
   );
   await expect(button(page, '6 flagged tasks left')).toBeDisabled();
   await expectAccessible(page, 'qa-flags');

@@ -63,6 +63,7 @@ test('a search finds jobs, and the selection is moved, unassigned, cleared and d
   await button(page, 'Clear date').click();
   await button(page, 'Save job').click();
   await expect(checkbox(page, 'Unassigned (2)')).toBeVisible();
+  await expect(jobCard(page, '2-315')).toContainText('Bea Brown · No date');
   await expectAccessible(page, 'project-undated');
 
   await checkbox(page, 'Select all 3 found').click();

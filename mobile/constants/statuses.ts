@@ -25,7 +25,7 @@ export const TASK_STATUS: Record<TaskStatus, StatusLook> = {
   rejected: { label: 'Rejected', tone: 'failed' },
 };
 
-const WAIVED: StatusLook = { label: 'Waived', tone: 'submitted' };
+export const WAIVED: StatusLook = { label: 'Waived', tone: 'submitted' };
 
 /** A waived task counts as done, but never reads as if its work had been. */
 export function taskLook({ status, waiver }: Pick<Task, 'status' | 'waiver'>): StatusLook {

@@ -9,14 +9,11 @@ export function roundRefusal(job: JobDetail, seen: number, taskId?: string): Ref
   if (seen === job.reviewRound) return null;
   const sentBack = job.history.filter(({ kind, round }) => kind === 'sent_back' && round > seen);
   if (seen + sentBack.length !== job.reviewRound) {
-    return new Refusal('stale_round', 'A manager reviewed this job after this change was made');
+    return new Refusal('stale_round', 'A manager reviewed this job in the meantime');
   }
   const cause = sentBack.find((entry) => !taskId || entry.taskId === taskId);
   if (!cause) return null;
-  return new Refusal(
-    'stale_round',
-    `${cause.memberName} sent “${cause.title}” back after this change was made`,
-  );
+  return new Refusal('stale_round', `${cause.memberName} sent “${cause.title}” back in the meantime`);
 }
 
 export function assertRound(job: JobDetail, seen: number, taskId?: string): void {

@@ -1,6 +1,7 @@
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Task } from '@smart-home/domain/schemas/task';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { remarksOn } from '@/components/tasks/remarks';
 import { Column, SectionTitle } from '@/components/ui/Layout';
 import { Rulings } from '@/components/waysForward/Rulings';
@@ -11,10 +12,10 @@ export function TaskRows({ job, children }: { job: JobDetail; children?: ReactNo
   const first = children ? job.tasks.filter(({ status }) => status === 'rejected') : [];
   const rest = job.tasks.filter((task) => !first.includes(task));
   const row = (task: Task): ReactElement => (
-    <Column key={task.id} gap="sm">
+    <View key={task.id}>
       <TaskRow task={task} remarks={remarksOn({ job, task })} />
-      <Rulings job={job} task={task} />
-    </Column>
+      <Rulings underRow job={job} task={task} />
+    </View>
   );
   // One keyed list, so that a row keeps its open sheet when it moves.
   return (

@@ -39,7 +39,8 @@ export const ProjectJobRow = memo(function ProjectJobRow({
   onSelect,
 }: Props): ReactElement {
   const unit = unitName(job.unitLabel);
-  const plan = [job.assigneeName, job.scheduledDate && nearDate(job.scheduledDate, today)].filter(Boolean);
+  const when = job.scheduledDate ? nearDate(job.scheduledDate, today) : job.assigneeName && 'No date';
+  const plan = [job.assigneeName, when].filter(Boolean);
   const tags = tagsOf(job);
   return (
     <View style={[styles.row, selected && styles.selected]}>

@@ -10,6 +10,12 @@ import { HISTORY_LOOK } from '@/components/waysForward/HistoryCard';
 /** A task's own card shows these for as long as they matter. */
 const ON_THE_TASK: HistoryEntry['kind'][] = ['waived', 'redo_asked', 'sent_back'];
 
+/** A unit under review is neither any more. */
+const IN_THE_PAST: Partial<Record<HistoryEntry['kind'], string>> = {
+  blocked: 'Was blocked',
+  held: 'Was on hold',
+};
+
 interface Props {
   job: JobDetail;
   /** Goes under a deleted task. */
@@ -33,7 +39,7 @@ export function Exceptions({ job, underDeletion }: Props): ReactElement | null {
         ) : (
           <AppText key={id} variant="caption" numberOfLines={2}>
             <AppText variant="label" tone={tone}>
-              {label}
+              {IN_THE_PAST[kind] ?? label}
             </AppText>
             {['', title, account].filter((part) => part !== null).join(' · ')}
           </AppText>

@@ -11,8 +11,9 @@ import { useServerNow } from '@/hooks/useServerNow';
 
 const MINUTE_MS = 60_000;
 
+/** A task sent back in the middle of the job counts too, though the unit was never submitted before. */
 export function submissionLook({ reviewRound }: Job): StatusLook {
-  return reviewRound > 0 ? { label: 'Resubmitted', tone: 'pending' } : JOB_STATUS.submitted;
+  return reviewRound > 0 ? { label: 'Reworked', tone: 'pending' } : JOB_STATUS.submitted;
 }
 
 interface Props {

@@ -4,17 +4,17 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Tag } from '@/components/ui/Tag';
-import type { StatusLook } from '@/constants/statuses';
+import { ON_HOLD, SENT_BACK, type StatusLook, TASK_STATUS, WAIVED } from '@/constants/statuses';
 import { dateTime } from '@/services/format';
 import { useOrganization } from '@/stores/session';
 
 export const HISTORY_LOOK: Record<HistoryEntry['kind'], StatusLook> = {
-  blocked: { label: 'Blocked', tone: 'pending' },
-  held: { label: 'On hold', tone: 'pending' },
+  blocked: TASK_STATUS.blocked,
+  held: ON_HOLD,
   redo_asked: { label: 'Redo asked', tone: 'pending' },
   redo_declined: { label: 'Redo declined', tone: 'waiting' },
-  sent_back: { label: 'Sent back', tone: 'failed' },
-  waived: { label: 'Waived', tone: 'waiting' },
+  sent_back: SENT_BACK,
+  waived: WAIVED,
   task_deleted: { label: 'Task deleted', tone: 'failed' },
   device_moved: { label: 'Device moved away', tone: 'pending' },
   device_removed: { label: 'Device removed', tone: 'waiting' },

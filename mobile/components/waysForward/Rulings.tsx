@@ -6,14 +6,23 @@ import { waiveRefusal } from '@smart-home/domain/rules/waive';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Task } from '@smart-home/domain/schemas/task';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
+import { color, radius } from '@/constants/theme';
 import { useMember } from '@/stores/session';
 import type { Ruling } from './kinds';
 import { RulingSheet } from './RulingSheet';
 
+interface Props {
+  job: JobDetail;
+  task: Task;
+  /** In a list, it joins the task's row above it, so that it is not taken for the next one's. */
+  underRow?: boolean;
+}
+
 /** What a manager can do about one task of an open job. It draws nothing for an installer. */
-export function Rulings({ job, task }: { job: JobDetail; task: Task }): ReactElement | null {
+export function Rulings({ job, task, underRow }: Props): ReactElement | null {
   const { role } = useMember();
   const [ruling, setRuling] = useState<Ruling>();
   if (!hasRole(role, 'manager')) return null;
@@ -22,7 +31,7 @@ export function Rulings({ job, task }: { job: JobDetail; task: Task }): ReactEle
     <Button
       key={kind}
       grow
-      variant="secondary"
+      variant={underRow ? 'link' : 'secondary'}
       label={label}
       name={`${label}: ${task.title}`}
       onPress={() => {
@@ -38,8 +47,19 @@ export function Rulings({ job, task }: { job: JobDetail; task: Task }): ReactEle
   ].filter(Boolean);
   return (
     <>
-      {offers.length > 0 && <Row>{offers}</Row>}
+      {offers.length > 0 && <Row style={underRow && styles.tray}>{offers}</Row>}
       {ruling && <RulingSheet ruling={ruling} onClose={() => setRuling(undefined)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tray: {
+    zIndex: -1,
+    marginTop: -radius.card,
+    paddingTop: radius.card,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    backgroundColor: color.raised,
+  },
+});
