@@ -8,7 +8,7 @@ import type { TestServer } from '../../../testing/server';
 export interface Day {
   server: TestServer;
   crew: Crew;
-  /** The labels of the day's devices, which installers scan in any unit. */
+  /** The labels of the day's devices, which installers scan in any unit. The first three pair at once. */
   codes: string[];
 }
 
@@ -34,11 +34,11 @@ function resident({ crew, roll }: Turn): Resident {
   return { firstName: 'Noor', lastName, email: `${roll}@example.com`, phone: null, moveInDate: crew.date() };
 }
 
-async function scan(turn: Turn): Promise<unknown> {
-  const serial = pick(turn.codes, turn.roll) ?? '';
+async function scan(turn: Turn, codes = turn.codes, moved = false): Promise<unknown> {
+  const serial = pick(codes, turn.roll) ?? '';
   const taskId = pairingTask(turn)?.id;
   if (!taskId) return;
-  const body = { taskId, serial, deviceCategory: 'lock', moved: (turn.roll >> 12) % 3 > 0 } as const;
+  const body = { taskId, serial, deviceCategory: 'lock', moved } as const;
   return turn.crew.installer.send('POST /pairings', { body });
 }
 
@@ -54,7 +54,18 @@ export async function recover({ server }: Day): Promise<void> {
 
 /** Each with its weight. Any of them may be refused, as a mis-tap would be. */
 export const ACTIONS: Record<string, [number, (turn: Turn) => Promise<unknown> | void]> = {
-  scan: [14, scan],
+  scan: [6, scan],
+  pair: [6, (turn) => scan(turn, turn.codes.slice(0, 3)).then(() => letPass(turn, 1_000))],
+  move: [6, (turn) => scan(turn, turn.codes.slice(0, 4), true)],
+  failedMove: [
+    4,
+    async (turn) => {
+      const failed = { status: 200, body: { state: 'failed', message: 'Too far from the hub' } };
+      turn.server.standIn.intercept(({ path }, answer) => (path === '/v1/pairings' ? failed : answer()));
+      await scan(turn, turn.codes.slice(0, 3), true);
+      turn.server.standIn.intercept(null);
+    },
+  ],
   cancel: [
     3,
     async (turn) => {

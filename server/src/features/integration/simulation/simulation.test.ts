@@ -30,8 +30,8 @@ async function playDay(server, crew, seed) {
   await crew.submit(jobs.at(-1));
   await crew.review(jobs.at(-1));
 
-  const serials = ['LK-A', 'LK-B', 'LK-C', 'LATE', 'FAIL', 'STRAY', 'STUCK', 'SILENT'];
-  const codes = [...serials.map((serial) => `${serial}-${1000 + seed}`), matterDigits(20_000_000 + seed)];
+  const serials = ['LK-A', 'LK-B', 'LATE', 'FAIL', 'STRAY', 'STUCK', 'SILENT'];
+  const codes = [matterDigits(20_000_000 + seed), ...serials.map((serial) => `${serial}-${1000 + seed}`)];
   const day = { server, crew, codes };
   const read = ({ id }) => crew.manager.call('GET /jobs/:id', { id });
   for (const { action, unit, roll } of fc.sample(turn, { seed, numRuns: 70 }))
