@@ -158,3 +158,26 @@ test('a rejected pairing is finished with a note, or paired again', async ({ cre
     .poll(() => crew.installer.call('GET /jobs/:id', { id: job.id }))
     .toMatchObject({ tasksDone: 2 });
 });
+
+test('eight bare digits are kept only when the installer says that they are a serial', async ({
+  crew,
+  phone,
+}) => {
+  const job = await crew.addJob({
+    tasks: [TASKS.pairing, { ...TASKS.pairing, title: 'Pair the back door' }],
+  });
+  const page = await phone(crew.installer);
+  await openTask(page, job, TASKS.pairing.title);
+  for (const [digits, answer] of [
+    ['40817263', 'It is a serial'],
+    ['51928374', 'It is a PIN or code'],
+  ]) {
+    await typeSerial(page, digits);
+    await expect(button(page, 'It is a serial')).toBeEnabled();
+    await expectAccessible(page, 'bare-digits');
+    await button(page, answer).click();
+    await expectPaired(page);
+  }
+  const { tasks } = await crew.installer.call('GET /jobs/:id', { id: job.id });
+  expect(tasks.map(({ pairings }) => pairings[0].serial)).toEqual(['40817263', 'Code •••••']);
+});

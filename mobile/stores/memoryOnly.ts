@@ -4,7 +4,7 @@ import { useSession } from './session';
 
 // These outlive their screens but never reach the disk, and go at sign-out.
 
-export type Scan = Pick<PairingInput, 'serial' | 'confirmed' | 'moved'>;
+export type Scan = Pick<PairingInput, 'serial' | 'confirmed' | 'isSerial' | 'moved'>;
 
 /** The last code sent for each task, by task id, for Retry. */
 export const sentScans = new Map<string, Scan>();

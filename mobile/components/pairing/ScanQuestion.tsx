@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import type { PairingControls } from './usePairing';
 
@@ -12,10 +14,17 @@ export function ScanQuestion({
   return (
     <ConfirmSheet
       title={moved ? 'Did you move this device?' : 'Is this the right label?'}
-      message={moved ? `${question.message} Moving it here reopens that task.` : question.message}
-      confirmLabel={moved ? 'I moved it here' : 'Pair it anyway'}
-      onConfirm={() => answer(true)}
-      onClose={() => answer(false)}
-    />
+      message={moved ? `${question.message} If it pairs here, it leaves there.` : question.message}
+      confirmLabel={moved ? 'I moved it here' : question.maySerial ? 'It is a PIN or code' : 'Pair it anyway'}
+      onConfirm={() => answer(question.about)}
+      onClose={() => answer()}
+    >
+      {question.maySerial && (
+        <>
+          <AppText ink="muted">A serial is kept with the job. A PIN or code is sent, and never kept.</AppText>
+          <Button variant="secondary" label="It is a serial" onPress={() => answer('isSerial')} guarded />
+        </>
+      )}
+    </ConfirmSheet>
   );
 }

@@ -3,7 +3,6 @@ import type { TaskOf } from '@smart-home/domain/schemas/task';
 import { useRef, useState } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { recheckPairing, startPairing } from '@/queries/pairings';
-import { messageOf } from '@/services/format';
 import { buzz } from '@/services/haptics';
 import { RequestError } from '@/services/sync/requestError';
 import { type Scan, sentScans } from '@/stores/memoryOnly';
@@ -13,6 +12,8 @@ export interface Question {
   about: 'confirmed' | 'moved';
   message: string;
   scan: Scan;
+  /** The installer may instead say that these digits are a serial, which is then stored. */
+  maySerial?: boolean;
 }
 
 export interface PairingControls {
@@ -23,7 +24,8 @@ export interface PairingControls {
   rescanning: boolean;
   /** Does nothing while a request or a question is open. */
   send: (scan: Scan) => void;
-  answer: (yes: boolean) => void;
+  /** With nothing, the answer is no. */
+  answer: (yes?: Question['about'] | 'isSerial') => void;
   retry: () => void;
   scanAgain: () => void;
 }
@@ -55,19 +57,19 @@ export function usePairing(task: TaskOf<'pairing'>): PairingControls {
       try {
         await startPairing(task, scan);
       } catch (error) {
-        const about = questionIn(error);
-        if (about) return { about, message: messageOf(error), scan };
+        const asked = questionIn(error, scan);
+        if (asked) return asked;
         throw error;
       }
       setPutAside(undefined);
     });
 
-  function answer(yes: boolean): void {
+  const answer: PairingControls['answer'] = (yes) => {
     engaged.current = false;
     setQuestion(undefined);
-    if (question && yes) send({ ...question.scan, [question.about]: true });
+    if (question && yes) send({ ...question.scan, [yes]: true });
     else setProblem(question?.message);
-  }
+  };
 
   function scanAgain(): void {
     setProblem(undefined);
@@ -94,8 +96,10 @@ export function usePairing(task: TaskOf<'pairing'>): PairingControls {
   return { busy, problem, question, rescanning, send, answer, retry, scanAgain };
 }
 
-function questionIn(error: unknown): Question['about'] | undefined {
+function questionIn(error: unknown, scan: Scan): Question | undefined {
   if (!(error instanceof RequestError)) return undefined;
-  if (error.code === 'needs_confirmation') return 'confirmed';
-  return error.code === 'already_paired' && error.fields?.moved ? 'moved' : undefined;
+  const { code, message, fields } = error;
+  if (code === 'needs_confirmation')
+    return { about: 'confirmed', message, scan, maySerial: Boolean(fields?.isSerial) };
+  return code === 'already_paired' && fields?.moved ? { about: 'moved', message, scan } : undefined;
 }
