@@ -2,7 +2,7 @@ import { TASKS } from '../server/src/testing/crew';
 import { button, field, taskRow, text } from './support/app';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
-import { reload, settle } from './support/network';
+import { reload, settle, visit } from './support/network';
 import { pickDate } from './support/planning';
 import { openTask } from './support/tasks';
 import { openBlocked } from './support/waysForward';
@@ -112,7 +112,7 @@ async function movedIn(crew, phone, member) {
   const resident = { firstName: 'Noor', lastName: 'Haddad', email: NOOR.Email, moveInDate: crew.date() };
   const { id } = await crew.installer.call('POST /move-ins', { body: { ...resident, jobId: job.id } });
   const page = await phone(member);
-  await page.goto(`/jobs/${job.id}`);
+  await visit(page, `/jobs/${job.id}`);
   await taskRow(page, TASKS.moveIn.title).click();
   await expect(text(page, NOOR.Email)).toBeVisible();
   return { page, id, resident };

@@ -1,12 +1,12 @@
 import { pairedDevice } from '@smart-home/domain/rules/tasks';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { matterDigits } from '../../../labels/testLabels';
-import { PLATFORM_FEATURES } from '../../../platform/platform';
-import { unitIdsOf } from '../../../platform/unitIds';
-import { createCrew, TASKS } from '../../../testing/crew';
-import { startTestServer } from '../../../testing/server';
-import { ACTIONS, letPass, recover, UNIT_LABELS } from './actions';
+import { matterDigits } from '../../server/src/labels/testLabels';
+import { PLATFORM_FEATURES } from '../../server/src/platform/platform';
+import { unitIdsOf } from '../../server/src/platform/unitIds';
+import { createCrew, TASKS } from '../../server/src/testing/crew';
+import { startTestServer } from '../../server/src/testing/server';
+import { ACTIONS, letPass, recover, UNIT_LABELS } from './platformActions';
 
 const SEEDS = Number(process.env.PLATFORM_SEEDS ?? 20);
 // The last unit needs no device, so that it soon reaches move-in and can still be relabelled.

@@ -1,9 +1,9 @@
 import { pairedDevice } from '@smart-home/domain/rules/tasks';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Resident } from '@smart-home/domain/schemas/moveIn';
-import { LATEST, reviewUnit } from '../../../client/actions';
-import { TASKS, type Crew } from '../../../testing/crew';
-import type { TestServer } from '../../../testing/server';
+import { LATEST, reviewUnit } from '../../server/src/client/actions';
+import { TASKS, type Crew } from '../../server/src/testing/crew';
+import type { TestServer } from '../../server/src/testing/server';
 
 export interface Day {
   server: TestServer;
