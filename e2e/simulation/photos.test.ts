@@ -113,3 +113,15 @@ test('a photo removed before it was sent is never uploaded', async () => {
   expect((await field.onServer(job)).tasks[0]!.photos).toEqual([]);
   expect([kinds(phone), phone.files.size]).toEqual([[], 0]);
 });
+
+test('photos taken offline arrive after a manager has raised the task’s maximum', async () => {
+  const { job, taskId, phone } = await field.working({ ...TASKS.photo, config: { maxPhotos: 6 } });
+  await phone.member.addPhoto(job.id, taskId, 'camera');
+  phone.member.editTask(job.id, taskId, { status: 'done' });
+  const tasks = [{ ...TASKS.photo, id: taskId, config: { maxPhotos: 8 } }];
+  await field.crew.manager.call('PATCH /jobs/:id', { id: job.id, body: { tasks } });
+  await phone.runSync();
+  expect((await field.onServer(job)).tasks).toMatchObject([
+    { id: taskId, status: 'done', config: { maxPhotos: 8 }, photos: [{ uploadState: 'uploaded' }] },
+  ]);
+});

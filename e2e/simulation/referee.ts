@@ -197,6 +197,9 @@ export class Referee {
     const later = this.taps.slice(index + 1).filter((other) => other.phone === phone);
     if (later.some((other) => other.queued.jobId === jobId && supersedes(other.queued.edit, edit)))
       return 'superseded';
+    // The installer tapped the same again, and then took that back.
+    if (later.some((other) => other.withdrawn === 'undone' && same(other.queued, queued)))
+      return 'superseded';
     // Someone else had done the same, and that is what a restore lost.
     if (showing.length > 0 && !this.everAccepted.has(id)) return 'superseded';
     if (withdrawn) return 'set aside';

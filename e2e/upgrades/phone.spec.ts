@@ -77,7 +77,7 @@ test.describe(() => {
         id: was.jobs.setAside,
         body: { assigneeId: was.members.phoneOwner.id },
       });
-      await button(page, 'Retry Unit 203').click();
+      await button(page, 'Retry all in Unit 203').click();
       await expect(text(page, /The server has all your work/)).toBeVisible();
       expect((await onServer('setAside')).tasks).toMatchObject([
         { result: { text: 'The strike plate needed filing' } },

@@ -2,7 +2,7 @@ import { installer } from '@smart-home/domain/testing/builders';
 import { sync } from '@/services/device';
 
 const claims = btoa(JSON.stringify({ sub: installer.memberId, role: 'installer', exp: 4_000_000_000 }));
-export const FIXED_ACCOUNT = {
+const FIXED_ACCOUNT = {
   member: { id: installer.memberId, displayName: installer.memberName, role: 'installer' },
   organization: { timeZone: 'UTC' },
 };

@@ -136,7 +136,7 @@ function apply(job: JobDetail, edit: TaskEdit, actor: Actor): JobDetail {
 }
 
 /** The edit's ticks or text, fitted to a checklist that a manager has changed since. */
-export function resultIn(current: Task, { result, items }: TaskEdit): TaskResult | undefined {
+function resultIn(current: Task, { result, items }: TaskEdit): TaskResult | undefined {
   if (current.type !== 'checklist' || !items || !result?.checked) return result;
   return { checked: carriedTicks(result.checked, items, current.config.items) };
 }

@@ -5,7 +5,7 @@ import { Refusal } from './refusal';
  * A manager's word wins over work done before seeing it. A review and a send-back each raise the job's round.
  * A review outdates every earlier edit; a send-back only its own task's, and those of the whole job.
  */
-export function roundRefusal(job: JobDetail, seen: number, taskId?: string): Refusal | null {
+function roundRefusal(job: JobDetail, seen: number, taskId?: string): Refusal | null {
   if (seen === job.reviewRound) return null;
   const sentBack = job.history.filter(({ kind, round }) => kind === 'sent_back' && round > seen);
   if (seen + sentBack.length !== job.reviewRound) {

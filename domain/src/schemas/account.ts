@@ -4,7 +4,7 @@ import { LIMITS } from '../rules/limits';
 import { ROLES } from '../rules/roles';
 import { email, line } from './fields';
 
-export const roleSchema = z.enum(ROLES, 'Choose a role');
+const roleSchema = z.enum(ROLES, 'Choose a role');
 export type Role = z.infer<typeof roleSchema>;
 
 export const organizationSchema = z.object({

@@ -49,7 +49,6 @@ export const projectInput = z.object({
   propertyId: id,
   deadline: calendarDate,
 });
-export type ProjectInput = z.infer<typeof projectInput>;
 
 export const projectFieldsInput = projectInput.pick({ name: true, deadline: true });
 export const projectChanges = projectFieldsInput

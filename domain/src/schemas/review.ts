@@ -4,7 +4,7 @@ import { id, round, text } from './fields';
 
 const verdict = z.enum(['approved', 'rejected']);
 
-export const verdictSchema = z.object({
+const verdictSchema = z.object({
   taskId: z.string(),
   title: z.string(),
   verdict,
