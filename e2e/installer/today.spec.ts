@@ -75,7 +75,6 @@ test('a manager’s Today has the crew’s day below their own, a folding row fo
   phone,
 }) => {
   const bea = await crew.addMember('installer', 'Bea Brown');
-  await crew.addJob({ unitLabel: '1', assignee: crew.manager });
   await crew.submit(await crew.addJob({ unitLabel: '2' }));
   const open = await crew.addJob({ unitLabel: '3' });
   await crew.addJob({ unitLabel: '4', assignee: bea });
@@ -86,6 +85,9 @@ test('a manager’s Today has the crew’s day below their own, a folding row fo
     /Bea Brown\s0 of 1 unit done/,
     /Ian Installer\s1 of 2 units done/,
   ]);
+  await expect(text(page, 'Tasks left')).toBeHidden();
+  await crew.addJob({ unitLabel: '1', assignee: crew.manager });
+  await expect(page.getByRole('group', { name: 'Tasks left: 1' })).toBeVisible();
   await button(day, /^Ian/).click();
   await expect(button(page, /^Unit/)).toHaveText([/^Unit 1/, /^Unit 3/, /^Unit 2Submitted/]);
 

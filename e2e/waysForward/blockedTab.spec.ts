@@ -60,7 +60,9 @@ test('the Blocked tab shows each cause as it arrives, with what was tried, and r
       body: { comment: 'Go ahead', reviewRound: 0 },
     });
     await button(sheet, 'Decline').click();
-    await expect(sheet.getByRole('alert')).toContainText(`Ada Admin sent “${CHECKLIST}” back`);
+    await expect(sheet.getByRole('alert')).toContainText(
+      `Ada Admin sent “${CHECKLIST}” back in the meantime`,
+    );
     await expect(field(sheet, 'Comment')).toHaveValue('I checked it myself');
     await expectAccessible(page, 'ruling-overtaken');
     await button(page, 'Close').click();

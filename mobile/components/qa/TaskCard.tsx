@@ -70,7 +70,7 @@ export function TaskCard(props: Props): ReactElement {
         </Row>
       ) : (
         <Row>
-          <View style={styles.title}>{title}</View>
+          <View style={[styles.title, need !== 'clean' && styles.padded]}>{title}</View>
           <View style={styles.verdict}>{verdict}</View>
         </Row>
       )}
@@ -194,6 +194,8 @@ const styles = StyleSheet.create({
   line: { paddingBottom: 0 },
   lastLine: { paddingBottom: space.sm },
   title: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
+  // For a title of two lines. One line fits in the height that the verdict takes anyway.
+  padded: { paddingVertical: space.xs },
   lone: { alignItems: 'stretch', paddingTop: space.xs },
   beside: { flex: 1, justifyContent: 'space-between' },
   verdict: { marginRight: -space.xs },

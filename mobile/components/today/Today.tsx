@@ -112,7 +112,9 @@ const TodayList = memo(function TodayList({ jobs, waitingIds, canUndo, firstSync
       </Screen>
     );
   }
-  const summary = <SummaryStrip today={today} attention={attention} />;
+  // Above the crew's units, a manager's own zeros would read as the crew's.
+  const hasFigures = !isManager || today.length + attention.length > 0;
+  const summary = hasFigures ? <SummaryStrip today={today} attention={attention} /> : null;
   const footer = canUndo && <UndoBar />;
   return long ? (
     <Screen title="Today" scroll={false} footer={footer}>
