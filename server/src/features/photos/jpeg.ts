@@ -63,11 +63,10 @@ async function decode(sent: Buffer): Promise<{ photo: Buffer; thumbnail: Buffer 
   }
 }
 
-function assertFewEnoughPixels({ width, height, isProgressive, chromaSubsampling }: Metadata): void {
-  // A progressive picture is held whole while it is read, and with full colour it is twice the size.
-  const isHeavy = isProgressive && chromaSubsampling !== '4:2:0';
-  const most = SERVER_LIMITS.photoPixels / (isHeavy ? 2 : 1);
+function assertFewEnoughPixels({ width, height, isProgressive }: Metadata): void {
+  // A progressive picture is held whole while it is read, at up to 8 bytes a pixel.
+  const most = isProgressive ? LIMITS.photoLongEdge ** 2 : SERVER_LIMITS.photoPixels;
   if (width * height <= most) return;
-  const kind = isHeavy ? 'A progressive photo in full colour' : 'A photo';
+  const kind = isProgressive ? 'A progressive JPEG' : 'A photo';
   throw errors.tooLarge(`${kind} can have at most ${Math.floor(most / 1e6)} megapixels`);
 }
