@@ -7,7 +7,6 @@ import { openReview } from './support/qa';
 import { moveResidentIn, submitUnit, typeSerial } from './support/unit';
 
 const test = base.extend<{ site: Site }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   site: async ({}, use) => {
     const site = await startSite();
     await use(site);
