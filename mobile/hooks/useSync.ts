@@ -29,7 +29,7 @@ export function useTodayCount(): number {
   );
 }
 
-function useJob(jobId: string): JobDetail | undefined {
+export function useJob(jobId: string): JobDetail | undefined {
   return useSyncStore(({ jobs }) => jobs[jobId]);
 }
 

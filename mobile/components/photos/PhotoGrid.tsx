@@ -3,8 +3,8 @@ import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+// Paper's spinner is turned by JavaScript in a browser, which takes the time that the photos need.
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Tag } from '@/components/ui/Tag';
 import { Touch } from '@/components/ui/Touch';

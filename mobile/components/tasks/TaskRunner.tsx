@@ -15,7 +15,7 @@ import {
 import { OpenJob } from '@/components/jobs/OpenJob';
 import { MoveInTask } from '@/components/moveIn/MoveInTask';
 import { PairingTask } from '@/components/pairing/PairingTask';
-import { useOnline } from '@/hooks/useSync';
+import { useJob, useOnline } from '@/hooks/useSync';
 import { currentJob } from '@/services/edits';
 import { withWaitingDones } from '@/stores/pickedPhotos';
 import { shieldTap } from '@/stores/tapShield';
@@ -45,7 +45,7 @@ export function TaskRunner(): ReactElement {
   const body = (job: JobDetail): ReactElement[] =>
     [...new Set([taskId, idAfter(job, taskId, online)])].map((id) => (
       <Activity key={id} mode={id === taskId ? 'visible' : 'hidden'}>
-        <Step job={job} taskId={id} />
+        {savesAsItGoes(job, id) ? <DeferredStep jobId={jobId} taskId={id} /> : <Step job={job} taskId={id} />}
       </Activity>
     ));
 
@@ -62,6 +62,20 @@ function idAfter(job: JobDetail | undefined, taskId: string, online: boolean): s
   return (job && nextOpenTask(withWaitingDones(job), taskId, online)?.id) ?? END;
 }
 
+function savesAsItGoes(job: JobDetail, taskId: string): boolean {
+  const type = taskIn(job, taskId)?.type;
+  return type === 'checklist' || type === 'note';
+}
+
+/**
+ * Ticks and the note follow the store by themselves, so the rest of their screen can be redrawn afterwards.
+ * It reads its own job: given a new one as it is revealed, React would redraw all of it before showing it.
+ */
+const DeferredStep = memo(function DeferredStep({ jobId, taskId }: { jobId: string; taskId: string }) {
+  const job = useDeferredValue(useJob(jobId));
+  return job && <Step job={job} taskId={taskId} />;
+});
+
 function Step({ job, taskId }: { job: JobDetail; taskId: string }): ReactElement {
   const jobId = job.id;
   const showTask = useContext(ShowTask);
@@ -71,15 +85,11 @@ function Step({ job, taskId }: { job: JobDetail; taskId: string }): ReactElement
     showTask?.(idAfter(currentJob(jobId), taskId, online));
   }, [showTask, jobId, taskId, online]);
 
-  // Ticks and the note follow the store by themselves, so the rest of their screen can be redrawn afterwards.
-  const later = useDeferredValue(job);
-  const type = taskIn(job, taskId)?.type;
-  const shown = type === 'checklist' || type === 'note' ? later : job;
-  const task = taskIn(shown, taskId);
+  const task = taskIn(job, taskId);
   if (!task) return <RunnerEnd job={job} removedId={taskId === END ? undefined : taskId} />;
   return (
     <Advance value={advance}>
-      <TaskBody job={shown} task={task} />
+      <TaskBody job={job} task={task} />
     </Advance>
   );
 }
