@@ -2,8 +2,9 @@ import { canHold } from '@smart-home/domain/rules/jobs';
 import { nextStep } from '@smart-home/domain/rules/nextStep';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import { useLocalSearchParams } from 'expo-router';
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 import { UnitDevices } from '@/components/devices/UnitDevices';
+import { useBeneath } from '@/components/shell/coveredScreens';
 import { UndoBar } from '@/components/tasks/UndoBar';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
@@ -25,14 +26,14 @@ export function JobDetailScreen(): ReactElement {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   return (
     <OpenJob jobId={jobId} back="/">
-      {(job) => <DeferredPane key={job.id} job={job} />}
+      {(job) => <PaneBeneath key={job.id} job={job} />}
     </OpenJob>
   );
 }
 
-// Job Detail stays mounted beneath the Task Runner. Deferring lets a tap there draw first.
-function DeferredPane({ job }: { job: JobDetail }): ReactElement {
-  return <JobPane job={useDeferredValue(job)} />;
+// Job Detail stays mounted beneath the Task Runner.
+function PaneBeneath({ job }: { job: JobDetail }): ReactElement {
+  return <JobPane job={useBeneath(job)} />;
 }
 
 const JobPane = memo(function JobPane({ job }: { job: JobDetail }): ReactElement {

@@ -4,3 +4,6 @@ import type { ReactElement } from 'react';
 export const PRESENTATION: 'card' | 'transparentModal' = 'card';
 
 export const screenLayout = ({ children }: { children: ReactElement }): ReactElement => children;
+
+// A swipe back shows the screen beneath, so it stays current, but lets a tap above it draw first.
+export { useDeferredValue as useBeneath } from 'react';

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useFetchLaterCode } from '@/later/load.web';
 
 /**
@@ -18,4 +18,12 @@ function VisibleOnTop({ children }: { children: ReactElement }): ReactElement {
   return (
     <div style={{ display: 'contents', visibility: useIsFocused() ? undefined : 'hidden' }}>{children}</div>
   );
+}
+
+/** For a screen that others cover. It cannot be seen then, so it keeps its last value and is not redrawn. */
+export function useBeneath<Value>(value: Value): Value {
+  const onTop = useIsFocused();
+  const [held, setHeld] = useState(value);
+  if (onTop && held !== value) setHeld(value);
+  return onTop ? value : held;
 }

@@ -2,8 +2,9 @@ import { hasRole } from '@smart-home/domain/rules/roles';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { Fragment, memo, type ReactElement, useDeferredValue, useState } from 'react';
+import { Fragment, memo, type ReactElement, useState } from 'react';
 import { JobCard } from '@/components/jobs/JobCard';
+import { useBeneath } from '@/components/shell/coveredScreens';
 import { UndoBar, useLastUndoable } from '@/components/tasks/UndoBar';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
@@ -37,13 +38,13 @@ const keyOf = (item: Item): string => (typeof item === 'string' ? item : item.id
 const NO_REPLY = { message: 'The server did not answer, so your jobs are not on this phone yet.' };
 
 export function Today(): ReactElement {
-  // Today stays mounted beneath the Task Runner. Deferring lets a tap there draw first.
+  // Today stays mounted beneath the Task Runner.
   return (
     <TodayList
-      jobs={useDeferredValue(useMyJobs())}
-      waitingIds={useDeferredValue(useWaitingJobIds())}
-      canUndo={useLastUndoable() !== undefined}
-      firstSync={useDeferredValue(useFirstSync())}
+      jobs={useBeneath(useMyJobs())}
+      waitingIds={useBeneath(useWaitingJobIds())}
+      canUndo={useBeneath(useLastUndoable() !== undefined)}
+      firstSync={useBeneath(useFirstSync())}
     />
   );
 }
