@@ -3,7 +3,7 @@ import { ftruncateSync, writeSync } from 'node:fs';
 import type { FileHandle } from 'node:fs/promises';
 import { LIMITS } from '@smart-home/domain/rules/limits';
 import pLimit from 'p-limit';
-import sharp, { type Metadata } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { ApiError, errors } from '../../http/errors';
 import { SERVER_LIMITS } from '../../http/limits';
 import { withoutMetadata } from './metadata';
@@ -44,20 +44,24 @@ export function digestOf(jpeg: Buffer): string {
   return createHash('md5').update(jpeg).digest('hex');
 }
 
+const open = (jpeg: Buffer): Sharp => sharp(jpeg, { failOn: 'error', limitInputPixels: false });
+const within = (edge: number, jpeg: Buffer): Sharp =>
+  open(jpeg).resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
+
 async function decode(sent: Buffer): Promise<{ photo: Buffer; thumbnail: Buffer }> {
-  const open = (jpeg: Buffer) => sharp(jpeg, { failOn: 'error', limitInputPixels: false, autoOrient: true });
-  const within = (edge: number, jpeg: Buffer): Promise<Buffer> =>
-    open(jpeg).resize(edge, edge, { fit: 'inside', withoutEnlargement: true }).jpeg().toBuffer();
+  const thumbnailOf = (jpeg: Buffer): Promise<Buffer> =>
+    within(THUMBNAIL_EDGE, jpeg).autoOrient().jpeg().toBuffer();
   try {
     const metadata = await open(sent).metadata();
     const { format, width, height, orientation } = metadata;
     if (format !== 'jpeg') throw new Error(`Got ${format}`);
     assertFewEnoughPixels(metadata);
-    if (Math.max(width, height) > LIMITS.photoLongEdge) {
-      const photo = await within(LIMITS.photoLongEdge, sent);
-      return { photo, thumbnail: await within(THUMBNAIL_EDGE, photo) };
-    }
-    return { thumbnail: await within(THUMBNAIL_EDGE, sent), photo: withoutMetadata(sent, orientation) };
+    if (Math.max(width, height) <= LIMITS.photoLongEdge)
+      return { thumbnail: await thumbnailOf(sent), photo: withoutMetadata(sent, orientation) };
+    // Turning it, or optimizing its coding, would hold the whole picture in memory.
+    const reduced = await within(LIMITS.photoLongEdge, sent).jpeg({ optimiseCoding: false }).toBuffer();
+    const photo = withoutMetadata(reduced, orientation);
+    return { photo, thumbnail: await thumbnailOf(photo) };
   } catch (error) {
     throw error instanceof ApiError ? error : errors.invalid('This file is not a whole JPEG photo');
   }
