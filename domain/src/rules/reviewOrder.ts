@@ -42,7 +42,14 @@ export function asJudged(job: JobDetail, { round, evidence }: EvidenceLog['items
 
 function needOf(task: Task, flags: Flag[]): ReviewItem['need'] {
   if (flags.length > 0) return 'flagged';
-  if (task.type === 'photo') return 'photos';
-  if (task.type === 'note') return 'note';
-  return isReworked(task) ? 'reworked' : 'clean';
+  switch (task.type) {
+    case 'photo':
+      return 'photos';
+    case 'note':
+      return 'note';
+    case 'checklist':
+    case 'pairing':
+    case 'move_in':
+      return isReworked(task) ? 'reworked' : 'clean';
+  }
 }

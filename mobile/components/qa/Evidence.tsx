@@ -23,12 +23,12 @@ export function Evidence({ task, photos }: { task: Task; photos: ReactNode }): R
   );
 }
 
-function evidenceOfType(task: Task, photos: ReactNode): ReactNode {
+function evidenceOfType(task: Task, photos: ReactNode): ReactElement | null {
   switch (task.type) {
     case 'checklist':
       return <Ticks task={task} />;
     case 'photo':
-      return photos;
+      return <>{photos}</>;
     case 'pairing':
       return <Pairings task={task} />;
     case 'note':
