@@ -12,7 +12,7 @@ const base = { name: 'Standard', tasks: [a, b, c] };
 /** The list as the server stores it: every task has an id, and another type gives a new one. */
 const stored = (tasks, owner: string) =>
   tasks.map((task, index) => (task.id && task.type === 'note' ? task : { ...task, id: `${owner} ${index}` }));
-const withoutIds = ({ tasks }) => tasks.map(({ id, ...task }) => task);
+const withoutIds = ({ tasks }) => tasks.map((task) => ({ ...task, id: undefined }));
 
 const listBy = (owner: string) =>
   fc

@@ -78,15 +78,13 @@ function sendEvents(realtime: Realtime, orgId: string, { before, after }: JobCha
   const { id: jobId, projectId, status, assigneeId } = before ? (after ?? before) : after;
   const version = before ? before.version + 1 : after.version;
   const isDraft = isDetail(before) && isDetail(after) && isDraftChange(before, after);
-  realtime
-    .to(orgId, assigneeId, before?.assigneeId ?? null)
-    .emit('job:updated', {
-      jobId,
-      projectId,
-      status,
-      version,
-      assigneeId: after?.assigneeId ?? null,
-      ...(isDraft && { draft: true }),
-    });
+  realtime.to(orgId, assigneeId, before?.assigneeId ?? null).emit('job:updated', {
+    jobId,
+    projectId,
+    status,
+    version,
+    assigneeId: after?.assigneeId ?? null,
+    ...(isDraft && { draft: true }),
+  });
   if (status === 'submitted' && before?.status !== status) realtime.to(orgId).emit('qa:submitted', { jobId });
 }
