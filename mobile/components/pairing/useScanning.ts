@@ -2,6 +2,7 @@ import { taskIn } from '@smart-home/domain/rules/jobs';
 import { type Choice, chooseCode, GATHER_MS, type Sighting } from '@smart-home/domain/rules/scanning';
 import type { Task } from '@smart-home/domain/schemas/task';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { currentJob } from '@/services/edits';
 import { buzz } from '@/services/haptics';
 import { sentLabels } from '@/stores/memoryOnly';
@@ -67,6 +68,12 @@ export function useScanning(task: Task, pairing: PairingControls): Scanning {
     const timers = [setTimeout(choose, GATHER_MS), setTimeout(() => setWaiting(undefined), 6 * GATHER_MS)];
     return () => timers.forEach(clearTimeout);
   }, [round]);
+
+  useEffect(() => {
+    // Android's Back hides the keyboard, and leaves the field focused.
+    const listener = Keyboard.addListener('keyboardDidHide', () => setFocused(false));
+    return () => listener.remove();
+  }, []);
 
   return {
     state: checking ? 'checking' : typing ? 'typing' : offered ? 'offered' : (waiting ?? 'looking'),
