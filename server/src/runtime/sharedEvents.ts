@@ -34,7 +34,6 @@ export async function shareEvents(
   }
 
   class Adapter extends ClusterAdapter {
-    // eslint-disable-next-line @typescript-eslint/no-useless-constructor -- the inherited one is protected
     constructor(namespace: Namespace) {
       super(namespace);
     }
