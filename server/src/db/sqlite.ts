@@ -32,6 +32,8 @@ export function openSqlite<Schema = Tables>(path: string, onClose?: () => void):
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
+  // In kB; better-sqlite3 would take 16 MB for pages that the system caches too.
+  sqlite.pragma('cache_size = -4000');
   const statements = new LruMap<SqliteStatement>(300);
   const database: SqliteDatabase = {
     prepare(text) {
