@@ -95,19 +95,27 @@ test('a unit that lost only a pairing is named, and others’ lost work just lea
   expect(kinds(phone)).toEqual([]);
 });
 
-test('a photo whose file came after the backup is set aside, though the server knows its edit', async () => {
-  const { job, taskId, phone } = await field.working(TASKS.photo);
-  let putBack;
-  phone.network = async (packet) => {
-    if (packet.method === 'PUT') putBack = await takeBackup(field.server);
-    return phone.direct(packet);
-  };
-  await phone.member.addPhoto(job.id, taskId, 'camera');
-  await phone.runSync();
-  await putBack();
-  await phone.runSync();
-  expect(kinds(phone)).toEqual(['addPhoto: server_restored']);
-});
+test.each([false, true])(
+  'a photo whose file came after the backup is set aside (task deleted since: %s)',
+  async (isDeleted) => {
+    const { job, taskId, phone } = await field.working(TASKS.photo);
+    let putBack;
+    phone.network = async (packet) => {
+      if (packet.method === 'PUT') putBack = await takeBackup(field.server);
+      return phone.direct(packet);
+    };
+    await phone.member.addPhoto(job.id, taskId, 'camera');
+    await phone.runSync();
+    await putBack();
+    if (isDeleted)
+      await field.crew.manager.call('PATCH /jobs/:id', {
+        id: job.id,
+        body: { tasks: [TASKS.note], confirmed: true },
+      });
+    await phone.runSync();
+    expect(kinds(phone)).toEqual(['addPhoto: server_restored']);
+  },
+);
 
 test('a server that has forgotten month-old edits, as it should, was not restored', async () => {
   const { job, phone } = await field.working(TASKS.note, TASKS.checklist);

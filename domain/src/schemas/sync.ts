@@ -15,7 +15,7 @@ export const syncInput = z.object({
   known: z.record(id, z.int()).default({}),
   /** From the reply that last brought guides and templates. */
   libraryDigest: z.string().max(64).optional(),
-  /** Ids of edits, pairings and move-ins that the server has taken from this phone. */
+  /** Ids of edits, uploaded photos, pairings and move-ins that the server has taken from this phone. */
   acknowledged: z.array(id).max(MOST_RECEIPTS).default([]),
 });
 

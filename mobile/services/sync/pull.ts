@@ -1,7 +1,7 @@
 import { digestOf, revisionOf } from '@smart-home/domain/rules/digest';
 import { isKeptOnPhone, SYNC_PAGE } from '@smart-home/domain/rules/offline';
 import type { Context } from './context';
-import { toCheck } from './receipts';
+import { askedIdOf, toCheck } from './receipts';
 import { JOB_DELETED, JOB_REASSIGNED, SERVER_RESTORED } from './refusals';
 import { hasStatus } from './requestError';
 import { setAsideForgotten } from './restore';
@@ -60,7 +60,7 @@ export function createPuller(context: Context, onAccount: (account: Account) => 
     const today = context.today();
     const own = [...held.values()].filter((job) => job.assigneeId === member.id && isKeptOnPhone(job, today));
     const asked = toCheck(records.receipts());
-    const acknowledged = asked.map(({ queued }) => queued.id);
+    const acknowledged = asked.map(askedIdOf);
     const body = { digest: digestOf(own), libraryDigest: records.libraryDigest(), acknowledged };
     const reply = await api('POST /sync', { body });
     if (reply.member && reply.organization)

@@ -20,6 +20,9 @@ export interface Receipt {
   online?: boolean;
 }
 
+/** What the server is asked about. A backup made between a photo's two calls knows its edit, but has no file. */
+export const askedIdOf = ({ queued }: Receipt): string => photoIdOf(queued) ?? queued.id;
+
 export const isCurrent = ({ sentAt }: Receipt, now: number): boolean => now - sentAt < KEPT_MS;
 
 /** The receipts, newest first, once another has come. It replaces those whose work it replaced. */

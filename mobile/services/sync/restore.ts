@@ -1,10 +1,9 @@
 import { taskIdOf } from '@smart-home/domain/edits/edit';
 import type { Task } from '@smart-home/domain/schemas/task';
 import type { Context } from './context';
-import { isCurrent, type Receipt } from './receipts';
+import { askedIdOf, isCurrent, type Receipt } from './receipts';
 import { SERVER_RESTORED } from './refusals';
 import { unlessGone } from './requestError';
-import { photoIdOf } from './state';
 
 /**
  * Takes the server's answer about the receipts that it was asked for. Work that it took and no longer knows is
@@ -18,16 +17,9 @@ export async function setAsideForgotten(
 ): Promise<boolean> {
   const taskOf = ({ queued }: Receipt): Task | undefined =>
     records.cache.get(queued.jobId)?.tasks.find(({ id }) => id === taskIdOf(queued.edit));
-  // A backup made between a photo's two calls knows its edit, but has no file.
-  const lacksFile = (receipt: Receipt): boolean =>
-    !!taskOf(receipt)?.photos.some(
-      ({ id, uploadState }) => id === photoIdOf(receipt.queued) && uploadState === 'pending',
-    );
-  const isKnown = (receipt: Receipt): boolean =>
-    !forgottenIds.includes(receipt.queued.id) && !lacksFile(receipt);
   const forgotten = records
     .receipts()
-    .filter((receipt) => !isKnown(receipt) && isCurrent(receipt, serverNow()));
+    .filter((receipt) => forgottenIds.includes(askedIdOf(receipt)) && isCurrent(receipt, serverNow()));
   // The copies on the phone still show that work, and would pass for proof that it arrived.
   for (const jobId of new Set(forgotten.map(({ queued }) => queued.jobId))) {
     await refresh(jobId).catch(unlessGone);

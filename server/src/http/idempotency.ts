@@ -51,3 +51,20 @@ export async function once<Outcome extends Storable>(
   }
   return value;
 }
+
+export const fileKey = (photoId: string): string => `file/${photoId}`;
+
+/** Notes that a photo's file arrived, for as long as a key is kept. The photo's own row may go sooner. */
+export async function rememberFile(tx: Tx, memberId: string, photoId: string): Promise<void> {
+  await tx.db
+    .insertInto('idempotencyKeys')
+    .values({
+      memberId,
+      key: fileKey(photoId),
+      fingerprint: '',
+      outcome: '{}',
+      expiresAt: later(tx, KEPT_MS),
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}

@@ -9,6 +9,7 @@ import type { Context } from '../../context';
 import { type Tx, write } from '../../db/write';
 import { ApiError, errors } from '../../http/errors';
 import { isDiskFull } from '../../http/faults';
+import { rememberFile } from '../../http/idempotency';
 import { assertMaySee, lockJob, lockJobFor } from '../jobs/access';
 import { loadJob } from '../jobs/load';
 import { saveJob } from '../jobs/save';
@@ -29,9 +30,11 @@ export async function receivePhoto(
   const folder = photoFolder(context.settings.dataDir, caller.orgId);
   const stored = await storeUpload(folder, upload);
   try {
-    const { job, unused } = await write(context, async (tx) =>
-      attach(tx, await lockJobFor(tx, caller, announced.jobId), id, stored),
-    );
+    const { job, unused } = await write(context, async (tx) => {
+      const locked = await lockJobFor(tx, caller, announced.jobId);
+      await rememberFile(tx, caller.id, id);
+      return attach(tx, locked, id, stored);
+    });
     if (unused) context.background.spawn('Discarding a photo', () => discardFiles(folder, unused));
     return {
       id,

@@ -4,6 +4,7 @@ import { turnOf } from '@smart-home/domain/rules/offline';
 import type { Member } from '@smart-home/domain/schemas/account';
 import type { JobDetail } from '@smart-home/domain/schemas/job';
 import type { Db } from '../../db/schema';
+import { fileKey } from '../../http/idempotency';
 import { eachJob } from '../jobs/load';
 import { UNDATED } from '../jobs/rows';
 
@@ -27,7 +28,7 @@ export async function readKeptJobs(db: Db, member: Member, today: string): Promi
     .sort((a, b) => a.turn - b.turn);
 }
 
-/** Those of the ids that are no edit of the member's, and no pairing or move-in of the organization. */
+/** Those of the ids that are no edit or uploaded photo of the member's, and no pairing or move-in of the organization. */
 export async function readForgotten(db: Db, member: Member, ids: string[]): Promise<string[]> {
   if (ids.length === 0) return [];
   const { orgId } = member;
@@ -35,7 +36,7 @@ export async function readForgotten(db: Db, member: Member, ids: string[]): Prom
     .selectFrom('idempotencyKeys')
     .select('key as id')
     .where('memberId', '=', member.id)
-    .where('key', 'in', ids)
+    .where('key', 'in', [...ids, ...ids.map(fileKey)])
     .unionAll(db.selectFrom('pairings').select('id').where('id', 'in', ids).where('orgId', '=', orgId))
     .unionAll(
       db
@@ -47,7 +48,7 @@ export async function readForgotten(db: Db, member: Member, ids: string[]): Prom
     )
     .execute();
   const known = new Set(rows.map(({ id }) => id));
-  return ids.filter((id) => !known.has(id));
+  return ids.filter((id) => !known.has(id) && !known.has(fileKey(id)));
 }
 
 /** In the order given, once each. */
