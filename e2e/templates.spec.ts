@@ -127,6 +127,7 @@ test('the editor names what is missing, and asks before typed work is thrown awa
   await button(page, 'Discard').click();
 
   await button(page, 'Back').click();
+  await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
   await expectAccessible(page, 'discard');
   await button(page, 'Keep editing').click();
   await expect(field(page, 'Template name')).toHaveValue('Half done');

@@ -22,6 +22,8 @@ async function seriousFaults(toast: string) {
 
 /** Fails on any serious or critical fault. With SCREENSHOTS set to a folder, it also saves the screen there. */
 export async function expectAccessible(page: Page, screen: string) {
+  // A sheet gets its role in an effect, just after it is first drawn.
+  await expect(page.locator('[aria-modal]:not([role], [aria-hidden=true])')).toHaveCount(0);
   if (process.env.SCREENSHOTS)
     await page.screenshot({ path: join(process.env.SCREENSHOTS, `${screen}.png`) });
   if (!(await page.evaluate('"axe" in window'))) await page.evaluate(`${AXE};0`);
