@@ -3,6 +3,7 @@ import { expect, type Page, type Request } from '@playwright/test';
 import { text } from './app';
 
 const inFlight = new WeakMap<Page, Set<Request>>();
+const offline = new WeakSet<Page>();
 
 const offlineBanner = (page: Page) => text(page, /You’re offline/);
 
@@ -29,14 +30,24 @@ export async function settle(page: Page) {
   await expect.poll(pending, { message: 'Requests on their way', intervals: [25] }).toEqual([]);
 }
 
+/** Chromium gives a departing page its connection back, and the app sends all that it has as it is hidden. */
+async function beforeLeaving(page: Page) {
+  await settle(page);
+  if (!offline.has(page)) return;
+  await page.evaluate(() => {
+    window.fetch = () => Promise.reject(new TypeError('Failed to fetch'));
+    XMLHttpRequest.prototype.send = () => undefined;
+  });
+}
+
 /** Loads the app afresh at a path or a link. */
 export async function visit(page: Page, address: string) {
-  await settle(page);
+  await beforeLeaving(page);
   return page.goto(address);
 }
 
 export async function reload(page: Page) {
-  await settle(page);
+  await beforeLeaving(page);
   await page.reload();
 }
 
@@ -44,6 +55,7 @@ export async function reload(page: Page) {
 export async function goOffline(page: Page) {
   await settle(page);
   await page.context().setOffline(true);
+  offline.add(page);
   await settle(page);
   await expect(offlineBanner(page)).toBeVisible();
 }
@@ -52,6 +64,7 @@ export async function goOffline(page: Page) {
 export async function goOnline(page: Page) {
   await settle(page);
   await page.context().setOffline(false);
+  offline.delete(page);
   await expect(offlineBanner(page)).toBeHidden();
 }
 
