@@ -140,3 +140,20 @@ test('a plain serial waits in the field for a tap, and an error leaves the torch
   await expectPaired(page);
   expect(sent(server)).toEqual(['LK-20419']);
 });
+
+test('a camera that another app holds is opened again with a tap', async ({ crew, phone, film }) => {
+  filmCodes(film, { [QR]: 0 });
+  const job = await crew.addJob({ tasks: [TASKS.pairing] });
+  const page = await phone(crew.installer);
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => {
+      delete navigator.mediaDevices.getUserMedia;
+      return Promise.reject(new DOMException('In use', 'NotReadableError'));
+    };
+  });
+  await openTask(page, job, TASKS.pairing.title);
+  await expect(text(page, 'The camera could not start')).toBeVisible();
+  await expectAccessible(page, 'camera-broken');
+  await button(page, 'Try the camera again').click();
+  await expectPaired(page);
+});

@@ -15,7 +15,7 @@ const BARCODES: BarcodeSettings = {
 const zoomShare = (zoom: Zoom): number => (Platform.OS === 'ios' ? Math.log2(zoom) / 7 : zoom / 8);
 
 /** The back camera's picture, filling its parent. */
-export function LiveCamera({ torch, zoom, onSight, onBroken }: LiveCameraProps): ReactElement {
+export function LiveCamera({ torch, zoom, onSight, onFault }: LiveCameraProps): ReactElement {
   const [picture, setPicture] = useState<LayoutRectangle>();
 
   // The phone scans more than it shows. `bounds` is in the view's points, and may lie beyond its edges.
@@ -38,7 +38,7 @@ export function LiveCamera({ torch, zoom, onSight, onBroken }: LiveCameraProps):
       barcodeScannerSettings={BARCODES}
       onLayout={({ nativeEvent }) => setPicture(nativeEvent.layout)}
       onBarcodeScanned={onScanned}
-      onMountError={onBroken}
+      onMountError={() => onFault('broken')}
     />
   );
 }

@@ -3,15 +3,16 @@ import { findBarcodes } from './findBarcodes.web';
 import type { LiveCameraProps } from './props';
 
 const PAUSE_MS = 150;
+const UNAVAILABLE = ['NotAllowedError', 'NotFoundError', 'NotSupportedError'];
 const BACK_CAMERA = { facingMode: 'environment', width: { ideal: 1920 }, height: { ideal: 1080 } };
 
 /** What a phone's browser adds to the standard's list. */
 type Capabilities = MediaTrackCapabilities & { torch?: boolean; zoom?: { min: number; max: number } };
 
 /** In place of expo-camera's, which on the web misplaces barcodes and never says that decoding failed. */
-export function LiveCamera({ torch, zoom, onSight, onBroken }: LiveCameraProps): ReactElement {
+export function LiveCamera({ torch, zoom, onSight, onFault }: LiveCameraProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
-  const [can, track] = useBackCamera(onBroken);
+  const [can, track] = useBackCamera(onFault);
   const lensZooms = can?.zoom !== undefined && can.zoom.min <= 1 && zoom <= can.zoom.max;
   const enlarged = lensZooms ? 1 : zoom;
 
@@ -29,7 +30,7 @@ export function LiveCamera({ torch, zoom, onSight, onBroken }: LiveCameraProps):
 
   const look = useEffectEvent(async () => (video.current ? findBarcodes(video.current, enlarged) : []));
   const report = useEffectEvent(onSight);
-  const fail = useEffectEvent(onBroken);
+  const fail = useEffectEvent(onFault);
   useEffect(() => {
     let running = true;
     async function scan(): Promise<void> {
@@ -38,7 +39,7 @@ export function LiveCamera({ torch, zoom, onSight, onBroken }: LiveCameraProps):
         await new Promise((resume) => setTimeout(resume, PAUSE_MS));
       }
     }
-    scan().catch(() => running && fail());
+    scan().catch(() => running && fail('broken'));
     return () => void (running = false);
   }, []);
 
@@ -47,18 +48,19 @@ export function LiveCamera({ torch, zoom, onSight, onBroken }: LiveCameraProps):
   );
 }
 
-function useBackCamera(onBroken: () => void): [Capabilities?, MediaStreamTrack?] {
+function useBackCamera(onFault: LiveCameraProps['onFault']): [Capabilities?, MediaStreamTrack?] {
   const [camera, setCamera] = useState<[Capabilities?, MediaStreamTrack?]>([]);
   useEffect(() => {
+    const refused = ({ name }: Error): void => onFault(UNAVAILABLE.includes(name) ? 'denied' : 'broken');
     const opening = navigator.mediaDevices.getUserMedia({ video: BACK_CAMERA }).then((stream) => {
       const [track] = stream.getVideoTracks();
-      track?.addEventListener('ended', onBroken);
+      track?.addEventListener('ended', () => onFault('broken'));
       // Older Firefox has no such call.
       setCamera([track?.getCapabilities?.(), track]);
       return track;
-    }, onBroken);
+    }, refused);
     return () => void opening.then((track) => track?.stop());
-  }, [onBroken]);
+  }, [onFault]);
   return camera;
 }
 

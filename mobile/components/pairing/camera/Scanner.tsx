@@ -4,6 +4,7 @@ import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { CameraDenied } from '@/components/ui/CameraDenied';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -24,7 +25,7 @@ interface Props extends Pick<LiveCameraProps, 'onSight'> {
 
 /** The live camera and its aiming frame. The controls are on top, where a growing footer cannot cover them. */
 export function Scanner({ caption, onSight, children }: Props): ReactElement {
-  const { state, onBroken } = useCamera();
+  const { state, onFault, restart } = useCamera();
   const [torch, setTorch] = useState(false);
   // Recent iPhones cannot focus close enough for a small code to fill the frame.
   const [zoom, setZoom] = useState<Zoom>(2);
@@ -36,7 +37,9 @@ export function Scanner({ caption, onSight, children }: Props): ReactElement {
   if (state === 'denied') return <CameraDenied instead="Type the serial or code below" />;
   if (state === 'broken') {
     return (
-      <Notice tone="pending" title="The camera could not start" message="Type the serial or code below." />
+      <Notice tone="pending" title="The camera could not start" message="Type the serial or code below.">
+        <Button variant="secondary" label="Try the camera again" onPress={restart} />
+      </Notice>
     );
   }
   return (
@@ -62,7 +65,7 @@ export function Scanner({ caption, onSight, children }: Props): ReactElement {
         />
       </View>
       <View style={[styles.picture, { height }]}>
-        {state === 'ready' && <LiveCamera torch={torch} zoom={zoom} onSight={onSight} onBroken={onBroken} />}
+        {state === 'ready' && <LiveCamera torch={torch} zoom={zoom} onSight={onSight} onFault={onFault} />}
         <View style={styles.frame}>
           {CORNERS.map((corner, index) => (
             <View key={index} style={[styles.corner, corner]} />

@@ -1,32 +1,31 @@
-import { Camera } from 'expo-camera';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { mayOpenCamera } from './permission';
+import type { CameraFault } from './props';
 
-export type CameraState = 'starting' | 'ready' | 'denied' | 'broken';
-
-async function start(ask: boolean): Promise<CameraState> {
-  const { granted } = await (ask
-    ? Camera.requestCameraPermissionsAsync()
-    : Camera.getCameraPermissionsAsync());
-  return granted ? 'ready' : 'denied';
+interface Camera {
+  state: 'starting' | 'ready' | CameraFault;
+  onFault: (fault: CameraFault) => void;
+  restart: () => void;
 }
 
-/** Asks for the camera at once, and looks again when the user comes back from the settings. */
-export function useCamera(): { state: CameraState; onBroken: () => void } {
-  const [state, setState] = useState<CameraState>('starting');
-  const onBroken = useCallback(() => setState('broken'), []);
+/** Asks for the camera at once. After a fault it looks again when the user comes back to the app. */
+export function useCamera(): Camera {
+  const [state, setState] = useState<Camera['state']>('starting');
+  const start = useCallback((ask: boolean) => {
+    mayOpenCamera(ask).then(
+      (may) => setState(may ? 'ready' : 'denied'),
+      () => setState('broken'),
+    );
+  }, []);
+
+  useEffect(() => start(true), [start]);
 
   useEffect(() => {
-    start(true).then(setState, onBroken);
-  }, [onBroken]);
-
-  useEffect(() => {
-    if (state !== 'denied') return;
-    const listener = AppState.addEventListener('change', (now) => {
-      if (now === 'active') start(false).then(setState, onBroken);
-    });
+    if (state !== 'denied' && state !== 'broken') return;
+    const listener = AppState.addEventListener('change', (now) => now === 'active' && start(false));
     return () => listener.remove();
-  }, [state, onBroken]);
+  }, [state, start]);
 
-  return { state, onBroken };
+  return { state, onFault: setState, restart: () => start(true) };
 }
