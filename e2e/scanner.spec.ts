@@ -141,7 +141,11 @@ test('a plain serial waits in the field for a tap, and an error leaves the torch
   expect(sent(server)).toEqual(['LK-20419']);
 });
 
-test('a camera that another app holds is opened again with a tap', async ({ crew, phone, film }) => {
+test('a camera that another app holds opens with a tap, and a lost frame does not stop it', async ({
+  crew,
+  phone,
+  film,
+}) => {
   filmCodes(film, { [QR]: 0 });
   const job = await crew.addJob({ tasks: [TASKS.pairing] });
   const page = await phone(crew.installer);
@@ -149,6 +153,11 @@ test('a camera that another app holds is opened again with a tap', async ({ crew
     navigator.mediaDevices.getUserMedia = () => {
       delete navigator.mediaDevices.getUserMedia;
       return Promise.reject(new DOMException('In use', 'NotReadableError'));
+    };
+    const grab = window.createImageBitmap;
+    window.createImageBitmap = () => {
+      window.createImageBitmap = grab;
+      return Promise.reject(new DOMException('No frame', 'InvalidStateError'));
     };
   });
   await openTask(page, job, TASKS.pairing.title);

@@ -30,13 +30,15 @@ export async function findBarcodes(video: HTMLVideoElement, enlarged: number): P
 
   const scale = Math.max(clientWidth / videoWidth, clientHeight / videoHeight) * enlarged;
   const [width, height] = [clientWidth / scale, clientHeight / scale];
+  // A busy browser now and then has no frame to give. The next one will do.
   const shown = await createImageBitmap(
     video,
     (videoWidth - width) / 2,
     (videoHeight - height) / 2,
     width,
     height,
-  );
+  ).catch(() => null);
+  if (!shown) return [];
   try {
     return (await detector.detect(shown)).map(({ rawValue, boundingBox: box }) => ({
       code: rawValue,

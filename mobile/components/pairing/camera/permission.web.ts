@@ -1,5 +1,5 @@
 /**
- * A browser asks as the camera opens, and has none over plain HTTP. expo-camera asks by opening and closing it
- * first, after which the real opening can fail.
+ * A browser asks as the camera opens, and has none over plain HTTP. expo-camera would ask by opening and
+ * closing it first, which doubles the wait.
  */
 export const mayOpenCamera = async (): Promise<boolean> => navigator.mediaDevices !== undefined;
